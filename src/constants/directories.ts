@@ -1,0 +1,3 @@
+// Relative to the root of the FileStore.
+export const BITMAP_DIRECTORY = 'bitmaps';
+export const FONT_DIRECTORY = 'fonts';

@@ -1,0 +1,21 @@
+export type RootStackParamList = {
+  WidgetList: undefined;
+  /** With `hostId`, the chosen template is assigned to that widget. */
+  TemplatePicker: { hostId?: number; themeId?: string } | undefined;
+  /** `templateId` is null for Blank. Without `hostId`, the template is edited without a widget. */
+  Editor: { templateId: string | null; hostId?: number };
+  Locations: undefined;
+  Settings: undefined;
+  WeatherSettings: undefined;
+  MailSettings: undefined;
+  LockScreenSettings: undefined;
+  AutomationSettings: undefined;
+  LauncherSettings: undefined;
+  WidgetStatus: undefined;
+  Fonts: undefined;
+  IconSets: undefined;
+  IconSetEditor: { iconSetId: string };
+  ThemeBrowser: undefined;
+  ThemeDetail: { themeId: string };
+  Credits: undefined;
+};
