@@ -1,11 +1,16 @@
+export const PERMISSION_IDS = [
+  'location',
+  'wifiName',
+  'calendar',
+  'missedCalls',
+  'callerName',
+  'messages',
+  /** Gmail's labels. Other mail apps are counted through `notificationAccess`. */
+  'mail',
+  'notificationAccess',
+  'usageAccess',
+  'postNotifications',
+] as const;
+
 /** A capability that the user grants. The adapter maps it to Android permissions for the build flavour. */
-export type PermissionId =
-  | 'location'
-  | 'wifiName'
-  | 'calendar'
-  | 'missedCalls'
-  | 'callerName'
-  | 'messages'
-  | 'mail'
-  | 'usageAccess'
-  | 'postNotifications';
+export type PermissionId = (typeof PERMISSION_IDS)[number];
