@@ -11,7 +11,8 @@ export type BooleanField = boolean | string;
 export type Anchor =
   'topLeft' | 'top' | 'topRight' | 'left' | 'center' | 'right' | 'bottomLeft' | 'bottom' | 'bottomRight';
 
-export type Alignment = 'start' | 'center' | 'end';
+/** `baseline` aligns text in a row; in a column it equals `start`. */
+export type Alignment = 'start' | 'center' | 'end' | 'baseline';
 export type IconMode = 'static' | 'weather' | 'battery' | 'moon';
 
 export interface Gradient {
@@ -124,6 +125,7 @@ export interface ProgressProps {
   readonly startAngle: NumberField;
   readonly sweepAngle: NumberField;
   readonly segmentCount: NumberField;
+  readonly isRounded: BooleanField;
 }
 
 export interface GroupProps {

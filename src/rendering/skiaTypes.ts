@@ -1,0 +1,12 @@
+// The package's entry point imports React Native, which the command-line tools cannot load. This module does not.
+export {
+  BlendMode,
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+} from '@shopify/react-native-skia/lib/module/skia/types';
+export type { Skia } from '@shopify/react-native-skia/lib/typescript/src/skia/types';
