@@ -9,8 +9,8 @@ import { createObservableState, type ObservableState } from './observableState';
 
 const DEFAULT_SIZE: WidgetSize = { widthDp: 360, heightDp: 170 };
 const RESERVED_WIDGETS: readonly Omit<HostWidget, 'density'>[] = [
-  { hostId: NOTIFICATION_HOST_ID, surface: 'lock', sizes: [{ widthDp: 320, heightDp: 160 }] },
-  { hostId: LAUNCHER_HOST_ID, surface: 'launcher', sizes: [{ widthDp: 360, heightDp: 104 }] },
+  { hostId: NOTIFICATION_HOST_ID, surface: 'lock', sizes: [{ widthDp: 320, heightDp: 120 }] },
+  { hostId: LAUNCHER_HOST_ID, surface: 'launcher', sizes: [{ widthDp: 320, heightDp: 96 }] },
 ];
 
 export interface FakeWidget extends HostWidget {

@@ -1,0 +1,82 @@
+import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
+import { getEpochDay } from '../../engine/time/zones';
+import type { Snapshot } from '../../types/snapshot';
+import type { WidgetActivity } from '../../types/widgetStatus';
+import type { Runtime } from '../runtime';
+
+export const SAVE_INTERVAL_MS = 15 * MS_PER_MINUTE;
+
+type LocalTime = Pick<Snapshot, 'nowMs' | 'timeZone'>;
+
+/** Counts in memory, because a clock would otherwise write a file each minute. */
+export interface ActivityLog {
+  /** Reads the stored activities on the first call. Must precede the other methods. */
+  load(): Promise<void>;
+  /** The counts are those of the local day of `time`. */
+  getActivity(instanceId: string, time: LocalTime): WidgetActivity;
+  recordRedraw(instanceId: string, time: LocalTime): void;
+  recordRequests(instanceId: string, time: LocalTime, requestCount: number): void;
+  recordError(instanceId: string, time: LocalTime, message: string): void;
+  /**
+   * Stores the activities of `instanceIds` if any has changed. If `isProcessKeptAlive`, it does so at most once in
+   * `SAVE_INTERVAL_MS`.
+   */
+  save(instanceIds: readonly string[], isProcessKeptAlive: boolean): Promise<void>;
+}
+
+export function createActivityLog({ services, repositories }: Pick<Runtime, 'services' | 'repositories'>): ActivityLog {
+  let activities = new Map<string, WidgetActivity>();
+  let savedAtMs: number | null = null;
+  let hasUnsavedChanges = false;
+
+  function getActivity(instanceId: string, { nowMs, timeZone }: LocalTime): WidgetActivity {
+    const epochDay = getEpochDay(nowMs, timeZone);
+    const activity = activities.get(instanceId);
+    if (activity?.epochDay === epochDay) return activity;
+    return { lastUpdateAtMs: null, lastError: null, ...activity, epochDay, redrawCount: 0, requestCount: 0 };
+  }
+
+  function setActivity(instanceId: string, activity: WidgetActivity): void {
+    activities.set(instanceId, activity);
+    hasUnsavedChanges = true;
+  }
+
+  return {
+    getActivity,
+
+    async load() {
+      if (savedAtMs !== null) return;
+      const stored = await repositories.widgetStatus.read();
+      activities = new Map([...Object.entries(stored.activitiesByInstanceId), ...activities]);
+      savedAtMs = stored.savedAtMs;
+    },
+
+    recordRedraw(instanceId, time) {
+      const activity = getActivity(instanceId, time);
+      const redrawCount = activity.redrawCount + 1;
+      setActivity(instanceId, { ...activity, redrawCount, lastUpdateAtMs: time.nowMs, lastError: null });
+    },
+
+    recordRequests(instanceId, time, requestCount) {
+      const activity = getActivity(instanceId, time);
+      setActivity(instanceId, { ...activity, requestCount: activity.requestCount + requestCount });
+    },
+
+    recordError(instanceId, time, message) {
+      const activity = getActivity(instanceId, time);
+      if (activity.lastError !== message) setActivity(instanceId, { ...activity, lastError: message });
+    },
+
+    async save(instanceIds, isProcessKeptAlive) {
+      const nowMs = services.clock.getNowMs();
+      if (!hasUnsavedChanges || savedAtMs === null) return;
+      if (isProcessKeptAlive && Math.abs(nowMs - savedAtMs) < SAVE_INTERVAL_MS) return;
+
+      activities = new Map([...activities].filter(([instanceId]) => instanceIds.includes(instanceId)));
+      savedAtMs = nowMs;
+      hasUnsavedChanges = false;
+      const activitiesByInstanceId = Object.fromEntries(activities);
+      await repositories.widgetStatus.update(() => ({ savedAtMs: nowMs, activitiesByInstanceId }));
+    },
+  };
+}

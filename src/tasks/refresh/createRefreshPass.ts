@@ -1,0 +1,131 @@
+import { createRefreshPlan } from '../../engine/scheduling/createRefreshPlan';
+import { getEarliestTimeMs, getNextMinuteMs } from '../../engine/scheduling/getNextChangeAtMs';
+import { getRetryAtMs } from '../../engine/scheduling/getRetryAtMs';
+import type { RefreshPlan, RefreshReason, RefreshRequest } from '../../types/refresh';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import type { Runtime } from '../runtime';
+import type { ActivityLog } from './createActivityLog';
+import { loadPlacedWidgets } from './loadPlacedWidgets';
+import { mergeRequests } from './mergeRequests';
+import type { PlacedWidget } from './placedWidget';
+import { refreshDueWidgets } from './refreshDueWidgets';
+
+/** Any of these can change which widgets exist or what any of them shows. */
+const RELOAD_REASONS: readonly RefreshReason[] = ['system', 'host', 'user', 'app'];
+const INVALIDATION_REASONS: readonly RefreshReason[] = ['system', 'user'];
+
+export interface PassResult {
+  /** The locations that placed widgets show a forecast for. Empty if the screen was off. */
+  readonly weatherLocationIds: readonly string[];
+  readonly isWeatherDue: boolean;
+}
+
+/** One refresh without the network: publishes the due widgets and applies the plan. Calls must not overlap. */
+export interface RefreshPass {
+  /** Never rejects. */
+  run(request: RefreshRequest): Promise<PassResult>;
+  getWidgets(): readonly PlacedWidget[];
+  /** Why the last pass was incomplete, other than by the failure of one widget; null if it was complete. */
+  getError(): string | null;
+}
+
+const EMPTY_RESULT: PassResult = { weatherLocationIds: [], isWeatherDue: false };
+
+export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, activityLog: ActivityLog): RefreshPass {
+  const { services, repositories, snapshotReader, weatherUpdater } = runtime;
+  let widgets: readonly PlacedWidget[] = [];
+  let isReloadNeeded = true;
+  /** What arrived while the screen was off. */
+  let deferredRequest: RefreshRequest | null = null;
+  let appliedPlan: RefreshPlan | null = null;
+  let failure: { readonly message: string; readonly consecutiveCount: number } | null = null;
+
+  function recordFailure(error: unknown): void {
+    failure = { message: getErrorMessage(error), consecutiveCount: (failure?.consecutiveCount ?? 0) + 1 };
+    isReloadNeeded = true;
+  }
+
+  async function applyPlan(otherWorkAtMs: number | null): Promise<RefreshPlan> {
+    const { isSchedulerServiceEnabled } = await repositories.settings.read();
+    const plan = createRefreshPlan(widgets, otherWorkAtMs, isSchedulerServiceEnabled);
+    if (JSON.stringify(plan) !== JSON.stringify(appliedPlan)) {
+      await services.scheduler.applyPlan(plan);
+      appliedPlan = plan;
+    }
+    return plan;
+  }
+
+  /** A plan that is already due makes the scheduler call back at screen-on. */
+  async function deferUntilScreenOn(request: RefreshRequest): Promise<PassResult> {
+    if (!deferredRequest) await applyPlan(services.clock.getNowMs());
+    deferredRequest = mergeRequests(deferredRequest, request);
+    return EMPTY_RESULT;
+  }
+
+  async function reloadWidgets(forcedHostIds: readonly number[]): Promise<void> {
+    widgets = widgets.map(widget =>
+      forcedHostIds.includes(widget.hostWidget.hostId) ? { ...widget, publishedFrame: null } : widget,
+    );
+    await activityLog.load();
+    const result = await loadPlacedWidgets(runtime, widgets);
+    widgets = result.widgets;
+    if (result.errors.length > 0) {
+      recordFailure(result.errors[0]);
+    } else {
+      isReloadNeeded = false;
+    }
+  }
+
+  function getRetryTimeMs(): number | null {
+    return failure && getRetryAtMs(services.clock.getNowMs(), failure.consecutiveCount);
+  }
+
+  async function refresh({ reasons, forcedHostIds, isNetworkAllowed }: RefreshRequest): Promise<PassResult> {
+    if (reasons.some(reason => INVALIDATION_REASONS.includes(reason))) snapshotReader.invalidate();
+    if (isReloadNeeded || forcedHostIds.length > 0 || reasons.some(reason => RELOAD_REASONS.includes(reason))) {
+      await reloadWidgets(forcedHostIds);
+    }
+    const weatherLocationIds = [...new Set(widgets.flatMap(widget => widget.weatherLocationIds))];
+    weatherUpdater.cancelUnreferencedRequests(weatherLocationIds);
+
+    widgets = await refreshDueWidgets(runtime, activityLog, widgets, reasons);
+    if (!isReloadNeeded) failure = null;
+
+    const requestAtMs =
+      weatherLocationIds.length > 0 ? await weatherUpdater.getNextRequestAtMs(weatherLocationIds) : null;
+    const nowMs = services.clock.getNowMs();
+    const isWeatherDue = requestAtMs !== null && requestAtMs <= nowMs;
+    // If this task is about to send the request, the plan only covers the process ending before the response.
+    const weatherAtMs = isWeatherDue && isNetworkAllowed ? getNextMinuteMs(nowMs) : requestAtMs;
+    const plan = await applyPlan(getEarliestTimeMs([weatherAtMs, getRetryTimeMs()]));
+
+    const instanceIds = widgets.map(widget => widget.instance.id);
+    // The counts are informational: failing to store them is no reason to refresh again.
+    await activityLog.save(instanceIds, plan.hasMinuteUpdates).catch(() => {});
+    return { weatherLocationIds, isWeatherDue };
+  }
+
+  async function scheduleRetry(): Promise<void> {
+    const retryAtMs = getRetryTimeMs();
+    widgets = widgets.map(widget => ({ ...widget, nextChangeAtMs: retryAtMs }));
+    // If this fails too, the scheduler keeps the previous plan and retries it.
+    await applyPlan(retryAtMs).catch(() => {});
+  }
+
+  return {
+    async run(request) {
+      try {
+        if (!(await services.scheduler.isScreenOn())) return await deferUntilScreenOn(request);
+        const mergedRequest = mergeRequests(deferredRequest, request);
+        deferredRequest = null;
+        return await refresh({ ...mergedRequest, isNetworkAllowed: request.isNetworkAllowed });
+      } catch (error) {
+        recordFailure(error);
+        await scheduleRetry();
+        return EMPTY_RESULT;
+      }
+    },
+    getWidgets: () => widgets,
+    getError: () => failure?.message ?? null,
+  };
+}

@@ -1,0 +1,69 @@
+import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import { compileTemplate } from '../../engine/template/compileTemplate';
+import type { HostWidget } from '../../services/WidgetHost';
+import type { Runtime } from '../runtime';
+import { readTemplate } from '../templates/readTemplate';
+import { applyHostChanges } from './applyHostChanges';
+import type { PlacedWidget } from './placedWidget';
+import { reconcileInstances } from './reconcileInstances';
+
+type StorageRuntime = Pick<Runtime, 'services' | 'repositories'>;
+
+export interface PlacedWidgetsResult {
+  /** All are due. */
+  readonly widgets: PlacedWidget[];
+  /** The failures that left the result incomplete. */
+  readonly errors: unknown[];
+}
+
+/** Resolves to null, after publishing the placeholder, if the widget has no instance or no readable template. */
+async function loadPlacedWidget(
+  { services, repositories }: StorageRuntime,
+  hostWidget: HostWidget,
+  previousWidget: PlacedWidget | undefined,
+): Promise<PlacedWidget | null> {
+  const instance = (await repositories.instances.readAll()).find(({ hostId }) => hostId === hostWidget.hostId);
+  const template = instance && (await readTemplate(repositories, instance.templateId));
+  if (!instance || !template) {
+    await services.widgetHost.publishPlaceholder(hostWidget.hostId);
+    return null;
+  }
+  const { dependencies } = compileTemplate(template);
+  const { locations } = await repositories.locations.read();
+  return {
+    hostWidget,
+    instance,
+    template,
+    dependencies,
+    weatherLocationIds: listUsedLocations(dependencies.weatherLocationReferences, locations).map(({ id }) => id),
+    nextChangeAtMs: 0,
+    publishedFrame: previousWidget?.instance.id === instance.id ? previousWidget.publishedFrame : null,
+    failureCount: 0,
+  };
+}
+
+/** Brings the instances up to date with the host, then reads the templates that are placed, and no others. */
+export async function loadPlacedWidgets(
+  runtime: StorageRuntime,
+  previousWidgets: readonly PlacedWidget[],
+): Promise<PlacedWidgetsResult> {
+  const result: PlacedWidgetsResult = { widgets: [], errors: [] };
+  try {
+    await applyHostChanges(runtime);
+    await reconcileInstances(runtime);
+  } catch (error) {
+    // The widgets that are already stored stay up to date while the disk is full.
+    result.errors.push(error);
+  }
+
+  for (const hostWidget of await runtime.services.widgetHost.listWidgets()) {
+    try {
+      const previousWidget = previousWidgets.find(widget => widget.hostWidget.hostId === hostWidget.hostId);
+      const widget = await loadPlacedWidget(runtime, hostWidget, previousWidget);
+      if (widget) result.widgets.push(widget);
+    } catch (error) {
+      result.errors.push(error);
+    }
+  }
+  return result;
+}

@@ -1,0 +1,32 @@
+import type { Scene } from '../../engine/layout/scene';
+import type { WidgetSchedule } from '../../engine/scheduling/createRefreshPlan';
+import type { HostWidget } from '../../services/WidgetHost';
+import type { Frame } from '../../types/frame';
+import type { Template } from '../../types/template';
+import type { WidgetInstance } from '../../types/widgetInstance';
+
+export interface PublishedVariant {
+  readonly scene: Scene;
+  /** The scene of the last full image, which patches refer to. */
+  readonly baseScene: Scene;
+}
+
+/** What the host displays for a widget. */
+export interface PublishedFrame {
+  readonly variants: readonly PublishedVariant[];
+  readonly density: number;
+  readonly backgroundTap: Frame['backgroundTap'];
+}
+
+/** A host widget with a design, and what the refresh task remembers about it while the process lives. */
+export interface PlacedWidget extends WidgetSchedule {
+  readonly hostWidget: HostWidget;
+  readonly instance: WidgetInstance;
+  readonly template: Template;
+  /** The saved locations whose forecast the template shows. */
+  readonly weatherLocationIds: readonly string[];
+  /** Null if the next frame must consist of full images. */
+  readonly publishedFrame: PublishedFrame | null;
+  /** The number of refreshes in a row that failed. */
+  readonly failureCount: number;
+}

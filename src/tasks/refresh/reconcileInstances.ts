@@ -1,0 +1,51 @@
+import type { HostWidget } from '../../services/WidgetHost';
+import type { WidgetInstance } from '../../types/widgetInstance';
+import type { Runtime } from '../runtime';
+import { removeDetachedInstance } from '../widgets/detachedInstances';
+
+type Repositories = Runtime['repositories'];
+
+// Both moves write the destination first, so that an interruption cannot lose the record.
+async function detachInstance(repositories: Repositories, instance: WidgetInstance): Promise<void> {
+  await repositories.hostRecords.update(records => ({
+    ...records,
+    detachedInstances: [instance, ...records.detachedInstances.filter(({ id }) => id !== instance.id)],
+  }));
+  await repositories.instances.remove(instance.id);
+}
+
+async function reattachInstance(repositories: Repositories, hostId: number): Promise<WidgetInstance | undefined> {
+  const { detachedInstances } = await repositories.hostRecords.read();
+  const instance = detachedInstances.find(candidate => candidate.hostId === hostId);
+  if (instance) {
+    await repositories.instances.write(instance);
+    await removeDetachedInstance(repositories, instance.id);
+  }
+  return instance;
+}
+
+function applyHostGeometry(instance: WidgetInstance, { surface, sizes }: HostWidget): WidgetInstance {
+  const { widthDp, heightDp } = sizes[0] ?? instance;
+  const isUnchanged = surface === instance.surface && widthDp === instance.widthDp && heightDp === instance.heightDp;
+  return isUnchanged ? instance : { ...instance, surface, widthDp, heightDp };
+}
+
+/** Makes the stored instances match the host's widgets: their presence, surface and size. */
+export async function reconcileInstances({
+  services,
+  repositories,
+}: Pick<Runtime, 'services' | 'repositories'>): Promise<void> {
+  // In the other order, a widget that is placed and assigned between the two reads would be detached.
+  const instances = await repositories.instances.readAll();
+  const hostWidgets = await services.widgetHost.listWidgets();
+
+  for (const instance of instances) {
+    if (!hostWidgets.some(({ hostId }) => hostId === instance.hostId)) await detachInstance(repositories, instance);
+  }
+  for (const hostWidget of hostWidgets) {
+    const instance =
+      instances.find(({ hostId }) => hostId === hostWidget.hostId) ??
+      (await reattachInstance(repositories, hostWidget.hostId));
+    if (instance) await repositories.instances.update(instance.id, stored => applyHostGeometry(stored, hostWidget));
+  }
+}

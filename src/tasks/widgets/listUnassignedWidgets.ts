@@ -1,0 +1,14 @@
+import type { HostWidget } from '../../services/WidgetHost';
+import type { Runtime } from '../runtime';
+
+/** The widgets that have no instance, and so show "Tap to choose a design". */
+export async function listUnassignedWidgets({
+  services,
+  repositories,
+}: Pick<Runtime, 'services' | 'repositories'>): Promise<HostWidget[]> {
+  const [hostWidgets, instances] = await Promise.all([
+    services.widgetHost.listWidgets(),
+    repositories.instances.readAll(),
+  ]);
+  return hostWidgets.filter(widget => !instances.some(instance => instance.hostId === widget.hostId));
+}

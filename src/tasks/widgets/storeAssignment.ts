@@ -1,0 +1,40 @@
+import { createId } from '../../utils/createId';
+import type { Runtime } from '../runtime';
+import { readTemplate } from '../templates/readTemplate';
+import { listDetachedWidgetInstances, removeDetachedInstance } from './detachedInstances';
+
+/**
+ * Creates or updates the instance of `hostId`. A new instance inherits the lock and tap action of a detached instance
+ * of the same template, and replaces it. Does nothing if the widget or the template no longer exists.
+ */
+export async function storeAssignment(
+  { services, repositories }: Pick<Runtime, 'services' | 'repositories'>,
+  hostId: number,
+  templateId: string,
+): Promise<void> {
+  const hostWidget = (await services.widgetHost.listWidgets()).find(widget => widget.hostId === hostId);
+  const template = await readTemplate(repositories, templateId);
+  if (!hostWidget || !template) return;
+
+  const instance = (await repositories.instances.readAll()).find(candidate => candidate.hostId === hostId);
+  if (instance) {
+    await repositories.instances.update(instance.id, stored => ({ ...stored, templateId }));
+    return;
+  }
+
+  const detachedInstances = await listDetachedWidgetInstances(repositories);
+  const predecessor = hostId > 0 ? detachedInstances.find(candidate => candidate.templateId === templateId) : undefined;
+  const { widthDp, heightDp } = hostWidget.sizes[0] ?? template;
+  await repositories.instances.write({
+    id: createId(),
+    hostId,
+    templateId,
+    widthDp,
+    heightDp,
+    surface: hostWidget.surface,
+    locked: predecessor?.locked ?? false,
+    tapAction: predecessor?.tapAction ?? null,
+    createdAt: new Date(services.clock.getNowMs()).toISOString(),
+  });
+  if (predecessor) await removeDetachedInstance(repositories, predecessor.id);
+}
