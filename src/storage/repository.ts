@@ -1,3 +1,4 @@
+import type { ZodType } from 'zod';
 import type { Unsubscribe } from '../types/subscription';
 
 /** One JSON file. */
@@ -19,4 +20,15 @@ export interface CollectionRepository<Item extends { readonly id: string }> {
   update(id: string, getNextItem: (item: Item) => Item): Promise<void>;
   remove(id: string): Promise<void>;
   subscribe(listener: () => void): Unsubscribe;
+}
+
+export interface DocumentDefinition<Value> {
+  readonly path: string;
+  readonly schema: ZodType<Value>;
+  readonly defaultValue: Value;
+}
+
+export interface CollectionDefinition<Item extends { readonly id: string }> {
+  readonly directory: string;
+  readonly schema: ZodType<Item>;
 }

@@ -1,9 +1,10 @@
 export type RootStackParamList = {
-  WidgetList: undefined;
+  /** With `hostId`, that locked widget's unlock prompt opens. */
+  WidgetList: { hostId?: number } | undefined;
   /** With `hostId`, the chosen template is assigned to that widget. */
   TemplatePicker: { hostId?: number; themeId?: string } | undefined;
   /** `templateId` is null for Blank. Without `hostId`, the template is edited without a widget. */
-  Editor: { templateId: string | null; hostId?: number };
+  Editor: { templateId: string | null; hostId?: number; shouldResumeDraft?: boolean };
   Locations: undefined;
   Settings: undefined;
   WeatherSettings: undefined;

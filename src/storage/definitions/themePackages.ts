@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import type { ThemePackage } from '../../types/themePackage';
+import type { CollectionDefinition } from '../repository';
+
+export const THEME_PACKAGE_COLLECTION: CollectionDefinition<ThemePackage> = {
+  directory: 'themes',
+  schema: z.object({ id: z.string(), name: z.string(), author: z.string() }),
+};

@@ -1,0 +1,5 @@
+export interface ThemePackage {
+  readonly id: string;
+  readonly name: string;
+  readonly author: string;
+}
