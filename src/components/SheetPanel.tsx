@@ -1,0 +1,54 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { COLORS, RADII, SPRINGS } from '../constants/theme';
+
+interface SheetPanelProps {
+  /** Called after the user has dragged the panel down. */
+  onClose: () => void;
+  /** Without it, the panel fits its content, which must then be a `BottomSheetScrollView`. */
+  height?: number | `${number}%`;
+  maxHeight?: number;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet without a scrim, positioned in its parent. It is open for as long as it is mounted.
+ * Only the handle drags it, so that sliders and colour pickers inside receive their gestures.
+ */
+export function SheetPanel({ onClose, height, maxHeight, children }: SheetPanelProps): ReactElement {
+  return (
+    <BottomSheet
+      snapPoints={height === undefined ? undefined : [height]}
+      enableDynamicSizing={height === undefined}
+      maxDynamicContentSize={maxHeight}
+      enablePanDownToClose
+      enableContentPanningGesture={false}
+      enableOverDrag={false}
+      onClose={onClose}
+      animationConfigs={SPRINGS.sheet}
+      // An accessible container would hide the controls inside it from TalkBack.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundStyle={styles.background}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={styles.handleIndicator}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopWidth: 1,
+    borderColor: COLORS.border,
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: COLORS.sheet,
+  },
+  handle: { paddingVertical: 12 },
+  handleIndicator: { width: 40, height: 4, backgroundColor: COLORS.track },
+});

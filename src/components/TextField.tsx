@@ -1,0 +1,98 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { COLORS, FONT_FAMILIES, RADII, SIZES, SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** The label is then read by TalkBack only. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  /** Shown below the field while there is no error. */
+  hint?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isMonospaced?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  icon,
+  trailing,
+  isMonospaced,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const message = error || hint;
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <AppText variant="label" color="textSecondary" aria-hidden>
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={20} color="textHint" />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={COLORS.textHint}
+          cursorColor={COLORS.accent}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, isMonospaced && styles.monospaced, style]}
+        />
+        {trailing}
+      </View>
+      {message ? (
+        <AppText variant="caption" color={error ? 'error' : 'textHint'} aria-live={error ? 'polite' : 'off'}>
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.smallGap },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.control,
+  },
+  focused: { borderColor: COLORS.accent },
+  invalid: { borderColor: COLORS.error },
+  icon: { paddingLeft: SPACING.cardPadding, marginRight: -4 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.cardPadding,
+    paddingVertical: SPACING.gap,
+    color: COLORS.textPrimary,
+    fontSize: 16,
+  },
+  monospaced: { fontFamily: FONT_FAMILIES.code, fontSize: 14 },
+});
