@@ -1,3 +1,5 @@
+import { GMAIL_PACKAGE_NAME } from '../../src/constants/gmail';
+import { MS_PER_MINUTE } from '../../src/engine/time/timeUnits';
 import type { DeviceDataSource } from '../../src/services/DeviceDataSource';
 import type { CalendarEvent, DataSource } from '../../src/types/snapshot';
 import type { DeviceState } from './deviceState';
@@ -13,8 +15,6 @@ export interface FakeDeviceDataSource extends DeviceDataSource {
   setFailure(source: DeviceSource, failure: ReadFailure | null): void;
 }
 
-const MINUTE_MS = 60_000;
-
 function getBootTimeMs({ nowUtc, system }: DeviceState): number {
   return Date.parse(nowUtc) - (system?.uptimeMs ?? 0);
 }
@@ -25,7 +25,14 @@ function toCalendarEvent(event: NonNullable<DeviceState['calendarEvents']>[numbe
 }
 
 function getNotifiedValues({ nowUtc, battery, timeZone, locale, is24Hour, isDarkMode }: DeviceState): string {
-  return JSON.stringify([Math.floor(Date.parse(nowUtc) / MINUTE_MS), battery, timeZone, locale, is24Hour, isDarkMode]);
+  return JSON.stringify([
+    Math.floor(Date.parse(nowUtc) / MS_PER_MINUTE),
+    battery,
+    timeZone,
+    locale,
+    is24Hour,
+    isDarkMode,
+  ]);
 }
 
 export function createFakeDeviceDataSource(device: ObservableState<DeviceState>): FakeDeviceDataSource {
@@ -111,7 +118,11 @@ export function createFakeDeviceDataSource(device: ObservableState<DeviceState>)
     },
     listGmailLabels: address =>
       readSource('mail', state => state.gmailAccounts?.find(account => account.address === address)?.labels ?? null),
-    listMailApps: async () => (device.get().mailApps ?? []).map(({ packageName, label }) => ({ packageName, label })),
+    async listMailApps() {
+      const { gmailAccounts, mailApps = [] } = device.get();
+      const apps = mailApps.map(({ packageName, label }) => ({ packageName, label }));
+      return gmailAccounts ? [{ packageName: GMAIL_PACKAGE_NAME, label: 'Gmail' }, ...apps] : apps;
+    },
     readNotificationCount: packageName =>
       readSource('mail', state => state.mailApps?.find(app => app.packageName === packageName)?.notificationCount ?? 0),
     subscribe: listener =>

@@ -1,5 +1,6 @@
 import type { Permissions } from '../../src/services/Permissions';
 import type { PermissionId } from '../../src/types/permission';
+import { getEffectivePermission } from '../../src/utils/getEffectivePermission';
 import type { DeviceState } from './deviceState';
 import type { ObservableState } from './observableState';
 
@@ -10,21 +11,24 @@ export interface FakePermissions extends Permissions {
 
 export function createFakePermissions(device: ObservableState<DeviceState>): FakePermissions {
   const promptedPermissions: PermissionId[] = [];
-  const isGranted = async (permission: PermissionId): Promise<boolean> =>
-    !device.get().deniedPermissions.includes(permission);
+
+  function findDeniedPermission(permission: PermissionId): PermissionId | undefined {
+    const { deniedPermissions, flavor } = device.get();
+    return deniedPermissions.find(denied => denied === getEffectivePermission(permission, flavor));
+  }
 
   return {
     promptedPermissions,
-    isGranted,
+    isGranted: async permission => !findDeniedPermission(permission),
     async requestPermission(permission) {
+      const deniedPermission = findDeniedPermission(permission);
+      if (!deniedPermission) return true;
+
+      promptedPermissions.push(deniedPermission);
       const { deniedPermissions, permissionAnswer } = device.get();
-      if (deniedPermissions.includes(permission)) {
-        promptedPermissions.push(permission);
-        if (permissionAnswer === 'allow') {
-          device.update({ deniedPermissions: deniedPermissions.filter(denied => denied !== permission) });
-        }
-      }
-      return isGranted(permission);
+      if (permissionAnswer === 'deny') return false;
+      device.update({ deniedPermissions: deniedPermissions.filter(denied => denied !== deniedPermission) });
+      return true;
     },
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MS_PER_MINUTE } from '../../src/engine/time/timeUnits';
+import { weatherCacheSchema } from '../../src/storage/definitions/weather';
 import { PERMISSION_IDS } from '../../src/types/permission';
-import type { WeatherCache } from '../../src/types/weather';
 
 const instantSchema = z.iso.datetime();
 const countSchema = z.int().nonnegative();
@@ -108,7 +109,7 @@ export const deviceStateSchema = z.strictObject({
   locations: z.array(locationSchema).default([]),
   /** Field sources of `{var.*}`, evaluated in order. */
   variables: z.record(z.string(), z.string()).default({}),
-  weatherCaches: z.array(z.custom<WeatherCache>()).default([]),
+  weatherCaches: z.array(weatherCacheSchema).default([]),
   weatherResponses: z.array(weatherResponseSchema).default([]),
 });
 
@@ -116,7 +117,6 @@ export type DeviceState = z.output<typeof deviceStateSchema>;
 
 const MB = 1_000_000;
 const GB = 1000 * MB;
-const MINUTE_MS = 60_000;
 
 function createTraffic(mobileMb: number, wifiMb: number): NonNullable<DeviceState['traffic']>['today'] {
   const splitTotal = (totalMb: number): { received: number; sent: number } => ({
@@ -131,9 +131,9 @@ export const EXAMPLE_DEVICE_STATE: DeviceState = deviceStateSchema.parse({
   timeZone: 'Europe/London',
   locale: 'en-GB',
   isDarkMode: true,
-  battery: { percent: 72, isCharging: false, temperatureC: 31.2, voltageV: 4.02, remainingMs: 545 * MINUTE_MS },
+  battery: { percent: 72, isCharging: false, temperatureC: 31.2, voltageV: 4.02, remainingMs: 545 * MS_PER_MINUTE },
   system: {
-    uptimeMs: 4572 * MINUTE_MS,
+    uptimeMs: 4572 * MS_PER_MINUTE,
     nextAlarmUtc: '2027-01-11T06:45:00Z',
     storageFreeBytes: 46 * GB,
     storageTotalBytes: 128 * GB,

@@ -1,3 +1,4 @@
+import type { BuildFlavor } from '../types/permission';
 import type {
   BatteryReading,
   CalendarEvent,
@@ -16,8 +17,7 @@ export interface BuildConfiguration {
   readonly weatherContact: string;
   readonly adUnitId: string;
   readonly appVersion: string;
-  /** `direct` reads the call log and the SMS provider; `play` counts notifications instead. */
-  readonly flavor: 'play' | 'direct';
+  readonly flavor: BuildFlavor;
 }
 
 /** The end is exclusive. */

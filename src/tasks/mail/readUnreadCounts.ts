@@ -1,0 +1,38 @@
+import type { Services } from '../../services/Services';
+import type { MailAccount } from '../../types/mail';
+import type { PermissionId } from '../../types/permission';
+import type { MailReading } from '../../types/snapshot';
+
+/** An app account has no labels, so its one count is stored under this id. */
+export const APP_LABEL_ID = 'label1';
+
+export function getAccountPermission(account: MailAccount): PermissionId {
+  return account.type === 'gmail' ? 'mail' : 'notificationAccess';
+}
+
+/** A failed or forbidden read gives null for that account's labels only. */
+async function readAccountCounts(services: Services, account: MailAccount): Promise<MailReading[string]> {
+  const { deviceData, permissions } = services;
+  const isGranted = await permissions.isGranted(getAccountPermission(account));
+
+  if (account.type === 'app') {
+    const count = isGranted ? await deviceData.readNotificationCount(account.packageName).catch(() => null) : null;
+    return { [APP_LABEL_ID]: count };
+  }
+  const gmailLabels = isGranted ? await deviceData.listGmailLabels(account.address).catch(() => null) : null;
+  return Object.fromEntries(
+    account.labels
+      .filter(label => label.isSelected)
+      .map(label => [label.id, gmailLabels?.find(({ key }) => key === label.key)?.unreadCount ?? null]),
+  );
+}
+
+/** Resolves to null if `accounts` is empty. */
+export async function readUnreadCounts(
+  services: Services,
+  accounts: readonly MailAccount[],
+): Promise<MailReading | null> {
+  if (accounts.length === 0) return null;
+  const entries = accounts.map(async account => [account.id, await readAccountCounts(services, account)] as const);
+  return Object.fromEntries(await Promise.all(entries));
+}

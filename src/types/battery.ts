@@ -1,0 +1,5 @@
+export interface BatterySample {
+  readonly timeMs: number;
+  readonly percent: number;
+  readonly isCharging: boolean;
+}
