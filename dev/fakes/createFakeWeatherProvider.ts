@@ -4,6 +4,7 @@ import type { ForecastFailure, ForecastResult, WeatherProvider } from '../../src
 import type { Coordinates } from '../../src/types/location';
 import type { WeatherProviderId } from '../../src/types/weather';
 import type { HourlyWeather, WeatherFailureCause } from '../../src/types/weatherRequest';
+import { hasOpenWeatherMapKeyFormat } from '../../src/utils/openWeatherMapKey';
 import type { DeviceState } from './deviceState';
 import type { ObservableState } from './observableState';
 
@@ -20,8 +21,6 @@ const SKIES = [
   { code: 803, precipPct: 20 },
 ] as const;
 const SNOW_CODE = 600;
-/** The fake accepts any key of the real format. */
-const API_KEY_PATTERN = /^[0-9a-f]{32}$/i;
 
 export interface RecordedWeatherRequest {
   readonly locationId: string;
@@ -87,7 +86,7 @@ export function createFakeWeatherProvider(
       if (failure !== null) {
         return createFailure(failure);
       }
-      if (providerId === 'owm' && !API_KEY_PATTERN.test(apiKey)) {
+      if (providerId === 'owm' && !hasOpenWeatherMapKeyFormat(apiKey)) {
         return createFailure('keyRefused');
       }
       const steps = Array.from({ length: STEP_COUNT }, (_, index) =>

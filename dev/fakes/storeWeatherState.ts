@@ -1,14 +1,12 @@
 import { createWeatherProviders } from '../../src/adapters/weather/createWeatherProviders';
 import type { Fetch } from '../../src/adapters/weather/transport';
-import type { Runtime } from '../../src/tasks/runtime';
+import type { Repositories } from '../../src/storage/createRepositories';
 import type { Location } from '../../src/types/location';
 import type { WeatherCache } from '../../src/types/weather';
 import type { DeviceState } from './deviceState';
 
-type Repositories = Pick<Runtime['repositories'], 'locations' | 'weather'>;
-
 /** Answers with the body listed for the URL's path, and with 401 for any other path. */
-export function createFetchFromBodies(bodiesByPath: Readonly<Record<string, unknown>>): Fetch {
+function createFetchFromBodies(bodiesByPath: Readonly<Record<string, unknown>>): Fetch {
   return async url => {
     const body = bodiesByPath[new URL(url).pathname];
     return body === undefined ? new Response(null, { status: 401 }) : new Response(JSON.stringify(body));

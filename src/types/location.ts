@@ -13,6 +13,9 @@ export interface Location extends Coordinates {
   readonly isCurrent: boolean;
 }
 
+/** A location before it is saved. */
+export type NewLocation = Omit<Location, 'id' | 'isCurrent'>;
+
 /** The outcome of the last attempt to read the device's position. */
 export interface PositionAttempt {
   readonly status: 'located' | 'off' | 'timeout';

@@ -64,6 +64,8 @@ export interface WeatherStatus {
   readonly locationId: string;
   /** Null if nothing is cached. */
   readonly fetchedAtMs: number | null;
+  /** Null if no request has been made with the present settings. */
+  readonly requestedAtMs: number | null;
   /** Null if no request can succeed until the settings change. */
   readonly nextRequestAtMs: number | null;
   /** Why the last request with the present settings failed; null if it succeeded or none was made. */

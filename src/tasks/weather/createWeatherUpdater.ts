@@ -121,6 +121,7 @@ export function createWeatherUpdater({
           return {
             locationId: location.id,
             fetchedAtMs: record?.cache ? Date.parse(record.cache.fetchedAt) : null,
+            requestedAtMs: lastRequest?.requestedAtMs ?? null,
             nextRequestAtMs: getRequestDueAtMs(lastRequest, settings, services.clock.getNowMs(), false),
             failureCause: lastRequest?.failure?.cause ?? null,
           };

@@ -1,16 +1,14 @@
-import { resolveLocationReference } from '../../engine/variables/locationReferences';
+import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import type { Repositories } from '../../storage/createRepositories';
 import type { WeatherCache } from '../../types/weather';
-import type { Runtime } from '../runtime';
 
 /** Reads only the records of the locations that `locationReferences` resolve to. Never sends a request. */
 export async function readWeatherCaches(
-  repositories: Pick<Runtime['repositories'], 'locations' | 'weather'>,
+  repositories: Pick<Repositories, 'locations' | 'weather'>,
   locationReferences: ReadonlySet<string>,
 ): Promise<WeatherCache[]> {
   const { locations } = await repositories.locations.read();
-  const locationIds = new Set(
-    [...locationReferences].flatMap(reference => resolveLocationReference(reference, locations)?.id ?? []),
-  );
-  const records = await Promise.all([...locationIds].map(locationId => repositories.weather.read(locationId)));
+  const usedLocations = listUsedLocations(locationReferences, locations);
+  const records = await Promise.all(usedLocations.map(location => repositories.weather.read(location.id)));
   return records.flatMap(record => record?.cache ?? []);
 }
