@@ -81,7 +81,8 @@ export interface ImageReference {
 
 export interface ImageFigure {
   readonly type: 'image';
-  readonly image: ImageReference;
+  /** Null draws a placeholder, as does a file that is missing or invalid. */
+  readonly image: ImageReference | null;
   readonly fit: 'cover' | 'contain';
   readonly cornerRadius: number;
 }
@@ -101,6 +102,21 @@ export interface DrawCommand {
   readonly opacity: number;
   readonly shadow: DropShadow | null;
   readonly clips: readonly Box[];
+  /** How far the figures can extend beyond the box. */
+  readonly overhang: number;
   /** In widget dp. Contains every pixel that the command can change. */
   readonly bounds: Rectangle;
+}
+
+/** A shadow's `blur` is twice the Gaussian's standard deviation, as in CSS. */
+export const SIGMA_PER_BLUR = 0.5;
+const SHADOW_EXTENT_SIGMAS = 3;
+
+/** Returns how far a command's figures and their shadow can extend beyond its box. */
+export function getCommandMargin(overhang: number, shadow: DropShadow | null): number {
+  if (shadow === null) {
+    return overhang;
+  }
+  const offset = Math.max(Math.abs(shadow.x), Math.abs(shadow.y));
+  return overhang + offset + shadow.blur * SIGMA_PER_BLUR * SHADOW_EXTENT_SIGMAS;
 }

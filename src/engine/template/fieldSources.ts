@@ -10,6 +10,8 @@ export interface FieldSite {
   readonly layer: Layer | null;
   /** Null for a formula variable. */
   readonly property: PropertyDefinition | null;
+  /** Null for a property. */
+  readonly variable: TemplateVariable | null;
 }
 
 type SourceTransform = (source: string, site: FieldSite) => string;
@@ -23,7 +25,7 @@ function mapVariableSources(
     if (variable.type !== 'formula' || typeof variable.value !== 'string') {
       return variable;
     }
-    const value = transformSource(variable.value, { layer, property: null });
+    const value = transformSource(variable.value, { layer, property: null, variable });
     return value === variable.value ? variable : { ...variable, value };
   });
   return result.every((variable, index) => variable === variables[index]) ? variables : result;
@@ -34,7 +36,7 @@ function mapLayerSources(layer: Layer, transformSource: SourceTransform): Layer 
   for (const property of LAYER_PROPERTIES[layer.kind]) {
     const source = getPropertyValue(layer, property);
     if (typeof source === 'string' && isFieldProperty(property)) {
-      const nextSource = transformSource(source, { layer, property });
+      const nextSource = transformSource(source, { layer, property, variable: null });
       result = nextSource === source ? result : setPropertyValue(result, property, nextSource);
     }
   }

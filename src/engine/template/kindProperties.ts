@@ -45,6 +45,7 @@ function declareProgressNumber(key: string, label: string, defaultValue: number)
   return {
     ...declareBoundedNumber(key, label, 'content', defaultValue, { min: 0, max: 100, step: 1 }),
     bounds: UNBOUNDED,
+    isNullable: true,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Layer } from '../../types/layer';
+import type { FieldType } from '../expression/types';
 
 /** The tab of the properties sheet. `content` is titled with the layer kind's label. */
 export type PropertySection = 'content' | 'style' | 'position';
@@ -32,6 +33,8 @@ export interface NumberProperty extends PropertyBase<'number', number> {
   readonly unit?: 'dp' | 'degrees' | 'fraction';
   /** What 0 means, if it is a special value. */
   readonly zeroLabel?: string;
+  /** If true, a null result stays null instead of becoming the default. */
+  readonly isNullable?: boolean;
 }
 
 export interface TextProperty extends PropertyBase<'text', string> {
@@ -70,4 +73,18 @@ export const IDENTIFIER_PATTERN = /^[A-Za-z_][A-Za-z0-9_]*$/;
 /** Whether the property accepts expression source. */
 export function isFieldProperty(property: PropertyDeclaration): boolean {
   return property.type !== 'enum' && property.type !== 'identifier';
+}
+
+/** How the property's source is compiled. */
+export function getFieldType(property: PropertyDeclaration): FieldType {
+  switch (property.type) {
+    case 'number':
+    case 'color':
+    case 'condition':
+      return property.type;
+    case 'boolean':
+      return 'condition';
+    default:
+      return 'text';
+  }
 }

@@ -1,0 +1,113 @@
+import type { TextProps } from '../../types/layer';
+import type { TextValues } from '../template/resolvedLayer';
+import type { Fill, TextBlock } from './drawCommand';
+import type { LayerContent, MeasureText, TextMetrics } from './layerContent';
+
+export type TextSpecification = Pick<TextValues, keyof TextProps>;
+
+interface FittedText {
+  readonly block: TextBlock;
+  readonly metrics: TextMetrics;
+  readonly fontSize: number;
+}
+
+/** Every font's baseline is placed as if its capitals had this height, centred in the line. */
+const CAP_HEIGHT_EM = 0.7;
+/** How far a glyph may extend from the middle of its line. Drawing is clipped there. */
+const MAX_GLYPH_EXTENT_EM = 1.1;
+const MIN_OVERHANG_EM = 0.5;
+/** Extra paragraph width, so that rounding cannot wrap a line that fits. */
+export const WRAP_TOLERANCE_EM = 0.02;
+const MIN_SHRINK_SCALE = 0.4;
+const SHRINK_SEARCH_STEP_COUNT = 6;
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+function applyTextCase(text: string, textCase: TextProps['textCase']): string {
+  switch (textCase) {
+    case 'none':
+      return text;
+    case 'upper':
+      return text.toUpperCase();
+    case 'lower':
+      return text.toLowerCase();
+    case 'title':
+      return text.toLowerCase().replace(/(^|[\s("“-])[^\s("“-]/g, wordStart => wordStart.toUpperCase());
+  }
+}
+
+function wrapText(block: TextBlock, width: number, fontSize: number, measureText: MeasureText): FittedText {
+  const wrappedBlock = { ...block, maxWidthEm: width / fontSize };
+  return { block: wrappedBlock, metrics: measureText(wrappedBlock), fontSize };
+}
+
+/** Finds the largest size at which the text fits in `maxLines`, or else in its own lines, without breaking a word. */
+function shrinkText(natural: FittedText, width: number, measureText: MeasureText): FittedText {
+  const block = { ...natural.block, maxLines: natural.block.maxLines || natural.metrics.lineCount };
+  const minSize = natural.fontSize * MIN_SHRINK_SCALE;
+  const unwrappedSize = width / natural.metrics.widthEm;
+  if (block.maxLines <= natural.metrics.lineCount) {
+    return unwrappedSize >= minSize
+      ? { ...natural, fontSize: unwrappedSize }
+      : wrapText(block, width, minSize, measureText);
+  }
+
+  const wordFitSize = width / (natural.metrics.longestWordEm + WRAP_TOLERANCE_EM);
+  let upperSize = Math.max(minSize, Math.min(natural.fontSize, wordFitSize));
+  const largest = wrapText(block, width, upperSize, measureText);
+  if (largest.metrics.lineCount <= block.maxLines) {
+    return largest;
+  }
+  let best = wrapText(block, width, minSize, measureText);
+  for (let step = 0; step < SHRINK_SEARCH_STEP_COUNT; step++) {
+    const candidate = wrapText(block, width, (best.fontSize + upperSize) / 2, measureText);
+    if (candidate.metrics.lineCount <= block.maxLines) {
+      best = candidate;
+    } else {
+      upperSize = candidate.fontSize;
+    }
+  }
+  return best;
+}
+
+function fitText(values: TextSpecification, text: string, measureText: MeasureText): FittedText {
+  const block: TextBlock = {
+    text,
+    fontId: values.font,
+    weight: Math.round(values.weight / 100) * 100,
+    letterSpacingEm: values.letterSpacing / values.size,
+    lineHeight: values.lineHeight,
+    maxLines: Math.round(values.maxLines),
+    maxWidthEm: 0,
+  };
+  const natural = { block, metrics: measureText(block), fontSize: values.size };
+  if (values.width === 0 || natural.metrics.widthEm * values.size <= values.width) {
+    return natural;
+  }
+  return values.overflow === 'shrink'
+    ? shrinkText(natural, values.width, measureText)
+    : wrapText(block, values.width, values.size, measureText);
+}
+
+export function layoutText(values: TextSpecification, fill: Fill, measureText: MeasureText): LayerContent {
+  const text = applyTextCase(values.text, values.textCase);
+  if (text === '' || values.size < 1) {
+    return { width: values.width, height: values.size * values.lineHeight, figures: [], summary: text };
+  }
+
+  const { block, metrics, fontSize } = fitText(values, text, measureText);
+  const lineCount = Math.min(metrics.lineCount, block.maxLines || Infinity);
+  const width = values.width || metrics.widthEm * fontSize;
+  const paragraphWidthEm = block.maxWidthEm || metrics.widthEm + WRAP_TOLERANCE_EM;
+  const baselineEm = (block.lineHeight + CAP_HEIGHT_EM) / 2;
+  const left = (width - paragraphWidthEm * fontSize) * ALIGNMENT_FRACTIONS[values.alignment];
+  const top = (baselineEm - metrics.baselineEm) * fontSize;
+  return {
+    width,
+    height: lineCount * block.lineHeight * fontSize,
+    figures: [{ type: 'text', block, fontSize, alignment: values.alignment, left, top, paragraphWidthEm, fill }],
+    summary: text,
+    baseline: baselineEm * fontSize,
+    overhang: Math.max(MIN_OVERHANG_EM, MAX_GLYPH_EXTENT_EM - block.lineHeight / 2) * fontSize,
+    isTextClipped: lineCount < metrics.lineCount,
+  };
+}

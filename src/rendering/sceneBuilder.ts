@@ -1,0 +1,96 @@
+import type { LayoutEnvironment } from '../engine/layout/layerContent';
+import { layoutLayers } from '../engine/layout/layoutLayers';
+import type { Scene } from '../engine/layout/scene';
+import { evaluateTemplate, type ResolvedTemplate } from '../engine/template/evaluateTemplate';
+import type { WidgetSize } from '../types/geometry';
+import type { Snapshot } from '../types/snapshot';
+import type { Template } from '../types/template';
+import type { AssetCache } from './assetCache';
+import type { AssetCatalog } from './assetCatalog';
+import type { DrawingResources } from './paints';
+import { attachAssetState, type SceneWithFiles } from './sceneAssets';
+import type { Skia } from './skiaTypes';
+import { createTypesetter } from './typesetter';
+
+/** Builds scenes, each from the previous one of the same template id and size. */
+export interface SceneBuilder {
+  buildScene(template: Template, snapshot: Snapshot, size: WidgetSize): SceneWithFiles;
+  getResources(): DrawingResources;
+  /** Discards text measurements and layouts. Call after the catalog or the content of the asset cache changes. */
+  resetLayouts(): void;
+  releaseBuilds(scenesToKeep: ReadonlySet<Scene>): void;
+}
+
+interface Build {
+  readonly resolved: ResolvedTemplate;
+  readonly environment: LayoutEnvironment;
+  readonly result: SceneWithFiles;
+}
+
+interface LayoutState {
+  readonly resources: DrawingResources;
+  readonly northern: LayoutEnvironment;
+  readonly southern: LayoutEnvironment;
+}
+
+/** Ten widgets in two orientations, and their previews. */
+const MAX_BUILD_COUNT = 40;
+
+export function createSceneBuilder(skia: Skia, assetCache: AssetCache, getCatalog: () => AssetCatalog): SceneBuilder {
+  /** Least recently used first. */
+  const builds = new Map<string, Build>();
+  let layoutState: LayoutState | null = null;
+
+  function getLayoutState(): LayoutState {
+    if (!layoutState) {
+      const catalog = getCatalog();
+      const typesetter = createTypesetter(skia, catalog, assetCache);
+      const shared = { measureText: typesetter.measureText, findIconSet: catalog.findIconSet };
+      layoutState = {
+        resources: { skia, assetCache, typesetter },
+        northern: { ...shared, isSouthernHemisphere: false },
+        southern: { ...shared, isSouthernHemisphere: true },
+      };
+    }
+    return layoutState;
+  }
+
+  function storeBuild(key: string, build: Build): void {
+    builds.delete(key);
+    builds.set(key, build);
+    if (builds.size > MAX_BUILD_COUNT) {
+      builds.delete(builds.keys().next().value as string);
+    }
+  }
+
+  return {
+    buildScene(template, snapshot, size) {
+      const key = `${size.widthDp} ${size.heightDp} ${template.id}`;
+      const previous = builds.get(key);
+      const resolved = evaluateTemplate(template, snapshot, size, previous?.resolved);
+      const { northern, southern } = getLayoutState();
+      const environment = (snapshot.locations[0]?.lat ?? 0) < 0 ? southern : northern;
+      const isUnchanged =
+        previous?.environment === environment &&
+        previous.resolved.compiled === resolved.compiled &&
+        previous.resolved.layers === resolved.layers;
+      const result = isUnchanged
+        ? previous.result
+        : attachAssetState(layoutLayers(resolved, size, environment), getCatalog(), assetCache);
+      storeBuild(key, { resolved, environment, result });
+      return result;
+    },
+    getResources: () => getLayoutState().resources,
+    resetLayouts() {
+      layoutState?.resources.typesetter.dispose();
+      layoutState = null;
+    },
+    releaseBuilds(scenesToKeep) {
+      for (const [key, build] of builds) {
+        if (!scenesToKeep.has(build.result.scene)) {
+          builds.delete(key);
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,22 @@
+/** Compares plain data: primitives, arrays, plain objects and maps. Shared references are not traversed. */
+export function isDeepEqual(first: unknown, second: unknown): boolean {
+  if (first === second) {
+    return true;
+  }
+  if (typeof first !== 'object' || typeof second !== 'object' || first === null || second === null) {
+    return false;
+  }
+  if (first instanceof Map && second instanceof Map) {
+    return isDeepEqual([...first], [...second]);
+  }
+  const keys = Object.keys(first);
+  if (keys.length !== Object.keys(second).length) {
+    return false;
+  }
+  for (const key of keys) {
+    if (!isDeepEqual((first as Record<string, unknown>)[key], (second as Record<string, unknown>)[key])) {
+      return false;
+    }
+  }
+  return true;
+}
