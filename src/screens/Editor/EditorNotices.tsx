@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { PermissionChips } from '../../components/PermissionChips';
+import { SPACING } from '../../constants/theme';
+import type { MissingAsset } from '../../engine/layout/scene';
+import { useEditorPreview } from '../../hooks/editor/useEditorPreview';
+import { useLayerCommands } from '../../hooks/editor/useLayerCommands';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+const MISSING_ASSET_TEXTS: Readonly<Record<MissingAsset['type'], { label: string; describe(id: string): string }>> = {
+  font: {
+    label: 'Font missing',
+    describe: id => `The font “${id}” is missing or damaged, so the system font stands in.`,
+  },
+  bitmap: {
+    label: 'Picture missing',
+    describe: () => 'The picture is missing or damaged, so a placeholder stands in.',
+  },
+  iconSet: {
+    label: 'Icon set missing',
+    describe: id => `The icon set “${id}” is missing, so the default set stands in.`,
+  },
+  icon: { label: 'Icon missing', describe: id => `There is no icon called “${id}”, so a placeholder stands in.` },
+};
+
+/** What the canvas cannot show as the widget will, each with its remedy. It takes no space while all is well. */
+export function EditorNotices(): ReactElement {
+  const navigation = useAppNavigation();
+  const { openProperties } = useLayerCommands();
+  const { scene, dependencies, exampleSources } = useEditorPreview();
+  const [explainedAsset, setExplainedAsset] = useState<MissingAsset | null>(null);
+  const [isExampleExplained, setIsExampleExplained] = useState(false);
+  const missingAssets = scene.missingAssets.filter(
+    (asset, index, assets) => assets.findIndex(other => other.type === asset.type) === index,
+  );
+
+  const handleOpenLayer = ({ layerId }: MissingAsset): void => {
+    setExplainedAsset(null);
+    openProperties(layerId);
+  };
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.chips}
+      >
+        <PermissionChips permissions={dependencies.permissions} style={styles.permissions} />
+        {exampleSources.has('locations') && (
+          <Chip
+            label="Add a place"
+            icon="map-marker-plus-outline"
+            variant="warning"
+            onPress={() => navigation.navigate('Locations')}
+          />
+        )}
+        {missingAssets.map(asset => (
+          <Chip
+            key={asset.type}
+            label={MISSING_ASSET_TEXTS[asset.type].label}
+            icon="alert-outline"
+            variant="warning"
+            onPress={() => setExplainedAsset(asset)}
+          />
+        ))}
+        {exampleSources.size > 0 && (
+          <Chip
+            label="Example data"
+            icon="information-outline"
+            iconColor="liveValue"
+            onPress={() => setIsExampleExplained(true)}
+          />
+        )}
+      </ScrollView>
+      {explainedAsset && (
+        <ConfirmSheet
+          title={MISSING_ASSET_TEXTS[explainedAsset.type].label}
+          message={MISSING_ASSET_TEXTS[explainedAsset.type].describe(explainedAsset.id)}
+          choices={[{ label: 'Choose another', onPress: () => handleOpenLayer(explainedAsset) }]}
+          cancelLabel="Not now"
+          onClose={() => setExplainedAsset(null)}
+        />
+      )}
+      {isExampleExplained && (
+        <ConfirmSheet
+          title="Example data"
+          message={
+            'Some values aren’t available yet, so the editor shows examples. Your widget only ever shows real values: ' +
+            'weather arrives once the design is saved on your home screen, and anything else needs its permission or place.'
+          }
+          cancelLabel="Done"
+          onClose={() => setIsExampleExplained(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The offset moves the chips towards the tabs without giving an empty row any height.
+  row: { flexGrow: 0, flexShrink: 0, top: 6 },
+  chips: { columnGap: SPACING.smallGap, paddingHorizontal: SPACING.gutter },
+  permissions: { flexWrap: 'nowrap' },
+});

@@ -1,0 +1,119 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { SIZES, SPACING } from '../../../constants/theme';
+import { listLayerRows } from '../../../engine/editing/layerRows';
+import { useEditorPreview } from '../../../hooks/editor/useEditorPreview';
+import { useEditorSelector, useSelectedLayerId } from '../../../hooks/editor/useEditorState';
+import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
+import { describeLayerRows, type RowDescription } from './describeLayerRows';
+import { DraggedRowPreview } from './DraggedRowPreview';
+import { LayerListFooter } from './LayerListFooter';
+import { LayerListRow, type LayerRowHandlers } from './LayerListRow';
+import { useRowDrag } from './useRowDrag';
+
+/** The height of a row's two lines of text at a font scale of 1, and the space around them. */
+const ROW_TEXT_HEIGHT_DP = 39;
+const ROW_PADDING_DP = 12;
+/** In list heights. Unmounting the dragged row would cancel its gesture, so a scrolling drag keeps far more rows. */
+const WINDOW_SIZES = { normal: 5, scrollingDrag: 201 };
+
+interface LayerListProps {
+  /** Must keep its identity. */
+  onOpenMenu: (layerId: string) => void;
+}
+
+function toggleMember(members: ReadonlySet<string>, member: string): Set<string> {
+  const result = new Set(members);
+  if (!result.delete(member)) result.add(member);
+  return result;
+}
+
+export function LayerList({ onOpenMenu }: LayerListProps): ReactElement {
+  const layers = useEditorSelector(state => state.draft.template.layers);
+  const selectedLayerId = useSelectedLayerId();
+  const { scene } = useEditorPreview();
+  const { openProperties, toggleHidden } = useLayerCommands();
+  const paddingBottom = useBottomPadding({ hasToolbar: true });
+  const rowHeight = Math.max(
+    SIZES.row,
+    Math.ceil(ROW_TEXT_HEIGHT_DP * useWindowDimensions().fontScale) + ROW_PADDING_DP,
+  );
+  const listRef = useRef<FlatList<RowDescription>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [listHeight, setListHeight] = useState(Infinity);
+  const [collapsedIds, setCollapsedIds] = useState<ReadonlySet<string>>(new Set());
+
+  const rows = useMemo(() => listLayerRows(layers, collapsedIds), [layers, collapsedIds]);
+  const descriptions = useMemo(() => describeLayerRows(rows, scene), [rows, scene]);
+  const visibleHeight = Math.max(listHeight - paddingBottom, rowHeight);
+  const getScrollOffset = (): number => scrollOffsetRef.current;
+  const scrollTo = (offset: number): void => listRef.current?.scrollToOffset({ offset, animated: false });
+  const { draggedRow, updateDrag, endDrag } = useRowDrag({ rows, rowHeight, visibleHeight, getScrollOffset, scrollTo });
+  const draggedDescription = draggedRow && descriptions[draggedRow.index];
+
+  const scrollToLayer = useEffectEvent((layerId: string | null) => {
+    const top = rows.findIndex(row => row.layer.id === layerId) * rowHeight;
+    const offset = Math.min(Math.max(getScrollOffset(), top + rowHeight - visibleHeight), top);
+    if (top >= 0 && offset !== getScrollOffset()) scrollTo(offset);
+  });
+  useEffect(() => scrollToLayer(selectedLayerId), [selectedLayerId]);
+
+  const handleScroll = (event: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+  };
+
+  const handlers = useMemo<LayerRowHandlers>(
+    () => ({
+      onOpen: openProperties,
+      onOpenMenu,
+      onToggleHidden: toggleHidden,
+      onToggleExpanded: layerId => setCollapsedIds(ids => toggleMember(ids, layerId)),
+      onDrag: updateDrag,
+      onDragEnd: endDrag,
+    }),
+    [openProperties, onOpenMenu, toggleHidden, updateDrag, endDrag],
+  );
+
+  return (
+    <View style={styles.container} onLayout={event => setListHeight(event.nativeEvent.layout.height)}>
+      <FlatList
+        ref={listRef}
+        aria-label="Layers"
+        data={descriptions}
+        keyExtractor={description => description.layerId}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+        windowSize={draggedRow?.hasScrolled ? WINDOW_SIZES.scrollingDrag : WINDOW_SIZES.normal}
+        removeClippedSubviews={false}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListFooterComponent={LayerListFooter}
+        renderItem={({ item, index }) => (
+          <LayerListRow
+            {...item}
+            height={rowHeight}
+            isSelected={item.layerId === selectedLayerId}
+            isDimmed={index === draggedRow?.index}
+            handlers={handlers}
+          />
+        )}
+      />
+      {draggedDescription && (
+        <DraggedRowPreview description={draggedDescription} draggedRow={draggedRow} rowHeight={rowHeight} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  content: { paddingHorizontal: SPACING.gutter },
+});

@@ -1,0 +1,27 @@
+import type { MenuItem } from '../../../components/MenuSheet';
+import { createBitmapLayer, createDefaultLayer } from '../../../engine/editing/newLayers';
+import { LAYER_KIND_LABELS } from '../../../engine/template/layerProperties';
+import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
+import { useBitmapImport } from '../../../hooks/useBitmapImport';
+import { LAYER_KIND_ICONS } from './layerKindIcons';
+
+const ADDABLE_KINDS = ['text', 'shape', 'bitmap', 'icon', 'progress', 'series'] as const;
+
+/** One item per kind of layer, which adds it in front of the children of `parentId`. */
+export function useAddLayerItems(parentId: string | null, onChooseSeries: () => void): MenuItem[] {
+  const { addLayer } = useLayerCommands();
+  const { importBitmap } = useBitmapImport();
+
+  async function addLayerOfKind(kind: (typeof ADDABLE_KINDS)[number]): Promise<void> {
+    if (kind === 'series') return onChooseSeries();
+    if (kind !== 'bitmap') return addLayer(size => createDefaultLayer(kind, size), parentId);
+    const bitmap = await importBitmap();
+    if (bitmap) addLayer(size => createBitmapLayer(bitmap, size), parentId);
+  }
+
+  return ADDABLE_KINDS.map(kind => ({
+    label: LAYER_KIND_LABELS[kind],
+    icon: LAYER_KIND_ICONS[kind],
+    onPress: () => void addLayerOfKind(kind),
+  }));
+}

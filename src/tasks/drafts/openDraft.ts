@@ -1,0 +1,50 @@
+import { createBlankTemplate } from '../../engine/template/createBlankTemplate';
+import type { Draft, EditorTarget } from '../../types/draft';
+import type { WidgetSize } from '../../types/geometry';
+import type { Template } from '../../types/template';
+import { createId } from '../../utils/createId';
+import { convertCellsToDp } from '../../utils/gridSize';
+import type { Runtime } from '../runtime';
+import { readTemplate } from '../templates/readTemplate';
+import { getDraftId } from './storedDrafts';
+
+const DEFAULT_BLANK_SIZE: WidgetSize = { widthDp: convertCellsToDp(4), heightDp: convertCellsToDp(2) };
+
+export interface OpenedDraft {
+  /** Equals what is stored. */
+  readonly draft: Draft;
+  /** Unsaved changes that an earlier session left for this target. */
+  readonly recoveredDraft: Draft | null;
+  /** Null without a widget, and while the launcher has reported no size. */
+  readonly widgetSize: WidgetSize | null;
+}
+
+function createBlankFor(runtime: Runtime, widgetSize: WidgetSize | null): Template {
+  const { widthDp, heightDp } = widgetSize ?? DEFAULT_BLANK_SIZE;
+  const size = { widthDp: Math.round(widthDp), heightDp: Math.round(heightDp) };
+  return createBlankTemplate(createId(), size, runtime.services.clock.getNowMs());
+}
+
+/** Resolves to null if the template no longer exists and no draft of it is stored. */
+export async function openDraft(runtime: Runtime, target: EditorTarget): Promise<OpenedDraft | null> {
+  const { services, repositories } = runtime;
+  const [storedTemplate, storedDraft, hostWidgets, instances] = await Promise.all([
+    target.templateId === null ? null : readTemplate(repositories, target.templateId),
+    repositories.drafts.read(getDraftId(target)),
+    services.widgetHost.listWidgets(),
+    repositories.instances.readAll(),
+  ]);
+  if (target.templateId !== null && !storedTemplate && !storedDraft) return null;
+
+  const instance = instances.find(candidate => candidate.hostId === target.hostId);
+  const widgetSize = hostWidgets.find(widget => widget.hostId === target.hostId)?.sizes[0] ?? null;
+  return {
+    draft: {
+      template: storedTemplate ?? createBlankFor(runtime, widgetSize),
+      tapAction: instance?.tapAction ?? null,
+      locked: instance?.locked ?? false,
+    },
+    recoveredDraft: storedDraft?.draft ?? null,
+    widgetSize,
+  };
+}

@@ -1,0 +1,86 @@
+import type { Draft, EditorTarget } from '../../types/draft';
+import type { Template } from '../../types/template';
+import type { Runtime } from '../runtime';
+import { storeAssignment } from '../widgets/storeAssignment';
+import { readTemplate } from './readTemplate';
+
+/** What happens to a user template that other widgets show: `copy` leaves them as they are. */
+export type SaveScope = 'copy' | 'allWidgets';
+
+export interface SaveRequest {
+  readonly target: EditorTarget;
+  readonly draft: Draft;
+  /** The id of the copy, if one is made. Pass the same id after a failure, so that a retry makes no second copy. */
+  readonly copyId: string;
+  readonly scope?: SaveScope;
+}
+
+export type SaveResult =
+  | { readonly type: 'saved'; readonly template: Template }
+  /** Nothing was written. Repeat the request with a `scope`. */
+  | { readonly type: 'scopeRequired'; readonly otherWidgetCount: number };
+
+/** Ignores the fields that saving assigns. */
+function serializeContent({ name, category, widthDp, heightDp, scaleMode, variables, layers }: Template): string {
+  return JSON.stringify([name, category, widthDp, heightDp, scaleMode, variables, layers]);
+}
+
+async function createUserCopy({ repositories }: Runtime, template: Template, id: string): Promise<Template> {
+  const userTemplates = (await repositories.templates.readAll()).filter(other => other.source === 'user');
+  const usedNames = new Set(userTemplates.filter(other => other.id !== id).map(other => other.name));
+  let name = template.name;
+  for (let suffix = 2; usedNames.has(name); suffix += 1) name = `${template.name} ${suffix}`;
+  return { ...template, id, name };
+}
+
+async function writeTemplate(runtime: Runtime, { target, draft, copyId, scope }: SaveRequest): Promise<SaveResult> {
+  const { repositories, services } = runtime;
+  const original = target.templateId === null ? null : await readTemplate(repositories, target.templateId);
+  if (original && serializeContent(original) === serializeContent(draft.template)) {
+    return { type: 'saved', template: original };
+  }
+
+  const isOverwritable = original?.source === 'user';
+  if (isOverwritable && !scope) {
+    const instances = await repositories.instances.readAll();
+    const otherInstances = instances.filter(
+      ({ templateId, hostId }) => templateId === original.id && hostId !== target.hostId,
+    );
+    if (otherInstances.length > 0) return { type: 'scopeRequired', otherWidgetCount: otherInstances.length };
+  }
+
+  const editedTemplate: Template = {
+    ...draft.template,
+    name: draft.template.name.trim() || 'Untitled',
+    source: 'user',
+    themeId: null,
+    updatedAt: new Date(services.clock.getNowMs()).toISOString(),
+  };
+  const template =
+    isOverwritable && scope !== 'copy'
+      ? { ...editedTemplate, id: original.id }
+      : await createUserCopy(runtime, editedTemplate, copyId);
+  await repositories.templates.write(template);
+  return { type: 'saved', template };
+}
+
+async function writeInstance(runtime: Runtime, hostId: number, templateId: string, draft: Draft): Promise<void> {
+  await storeAssignment(runtime, hostId, templateId);
+  const { instances } = runtime.repositories;
+  const instance = (await instances.readAll()).find(candidate => candidate.hostId === hostId);
+  if (instance)
+    await instances.update(instance.id, stored => ({ ...stored, tapAction: draft.tapAction, locked: draft.locked }));
+}
+
+/**
+ * Writes the template, assigns it to the target's widget and refreshes the widgets. A changed sample or theme
+ * template becomes a user copy. Rejects if a write fails.
+ */
+export async function saveDraft(runtime: Runtime, request: SaveRequest): Promise<SaveResult> {
+  const result = await writeTemplate(runtime, request);
+  if (result.type !== 'saved') return result;
+  if (request.target.hostId !== null)
+    await writeInstance(runtime, request.target.hostId, result.template.id, request.draft);
+  await runtime.widgetRefresher.refreshAfterChange();
+  return result;
+}
