@@ -1,14 +1,13 @@
 import type { Scheduler, SchedulerStatus } from '../../src/services/Scheduler';
-import type { RefreshEvent, RefreshPlan, RefreshReason, RefreshRequest } from '../../src/types/refresh';
+import type { RefreshPlan, RefreshRequest } from '../../src/types/refresh';
 import type { DeviceState } from './deviceState';
 import { createObservableState, type ObservableState } from './observableState';
-import { createRefreshPolicy, getMinuteIndex, hasTrigger } from './refreshPolicy';
+import { createRefreshPolicy, getMinuteIndex, hasTrigger, type SchedulerEvent } from './refreshPolicy';
 
 type TaskHandler = (request: RefreshRequest) => Promise<void>;
-type SystemEvent = RefreshEvent | 'system';
 
 /** The values whose change Android reports as each event. */
-const EVENT_SELECTORS: readonly (readonly [SystemEvent, (device: DeviceState) => unknown])[] = [
+const EVENT_SELECTORS: readonly (readonly [SchedulerEvent, (device: DeviceState) => unknown])[] = [
   ['system', ({ timeZone, locale, is24Hour }) => [timeZone, locale, is24Hour]],
   ['appearance', ({ isDarkMode, palette }) => [isDarkMode, palette]],
   ['batteryDetail', ({ battery }) => [battery?.temperatureC, battery?.voltageV, battery?.remainingMs]],
@@ -34,12 +33,12 @@ export interface FakeScheduler extends Scheduler {
   /** Starts a task regardless of the plan, as the widget provider and the refresh tap do. */
   startTask(request: RefreshRequest): void;
   /** Starts a task if the plan has `event`: now, or at screen-on. */
-  sendEvent(event: SystemEvent): void;
+  sendEvent(event: SchedulerEvent): void;
   /** Resolves when no task is running. */
   waitUntilIdle(): Promise<void>;
 }
 
-function listEvents(device: DeviceState, previousDevice: DeviceState): SystemEvent[] {
+function listEvents(device: DeviceState, previousDevice: DeviceState): SchedulerEvent[] {
   const events = EVENT_SELECTORS.filter(
     ([, select]) => JSON.stringify(select(device)) !== JSON.stringify(select(previousDevice)),
   ).map(([event]) => event);
@@ -68,7 +67,7 @@ export function createFakeScheduler(device: ObservableState<DeviceState>): FakeS
   });
   const getNowMs = (): number => Date.parse(device.get().nowUtc);
   const isChangeDue = (): boolean => (state.get().plan.nextChangeAtMs ?? Infinity) <= getNowMs();
-  const policy = createRefreshPolicy(getNowMs());
+  const policy = createRefreshPolicy();
   const runningTasks = new Set<Promise<void>>();
   let taskHandler: TaskHandler | null = null;
 
@@ -80,32 +79,28 @@ export function createFakeScheduler(device: ObservableState<DeviceState>): FakeS
     }
   }
 
-  function requestRefresh(reasons: readonly RefreshReason[]): void {
-    if (reasons.length > 0) {
-      startTask({ reasons, forcedHostIds: [], isNetworkAllowed: true });
-    }
+  function startDueTask(): void {
+    const reasons = policy.takeReasons(state.get().plan, getNowMs(), device.get().isScreenOn);
+    if (reasons.length > 0) startTask({ reasons, forcedHostIds: [], isNetworkAllowed: true });
   }
 
-  function sendTick(): void {
-    requestRefresh(policy.handleTick(state.get().plan, getNowMs(), device.get().isScreenOn));
-  }
-
-  function sendEvent(event: SystemEvent): void {
-    requestRefresh(policy.handleEvent(state.get().plan, event, getNowMs(), device.get().isScreenOn));
+  function sendEvents(events: readonly SchedulerEvent[]): void {
+    events.forEach(event => policy.recordEvent(state.get().plan, event));
+    startDueTask();
   }
 
   device.subscribe((current, previous) => {
-    listEvents(current, previous).forEach(sendEvent);
+    const events = listEvents(current, previous);
     const isNewMinute = getMinuteIndex(Date.parse(current.nowUtc)) !== getMinuteIndex(Date.parse(previous.nowUtc));
-    if (isNewMinute || current.isScreenOn !== previous.isScreenOn || isChangeDue()) {
-      sendTick();
+    if (events.length > 0 || isNewMinute || current.isScreenOn !== previous.isScreenOn || isChangeDue()) {
+      sendEvents(events);
     }
   });
 
   return {
     state,
     startTask,
-    sendEvent,
+    sendEvent: event => sendEvents([event]),
     setTaskHandler(handler) {
       taskHandler = handler;
     },
@@ -118,7 +113,7 @@ export function createFakeScheduler(device: ObservableState<DeviceState>): FakeS
     async applyPlan(plan) {
       state.update({ plan });
       if (isChangeDue()) {
-        sendTick();
+        startDueTask();
       }
     },
     isScreenOn: async () => device.get().isScreenOn,

@@ -1,12 +1,13 @@
 import { MS_PER_MINUTE } from '../../src/engine/time/timeUnits';
 import type { RefreshEvent, RefreshPlan, RefreshReason } from '../../src/types/refresh';
 
-const RETRY_DELAY_MS = 15 * MS_PER_MINUTE;
+export type SchedulerEvent = RefreshEvent | 'system';
 
-/** The port of Kotlin's `RefreshPolicy`. Each `handle` method returns the reasons of the request to send, if any. */
+/** Follows Kotlin's `RefreshPolicy`. */
 export interface RefreshPolicy {
-  handleTick(plan: RefreshPlan, nowMs: number, isScreenOn: boolean): RefreshReason[];
-  handleEvent(plan: RefreshPlan, event: RefreshEvent | 'system', nowMs: number, isScreenOn: boolean): RefreshReason[];
+  recordEvent(plan: RefreshPlan, event: SchedulerEvent): void;
+  /** Returns the reasons of the request to send now; empty if there is none. */
+  takeReasons(plan: RefreshPlan, nowMs: number, isScreenOn: boolean): RefreshReason[];
 }
 
 export function hasTrigger(plan: RefreshPlan): boolean {
@@ -17,46 +18,36 @@ export function getMinuteIndex(timeMs: number): number {
   return Math.floor(timeMs / MS_PER_MINUTE);
 }
 
-export function createRefreshPolicy(startMs: number): RefreshPolicy {
-  const pendingReasons = new Set<RefreshReason>();
-  let lastRequestMinuteIndex = getMinuteIndex(startMs);
-  let lastChangeRequest: { readonly changeAtMs: number; readonly requestedAtMs: number } | null = null;
+function isRelevant(plan: RefreshPlan, event: SchedulerEvent): boolean {
+  return event === 'system' ? hasTrigger(plan) : plan.events.includes(event);
+}
 
-  function takeChange({ nextChangeAtMs }: RefreshPlan, nowMs: number): boolean {
-    if (nextChangeAtMs === null || nowMs < nextChangeAtMs) {
-      return false;
-    }
-    if (lastChangeRequest?.changeAtMs === nextChangeAtMs && nowMs < lastChangeRequest.requestedAtMs + RETRY_DELAY_MS) {
-      return false;
-    }
-    lastChangeRequest = { changeAtMs: nextChangeAtMs, requestedAtMs: nowMs };
-    return true;
-  }
-
-  function handleTick(plan: RefreshPlan, nowMs: number, isScreenOn: boolean): RefreshReason[] {
-    if (!isScreenOn) {
-      return [];
-    }
-    const isMinuteDue = plan.hasMinuteUpdates && getMinuteIndex(nowMs) !== lastRequestMinuteIndex;
-    if (takeChange(plan, nowMs) || isMinuteDue) {
-      pendingReasons.add('due');
-    }
-    const reasons = [...pendingReasons];
-    pendingReasons.clear();
-    if (reasons.length > 0) {
-      lastRequestMinuteIndex = getMinuteIndex(nowMs);
-    }
-    return reasons;
-  }
+export function createRefreshPolicy(): RefreshPolicy {
+  let pendingEvents: SchedulerEvent[] = [];
+  let lastRequestMinuteIndex: number | null = null;
+  let lastRequestedChangeAtMs: number | null = null;
 
   return {
-    handleTick,
-    handleEvent(plan, event, nowMs, isScreenOn) {
-      if (!(event === 'system' ? hasTrigger(plan) : plan.events.includes(event))) {
-        return [];
-      }
-      pendingReasons.add(event);
-      return event === 'batteryDetail' ? [] : handleTick(plan, nowMs, isScreenOn);
+    recordEvent(plan, event) {
+      if (isRelevant(plan, event) && !pendingEvents.includes(event)) pendingEvents.push(event);
+    },
+
+    takeReasons(plan, nowMs, isScreenOn) {
+      pendingEvents = pendingEvents.filter(event => isRelevant(plan, event));
+      if (!isScreenOn) return [];
+
+      const isNewMinute = getMinuteIndex(nowMs) !== lastRequestMinuteIndex;
+      const passedChangeAtMs = (plan.nextChangeAtMs ?? Infinity) <= nowMs ? plan.nextChangeAtMs : null;
+      const isChangeDue = passedChangeAtMs !== null && (isNewMinute || passedChangeAtMs !== lastRequestedChangeAtMs);
+      const isDue = isChangeDue || (plan.hasMinuteUpdates && isNewMinute);
+      const reasons: RefreshReason[] = isDue ? [...pendingEvents, 'due'] : pendingEvents;
+      const isThrottled = !isNewMinute && reasons.every(reason => reason === 'batteryDetail');
+      if (reasons.length === 0 || isThrottled) return [];
+
+      pendingEvents = [];
+      lastRequestMinuteIndex = getMinuteIndex(nowMs);
+      lastRequestedChangeAtMs = passedChangeAtMs;
+      return reasons;
     },
   };
 }

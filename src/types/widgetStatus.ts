@@ -1,3 +1,10 @@
+import type { RefreshTrigger } from './dependencies';
+import type { PermissionId } from './permission';
+import type { DataSource } from './snapshot';
+import type { Template } from './template';
+import type { WeatherFailureCause } from './weatherRequest';
+import type { WidgetInstance, WidgetSurface } from './widgetInstance';
+
 /** What the refresh task did for one widget. */
 export interface WidgetActivity {
   /** When a frame was last published; null if none has been. */
@@ -13,4 +20,39 @@ export interface WidgetActivity {
 export interface StoredWidgetStatus {
   readonly savedAtMs: number;
   readonly activitiesByInstanceId: Readonly<Record<string, WidgetActivity>>;
+}
+
+/** Why a value of a widget is stale or missing. */
+export type WidgetProblem =
+  | { readonly type: 'permission'; readonly permission: PermissionId }
+  | { readonly type: 'weather'; readonly cause: WeatherFailureCause; readonly locationName: string }
+  | { readonly type: 'sourceFailed'; readonly source: DataSource }
+  | {
+      readonly type:
+        | 'noDesign'
+        | 'noLocation'
+        | 'locationOff'
+        | 'noMailAccount'
+        | 'automationOff'
+        | 'expressionError'
+        | 'missingAsset'
+        | 'refreshFailed';
+    };
+
+/** Why every widget may be late. */
+export type SchedulerProblem = 'backgroundRestricted' | 'serviceStopped' | 'inexactAlarms' | 'refreshIncomplete';
+
+export interface WidgetStatus {
+  readonly hostId: number;
+  readonly surface: WidgetSurface;
+  /** Null if the widget has no design. */
+  readonly details: {
+    readonly instance: WidgetInstance;
+    readonly template: Template;
+    readonly activity: WidgetActivity;
+    readonly triggers: ReadonlySet<RefreshTrigger>;
+    /** Null if only an event can change the widget. */
+    readonly nextUpdateAtMs: number | null;
+  } | null;
+  readonly problems: readonly WidgetProblem[];
 }

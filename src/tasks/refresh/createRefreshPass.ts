@@ -95,8 +95,10 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
       weatherLocationIds.length > 0 ? await weatherUpdater.getNextRequestAtMs(weatherLocationIds) : null;
     const nowMs = services.clock.getNowMs();
     const isWeatherDue = requestAtMs !== null && requestAtMs <= nowMs;
-    // If this task is about to send the request, the plan only covers the process ending before the response.
-    const weatherAtMs = isWeatherDue && isNetworkAllowed ? getNextMinuteMs(nowMs) : requestAtMs;
+    // A due time makes the scheduler call back at once. That is pointless if this task is about to send the request,
+    // and would loop if this task is such a call.
+    const weatherAtMs =
+      isWeatherDue && (isNetworkAllowed || reasons.includes('due')) ? getNextMinuteMs(nowMs) : requestAtMs;
     const plan = await applyPlan(getEarliestTimeMs([weatherAtMs, getRetryTimeMs()]));
 
     const instanceIds = widgets.map(widget => widget.instance.id);

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useOpenWidget } from '../hooks/useOpenWidget';
+import type { ReservedHost } from '../tasks/widgets/readReservedHost';
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+import { Card } from './Card';
+import { ListRow } from './ListRow';
+import { Section } from './Section';
+import { TemplateThumbnail } from './TemplateThumbnail';
+
+interface ReservedHostDesignProps {
+  hostId: number;
+  design: ReservedHost['design'];
+  /** Guards choosing another design. */
+  runIfAllowed?: (command: () => void) => void;
+}
+
+/** The design shown in the lock-screen notification or the launcher plugin, with the controls to change it. */
+export function ReservedHostDesign({
+  hostId,
+  design,
+  runIfAllowed = command => command(),
+}: ReservedHostDesignProps): ReactElement {
+  const navigation = useAppNavigation();
+  const openWidget = useOpenWidget();
+
+  if (!design) {
+    const handleChoose = (): void => runIfAllowed(() => navigation.navigate('TemplatePicker', { hostId }));
+    return <Button label="Choose a design" icon="shape-outline" onPress={handleChoose} />;
+  }
+
+  const { instance, template } = design;
+
+  return (
+    <Section title="Design">
+      <Card>
+        <View>
+          <Backdrop name="dusk" style={styles.backdrop}>
+            <TemplateThumbnail template={template} size={instance} style={{ height: instance.heightDp }} />
+          </Backdrop>
+          <ListRow
+            icon="pencil-outline"
+            title={template.name}
+            subtitle="Edit this design"
+            onPress={() => openWidget(instance, 'Editor')}
+          />
+        </View>
+        <ListRow
+          icon="swap-horizontal"
+          title="Choose another design"
+          onPress={() => runIfAllowed(() => openWidget(instance, 'TemplatePicker'))}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { padding: SPACING.gutter },
+});
