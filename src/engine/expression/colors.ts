@@ -1,0 +1,35 @@
+const COLOR_PATTERN = /^#([0-9A-F]{2})?([0-9A-F]{6})$/;
+const CHANNEL_MAX = 255;
+const CHANNEL_INDICES = [0, 1, 2, 3];
+
+/** Converts `#RRGGBB` or `#AARRGGBB` in any letter case to upper-case `#AARRGGBB`; null for other text. */
+export function parseColor(text: string): string | null {
+  const match = COLOR_PATTERN.exec(text.trim().toUpperCase());
+  return match && `#${match[1] ?? 'FF'}${match[2]}`;
+}
+
+function readChannel(color: string, channelIndex: number): number {
+  return parseInt(color.slice(1 + 2 * channelIndex, 3 + 2 * channelIndex), 16);
+}
+
+function formatChannel(value: number): string {
+  return Math.round(value).toString(16).toUpperCase().padStart(2, '0');
+}
+
+function clampFraction(value: number): number {
+  return Math.min(Math.max(value, 0), 1);
+}
+
+/** `color` is `#AARRGGBB`. `opacity` is clamped to the range 0 to 1. */
+export function setAlpha(color: string, opacity: number): string {
+  return `#${formatChannel(clampFraction(opacity) * CHANNEL_MAX)}${color.slice(3)}`;
+}
+
+/** Interpolates each channel of two `#AARRGGBB` colours. `fraction` is clamped to the range 0 to 1. */
+export function mixColors(from: string, to: string, fraction: number): string {
+  const weight = clampFraction(fraction);
+  const channels = CHANNEL_INDICES.map(index =>
+    formatChannel(readChannel(from, index) * (1 - weight) + readChannel(to, index) * weight),
+  );
+  return `#${channels.join('')}`;
+}

@@ -1,0 +1,44 @@
+import type { Dependencies } from '../../types/dependencies';
+import { createDependencies, mergeDependencies } from '../variables/dependencies';
+import { ExpressionError } from './expressionError';
+import type { Node } from './nodes';
+import type { Scope } from './scope';
+
+/** The state of compiling one field. */
+export interface Compilation {
+  readonly source: string;
+  readonly scope: Scope;
+  /** Index of the next unread character. */
+  index: number;
+  depth: number;
+  /** True between the `$` signs of a formula. */
+  isDelimited: boolean;
+  readonly dependenciesList: Dependencies[];
+  /** The number of running clocks whose time of day is read. If it is not zero, the field has the minute trigger. */
+  clockReadCount: number;
+}
+
+export const MINUTE_DEPENDENCIES = createDependencies({ triggers: ['minute'] });
+export const DAY_DEPENDENCIES = createDependencies({ triggers: ['day'] });
+
+export function createCompilation(source: string, scope: Scope): Compilation {
+  return { source, scope, index: 0, depth: 0, isDelimited: false, dependenciesList: [], clockReadCount: 0 };
+}
+
+/** Records that only the calendar date of `node` is read. */
+export function ignoreTimeOfDay(compilation: Compilation, node: Node): void {
+  if (node.isRunningClock) {
+    compilation.clockReadCount -= 1;
+  }
+}
+
+export function collectDependencies({ dependenciesList, clockReadCount }: Compilation): Dependencies {
+  return mergeDependencies(clockReadCount > 0 ? [...dependenciesList, MINUTE_DEPENDENCIES] : dependenciesList);
+}
+
+/** Returns an error that marks the character at `index`, or the last character if `index` is past the end. */
+export function createSyntaxError({ source }: Compilation, message: string, index: number): ExpressionError {
+  const startIndex = Math.max(0, Math.min(index, source.length - 1));
+  const isSurrogatePair = (source.codePointAt(startIndex) ?? 0) > 0xffff;
+  return new ExpressionError(message, { startIndex, endIndex: startIndex + (isSurrogatePair ? 2 : 1) });
+}

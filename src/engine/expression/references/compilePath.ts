@@ -1,0 +1,67 @@
+import type { Dependencies } from '../../../types/dependencies';
+import { createMemo } from '../../../utils/createMemo';
+import { getVariableDependencies } from '../../variables/catalog';
+import { formatPath, isInRange, matchPath, splitLocation, type PathMatch } from '../../variables/variablePaths';
+import type { Compilation } from '../compilation';
+import { ExpressionError, type SourceRange } from '../expressionError';
+import type { Node } from '../nodes';
+import type { Evaluator } from '../types';
+import { compileComputedPath, substituteLocationVariable } from './compileComputedPath';
+import { compileDeclaredName } from './compileDeclaredName';
+import { createUnknownPathError } from './suggestPath';
+
+interface CatalogVariable {
+  readonly match: PathMatch;
+  readonly isInRange: boolean;
+  readonly dependencies: Dependencies;
+  readonly evaluate: Evaluator;
+}
+
+// Fields that read the same path share one resolver and one set of dependencies.
+const catalogVariableMemo = createMemo<CatalogVariable | null>(256);
+
+function findCatalogVariable(path: string): CatalogVariable | null {
+  const match = matchPath(splitLocation(path));
+  return (
+    match && {
+      match,
+      isInRange: isInRange(match),
+      dependencies: getVariableDependencies(match.definition, match.locationReference),
+      evaluate: match.definition.createResolver(match),
+    }
+  );
+}
+
+function createIndexError({ definition, locationReference }: PathMatch, range: SourceRange): ExpressionError {
+  const ranges = definition.indexRanges ?? [];
+  const firstPath = formatPath(definition, { locationReference });
+  const lastPath = formatPath(definition, { locationReference, indices: ranges.map(({ max }) => max) });
+  return new ExpressionError(`This value goes from ${firstPath} to ${lastPath}`, range);
+}
+
+function compileCatalogPath(compilation: Compilation, path: string, range: SourceRange): Node {
+  const variable = catalogVariableMemo(path, findCatalogVariable);
+  if (variable === null) {
+    throw createUnknownPathError(compilation, range);
+  }
+  if (!variable.isInRange) {
+    throw createIndexError(variable.match, range);
+  }
+
+  const { isRunningClock } = variable.match.definition;
+  compilation.dependenciesList.push(variable.dependencies);
+  compilation.clockReadCount += isRunningClock ? 1 : 0;
+  const { startIndex, endIndex } = range;
+  return { kind: 'value', evaluate: variable.evaluate, isRunningClock, startIndex, endIndex };
+}
+
+/** `path` is the source in `range`, in lower case. */
+export function compilePath(compilation: Compilation, path: string, range: SourceRange): Node {
+  if (!path.includes('{')) {
+    return compileDeclaredName(compilation, path, range) ?? compileCatalogPath(compilation, path, range);
+  }
+  const locatedPath = substituteLocationVariable(compilation, path);
+  return locatedPath.includes('{')
+    ? compileComputedPath(compilation, locatedPath, range)
+    : compileCatalogPath(compilation, locatedPath, range);
+}

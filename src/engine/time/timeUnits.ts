@@ -1,0 +1,9 @@
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
+
+export const TIME_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'] as const;
+
+export type TimeUnit = (typeof TIME_UNITS)[number];
