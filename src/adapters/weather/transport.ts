@@ -36,6 +36,10 @@ export class WeatherRequestError extends Error {
   }
 }
 
+export function isKeyRefusal(error: unknown): boolean {
+  return error instanceof WeatherRequestError && error.failureCause === 'keyRefused';
+}
+
 const FAILURE_CAUSES_BY_STATUS: Readonly<Record<number, WeatherFailureCause>> = {
   401: 'keyRefused',
   403: 'forbidden',

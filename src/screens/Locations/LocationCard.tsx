@@ -11,7 +11,7 @@ import { formatLocalTime, summarizeWeather, type WeatherSummary } from '../../en
 import type { Location } from '../../types/location';
 import type { Snapshot } from '../../types/snapshot';
 import { formatElapsedTime } from '../../utils/formatElapsedTime';
-import { getConditionIcon } from './getConditionIcon';
+import { CurrentConditions } from './CurrentConditions';
 
 interface LocationCardProps {
   location: Location;
@@ -34,7 +34,6 @@ export function LocationCard({
   onPress,
 }: LocationCardProps): ReactElement {
   const weather = summarizeWeather(snapshot, location);
-  const weatherColor = weather?.isStale ? 'textHint' : 'textPrimary';
   const details = [
     formatLocalTime(snapshot, location.tz),
     weather ? describeWeather(weather) : formatCoordinates(location),
@@ -79,14 +78,7 @@ export function LocationCard({
               )}
             </View>
           </View>
-          {weather && (
-            <View style={styles.weather}>
-              <Icon name={getConditionIcon(weather.code, weather.isDay)} size={24} color={weatherColor} />
-              <AppText variant="heading" color={weatherColor} maxFontSizeMultiplier={1.1}>
-                {weather.temperature}
-              </AppText>
-            </View>
-          )}
+          {weather && <CurrentConditions weather={weather} />}
         </Pressable>
         <Sortable.Handle style={styles.handle}>
           <Icon name="drag-vertical" color="textHint" />
@@ -118,6 +110,5 @@ const styles = StyleSheet.create({
   },
   id: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: 6, backgroundColor: COLORS.accentTint },
   currentLocation: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  weather: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   handle: { width: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
+import { LinkCard } from '../../components/LinkCard';
 import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { OPEN_WEATHER_MAP_KEYS_URL, WEATHER_CREDITS, WEATHER_PROVIDER_NAMES } from '../../constants/weatherProviders';
-import { useReportFailure } from '../../hooks/useReportFailure';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeatherStatus } from '../../hooks/useWeatherStatus';
 import { ApiKeySection } from './ApiKeySection';
@@ -17,14 +17,9 @@ const PROVIDER_ROWS = [
 ] as const;
 
 export function WeatherSettingsScreen(): ReactElement {
-  const { actionRunner } = useRuntime().services;
-  const reportFailure = useReportFailure();
+  const openUrl = useOpenUrl();
   const { settings, updateSettings } = useSettings();
   const { statuses, keyState } = useWeatherStatus();
-
-  const handleOpenUrl = (url: string): void => {
-    actionRunner.openUrl(url).catch(reportFailure);
-  };
 
   return (
     <ScrollScreen title="Weather">
@@ -46,22 +41,11 @@ export function WeatherSettingsScreen(): ReactElement {
         </Card>
       </Section>
       {keyState !== 'notNeeded' && (
-        <ApiKeySection keyState={keyState} onOpenAccount={() => handleOpenUrl(OPEN_WEATHER_MAP_KEYS_URL)} />
+        <ApiKeySection keyState={keyState} onOpenAccount={() => openUrl(OPEN_WEATHER_MAP_KEYS_URL)} />
       )}
       {statuses && <LastUpdateSection statuses={statuses} />}
       <Section title="Credits">
-        <Card>
-          {WEATHER_CREDITS.map(({ title, detail, url }) => (
-            <ListRow
-              key={url}
-              icon="open-in-new"
-              title={title}
-              subtitle={detail}
-              trailing={null}
-              onPress={() => handleOpenUrl(url)}
-            />
-          ))}
-        </Card>
+        <LinkCard links={WEATHER_CREDITS} />
       </Section>
     </ScrollScreen>
   );

@@ -8,6 +8,7 @@ import {
   formatCoordinateQuery,
   getMsUntilHeaderDate,
   HTTP_NOT_MODIFIED,
+  isKeyRefusal,
   parseResponseBody,
   sendRequest,
   WeatherRequestError,
@@ -55,7 +56,12 @@ async function readForecast(response: HttpResponse, request: ForecastRequest): P
 export function createMetNorwayProvider(transport: TransportOptions): WeatherProvider {
   return createTimedProvider(transport.timeoutMs, async request => {
     const pathAndQuery = `${FORECAST_PATH}?${formatCoordinateQuery(request.location)}`;
-    const response = await sendRequest(transport, pathAndQuery, getConditionalHeaders(request), request);
+    const response = await sendRequest(transport, pathAndQuery, getConditionalHeaders(request), request).catch(
+      error => {
+        // This provider takes no key, so a 401 is not about one.
+        throw isKeyRefusal(error) ? new WeatherRequestError('forbidden') : error;
+      },
+    );
     const forecast = await readForecast(response, request);
     const hourly = dropPastSteps(forecast.hourly, request.nowMs).slice(0, RETAINED_STEP_COUNT);
     const [current] = hourly;

@@ -7,6 +7,7 @@ import { aggregateSteps, createWeatherCache } from '../forecastDays';
 import {
   createTimedProvider,
   formatCoordinateQuery,
+  isKeyRefusal,
   parseResponseBody,
   sendRequest,
   WeatherRequestError,
@@ -75,7 +76,7 @@ export function createOpenWeatherMapProvider(transport: TransportOptions): Weath
     try {
       return await FORECAST_READERS[api](getBody, request);
     } catch (error) {
-      if (error instanceof WeatherRequestError && error.failureCause === 'keyRefused') {
+      if (isKeyRefusal(error)) {
         return null;
       }
       throw error;
