@@ -37,6 +37,15 @@ function parseState(stateJson: unknown): DeviceState {
 export async function createRuntimeFromState(stateJson: unknown, skia: Skia): Promise<SimulatedPhone> {
   const state = parseState(stateJson);
   const services = createFakeServices(createObservableState(state), { skia, assetStore: createNodeAssetStore() });
+  services.automation.state.update({
+    isEnabled: state.automation !== undefined,
+    variables: Object.entries(state.automation ?? {}).map(([name, value]) => ({
+      name,
+      value,
+      updatedAt: state.nowUtc,
+    })),
+  });
+
   const runtime = createRuntime(services);
   const { units, billingDay } = state;
   await runtime.repositories.settings.update(settings => ({ ...settings, units, billingDay }));

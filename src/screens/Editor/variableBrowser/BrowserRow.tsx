@@ -1,0 +1,82 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
+import { parseColor } from '../../../engine/expression/colors';
+import { compileField } from '../../../engine/expression/compileField';
+import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
+import { convertToDisplayText } from '../../../engine/expression/fieldResults';
+import type { Scope } from '../../../engine/expression/scope';
+import type { EvaluationContext } from '../../../engine/expression/types';
+import { ColorSwatch } from '../fields/ColorSwatch';
+import type { BrowserEntry } from './browserEntries';
+
+interface BrowserRowProps {
+  entry: BrowserEntry;
+  scope: Scope;
+  context: EvaluationContext;
+  isFirst: boolean;
+  isLast: boolean;
+  onInsert: (text: string, kind: SnippetKind) => void;
+}
+
+export const BrowserRow = memo(function BrowserRow({
+  entry: { label, text, kind },
+  scope,
+  context,
+  isFirst,
+  isLast,
+  onInsert,
+}: BrowserRowProps): ReactElement {
+  const field = useMemo(
+    () => compileField(kind === 'function' ? `$${text}$` : text, 'text', scope),
+    [kind, text, scope],
+  );
+  const valueText = convertToDisplayText(field.evaluate(context), context.snapshot);
+  const color = parseColor(valueText);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${valueText}`}
+      accessibilityHint="Inserts this value"
+      onPress={() => onInsert(text, kind)}
+      style={({ pressed }) => [styles.row, isFirst && styles.first, isLast && styles.last, pressed && styles.pressed]}
+    >
+      <View style={styles.texts}>
+        <AppText numberOfLines={2}>{label}</AppText>
+        <AppText variant="smallCode" color="textHint">
+          {text}
+        </AppText>
+      </View>
+      {color === null ? (
+        <AppText color="liveValue" numberOfLines={2} style={styles.value}>
+          {valueText}
+        </AppText>
+      ) : (
+        <ColorSwatch color={color} size={24} />
+      )}
+    </Pressable>
+  );
+});
+
+// A windowed list cannot wrap its rows in a `Card`, so each row draws its own part of one.
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.cardPadding,
+    paddingVertical: SPACING.gap,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: COLORS.divider,
+    backgroundColor: COLORS.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  pressed: { backgroundColor: COLORS.iconTile },
+  texts: { flex: 1 },
+  value: { maxWidth: '42%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
