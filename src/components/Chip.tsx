@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.transparent,
     borderRadius: RADII.chip,
   },
-  label: { flexShrink: 1, fontWeight: '600' },
+  label: { flexShrink: 1, fontWeight: '500' },
   plain: { backgroundColor: COLORS.control },
   raised: { backgroundColor: COLORS.raised },
   warning: { backgroundColor: COLORS.control, borderColor: COLORS.warning, borderStyle: 'dashed' },
