@@ -39,6 +39,7 @@ module.exports = {
       testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
       resolver: '<rootDir>/test/support/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
       testMatch: NATIVE_TEST_PATTERNS,
     },
   ],

@@ -1,0 +1,10 @@
+<!doctype html>
+<html lang="en">
+  <meta charset="utf-8" />
+  <meta name="viewport" content="width=device-width, initial-scale=1" />
+  <link rel="icon" href="data:," />
+  <link rel="stylesheet" href="./preview.css" />
+  <title>Inlay preview</title>
+  <div id="root"></div>
+  <script type="module" src="./main.tsx"></script>
+</html>
