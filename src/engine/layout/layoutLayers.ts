@@ -126,7 +126,9 @@ function emitLayer(placed: PlacedLayer, parent: ParentState, output: LayoutOutpu
   const opacity = parent.opacity * dimming * (resolved.hasFailed ? 1 : resolved.values.opacity);
 
   output.boxes.push(box);
-  if (content.figures.length > 0 && opacity > 0 && box.width > 0 && box.height > 0) {
+  // Text has no width until its font is loaded, and its command is what makes the renderer load the font.
+  const hasArea = (box.width > 0 && box.height > 0) || content.figures[0]?.type === 'text';
+  if (content.figures.length > 0 && opacity > 0 && hasArea) {
     output.commands.push(createCommand(placed, box, opacity, parent.clips));
   }
   const tapBounds = tapAction && getVisibleBounds(box, parent.clips, output.widgetBounds);

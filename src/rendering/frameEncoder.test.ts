@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { createTestRenderer } from '../../test/support/createTestRenderer';
+import { decodePng, type Pixels } from '../../test/support/pixels';
+import { createBattery, createSnapshot, createTemplate, NOW_MS } from '../../test/support/templates';
+import { getSampleTemplate } from '../storage/sampleTemplates';
+import type { FrameImage } from '../types/frame';
+
+const { renderer } = createTestRenderer();
+
+/** Does what the widget host does: a patch replaces its rectangle. */
+function applyImage(base: Pixels, image: FrameImage) {
+  if (image.type !== 'patch') {
+    return image.type === 'full' ? decodePng(image.pngBase64).bytes : base.bytes;
+  }
+  const patch = decodePng(image.pngBase64);
+  const bytes = base.bytes.slice();
+  for (let row = 0; row < patch.height; row++) {
+    const rowBytes = patch.bytes.subarray(row * patch.width * 4, (row + 1) * patch.width * 4);
+    bytes.set(rowBytes, ((image.topPx + row) * base.width + image.leftPx) * 4);
+  }
+  return bytes;
+}
+
+function createCard(color: string) {
+  return { id: 'card', kind: 'shape', color, props: { width: 200, height: 100, cornerRadius: 20 } };
+}
+
+const LEVEL = '{batt.pct}';
+const colorArbitrary = fc.constantFrom(
+  '#FFFF0000',
+  '#80336699',
+  '#E6101010',
+  '$mixColors("#FF0000", "#0000FF", {batt.pct} / 100)$',
+);
+const leafArbitrary = fc.constantFrom<object[]>(
+  { kind: 'text', props: { text: `${LEVEL}%`, size: 22 } },
+  { kind: 'text', props: { text: `Åjf ${LEVEL}`, font: 'pacifico', lineHeight: 0.7 } },
+  { kind: 'text', props: { text: 'Constant' } },
+  { kind: 'shape', props: { type: 'ellipse', width: 50, height: 30, strokeWidth: 3 } },
+  { kind: 'shape', props: { type: 'triangle', width: 20, height: `${LEVEL} / 3` } },
+  { kind: 'shape', props: { width: 150.5, height: 70.3, cornerRadius: 25 } },
+  { kind: 'progress', props: { value: LEVEL, width: 60 } },
+  { kind: 'progress', props: { style: 'arc', value: LEVEL, width: 40 } },
+  { kind: 'icon', props: { set: 'battery-colour', mode: 'battery', binding: LEVEL } },
+  { kind: 'bitmap', props: { width: 30, height: 30 } },
+);
+const placementArbitrary = fc.record(
+  {
+    x: fc.constantFrom(-95, -40.3, 0, 33.7, `${LEVEL} / 7`),
+    y: fc.constantFrom(-45, -12.5, 0, 30.1),
+    rotation: fc.constantFrom(0, 0, 17, LEVEL),
+    opacity: fc.constantFrom(1, 0.6),
+    color: colorArbitrary,
+    visibleExpr: fc.constantFrom('', `${LEVEL} > 50`, `${LEVEL} <= 50`),
+    gradient: fc.constantFrom(null, { angle: 120 }),
+    shadow: fc.constantFrom(null, null, { blur: 3, x: 4 }, { blur: 14, y: -6 }),
+  },
+  { requiredKeys: ['x', 'y'], noNullPrototype: true },
+);
+const layersArbitrary = fc
+  .array(fc.tuple(leafArbitrary, placementArbitrary, fc.boolean()), { minLength: 1, maxLength: 5 })
+  .map(specifications =>
+    specifications.map(([leaf, placement, isClipped], index) => {
+      const children = [{ id: `leaf${index}`, ...leaf, ...placement }];
+      return { id: `group${index}`, kind: 'group', props: { width: 120.5, height: 70.5, isClipped, children } };
+    }),
+  );
+
+test('a full frame plus its patch equals a full redraw', async () => {
+  const percentArbitrary = fc.integer({ min: 0, max: 100 });
+  let patchCount = 0;
+  const property = fc.asyncProperty(
+    fc.record({
+      layers: layersArbitrary,
+      cardColor: fc.constantFrom('#FF202020', '#B3336699', '#00000000'),
+      percents: fc.tuple(percentArbitrary, percentArbitrary),
+      density: fc.constantFrom(1, 1.75, 2.625),
+    }),
+    async ({ layers, cardColor, percents, density }) => {
+      const template = createTemplate([createCard(cardColor), ...layers]);
+      const loadScene = (percent: number) =>
+        renderer.loadScene(template, createSnapshot({ battery: createBattery(percent) }), template);
+      const baseScene = await loadScene(percents[0]);
+      const scene = await loadScene(percents[1]);
+      const base = decodePng(renderer.encodeScene(baseScene, density));
+      const image = renderer.encodeFrameImage(scene, baseScene, density);
+      patchCount += Number(image.type === 'patch');
+      return Buffer.compare(applyImage(base, image), decodePng(renderer.encodeScene(scene, density)).bytes) === 0;
+    },
+  );
+  await fc.assert(property, { seed: 11, numRuns: 80 });
+  expect(patchCount).toBeGreaterThan(50);
+});
+
+test("a clock's next minute is a patch of under 5% of the frame", async () => {
+  const template = getSampleTemplate('glance')!;
+  const baseScene = await renderer.loadScene(template, createSnapshot({ nowMs: NOW_MS + 60_000 }), template);
+  const scene = await renderer.loadScene(template, createSnapshot({ nowMs: NOW_MS + 120_000 }), template);
+  const image = renderer.encodeFrameImage(scene, baseScene, 1);
+  const { width, height } = decodePng(image.type === 'patch' ? image.pngBase64 : '');
+  expect(width * height).toBeLessThan(0.05 * 360 * 170);
+});
+
+describe('a full image is sent', () => {
+  const template = createTemplate([createCard('#FF202020'), { id: 'text', kind: 'text', props: { text: 'A' } }]);
+  const loadScene = (sceneTemplate = template, widthDp = 200) =>
+    renderer.loadScene(sceneTemplate, createSnapshot(), { widthDp, heightDp: 100 });
+
+  test('without a base', async () => {
+    expect(renderer.encodeFrameImage(await loadScene(), null, 1).type).toBe('full');
+  });
+
+  test('when most pixels change', async () => {
+    const baseScene = await loadScene(createTemplate([createCard('#FFFF0000')]));
+    expect(renderer.encodeFrameImage(await loadScene(), baseScene, 1).type).toBe('full');
+  });
+
+  test('when the size changes', async () => {
+    const baseScene = await loadScene(template, 201);
+    expect(renderer.encodeFrameImage(await loadScene(), baseScene, 1).type).toBe('full');
+  });
+
+  test("when the base's font has been released", async () => {
+    const baseScene = await loadScene();
+    renderer.releaseAssets([]);
+    const scene = await loadScene(createTemplate([createCard('#FF202020')]));
+    expect(renderer.encodeFrameImage(scene, baseScene, 1).type).toBe('full');
+  });
+});

@@ -1,0 +1,41 @@
+/** Decodes a PNG to unpremultiplied RGBA. */
+export function decodePng(pngBase64: string) {
+  const canvasKit = global.CanvasKit;
+  const image = canvasKit.MakeImageFromEncoded(Uint8Array.from(Buffer.from(pngBase64, 'base64')))!;
+  const width = image.width();
+  const height = image.height();
+  const bytes = image.readPixels(0, 0, {
+    width,
+    height,
+    colorType: canvasKit.ColorType.RGBA_8888,
+    alphaType: canvasKit.AlphaType.Unpremul,
+    colorSpace: canvasKit.ColorSpace.SRGB,
+  }) as Uint8Array;
+  image.delete();
+  return { width, height, bytes };
+}
+
+export type Pixels = ReturnType<typeof decodePng>;
+export type Rgba = readonly [red: number, green: number, blue: number, alpha: number];
+
+export function getPixel({ width, bytes }: Pixels, x: number, y: number): Rgba {
+  const offset = (y * width + x) * 4;
+  return [bytes[offset]!, bytes[offset + 1]!, bytes[offset + 2]!, bytes[offset + 3]!];
+}
+
+/** Returns the count and the bounds of the pixels that match; by default, those that are mostly opaque. */
+export function findPixels(pixels: Pixels, isMatch = ([, , , alpha]: Rgba) => alpha > 127) {
+  const result = { count: 0, left: Infinity, top: Infinity, right: 0, bottom: 0 };
+  for (let y = 0; y < pixels.height; y++) {
+    for (let x = 0; x < pixels.width; x++) {
+      if (isMatch(getPixel(pixels, x, y))) {
+        result.count++;
+        result.left = Math.min(result.left, x);
+        result.top = Math.min(result.top, y);
+        result.right = Math.max(result.right, x + 1);
+        result.bottom = y + 1;
+      }
+    }
+  }
+  return result;
+}
