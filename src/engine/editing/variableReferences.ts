@@ -1,0 +1,105 @@
+import type { Template } from '../../types/template';
+import type { TemplateVariable } from '../../types/templateVariable';
+import { scanField } from '../expression/scanField';
+import type { FieldType } from '../expression/types';
+import { mapFieldSources, visitFieldSources, type FieldSite } from '../template/fieldSources';
+import { findLayerPath, isContainerLayer } from '../template/layerTree';
+import { getFieldType } from '../template/propertyDefinition';
+import { convertToFixedValue, findLinkedName } from './fieldValues';
+import { getLayerTitle } from './layerTitle';
+import { getVariables, hasName, setVariables, updateVariable, type VariableOwnerId } from './variableLists';
+
+/** Text that only looks like a reference, in a string or after an escape, is left as it is. */
+function replaceReferences(source: string, fieldType: FieldType, name: string, replacement: string): string {
+  const pattern = new RegExp(`(\\{\\s*(?:(?:until|since)\\s*:\\s*)?)var\\.${name}\\b`, 'gi');
+  return source.replace(pattern, (match, prefix: string, index: number) => {
+    const token = scanField(source, fieldType).find(({ endIndex }) => index < endIndex);
+    return token?.kind === 'reference' ? `${prefix}var.${replacement}` : match;
+  });
+}
+
+function hasReference(source: string, fieldType: FieldType, name: string): boolean {
+  return replaceReferences(source, fieldType, name, '') !== source;
+}
+
+function getSiteFieldType({ property }: FieldSite): FieldType {
+  return property ? getFieldType(property) : 'text';
+}
+
+/** Returns the owner of the innermost declaration of `name` that precedes `site`, or undefined if there is none. */
+function findDeclaringOwnerId(template: Template, site: FieldSite, name: string): VariableOwnerId | undefined {
+  const path = site.layer ? findLayerPath(template.layers, site.layer.id) : [];
+  const containers = (site.variable ? path : path.slice(0, -1)).filter(isContainerLayer);
+  const owners = [{ id: null, variables: template.variables }, ...containers].reverse();
+  return owners.find(({ variables }, depth) => {
+    const visibleCount = depth === 0 && site.variable ? variables.indexOf(site.variable) : variables.length;
+    return variables.slice(0, visibleCount).some(variable => hasName(variable, name));
+  })?.id;
+}
+
+function isUsedAt(
+  template: Template,
+  ownerId: VariableOwnerId,
+  name: string,
+  source: string,
+  site: FieldSite,
+): boolean {
+  return hasReference(source, getSiteFieldType(site), name) && findDeclaringOwnerId(template, site, name) === ownerId;
+}
+
+/** Whether the field is nothing but a reference to a literal, which can then replace it. */
+function canInline(variable: TemplateVariable, source: string, site: FieldSite): boolean {
+  return variable.type !== 'formula' && site.property !== null && findLinkedName(source) !== null;
+}
+
+export function doesVariableRead(reader: TemplateVariable, variable: TemplateVariable): boolean {
+  return reader.type === 'formula' && hasReference(String(reader.value), 'text', variable.name);
+}
+
+export interface VariableUsage {
+  /** In the user's words: `Time · Colour`. */
+  readonly description: string;
+  /** True if `deleteVariable` leaves the variable's value in the field. Otherwise the field becomes an error. */
+  readonly keepsValue: boolean;
+}
+
+export function listVariableUsages(
+  template: Template,
+  ownerId: VariableOwnerId,
+  variable: TemplateVariable,
+): VariableUsage[] {
+  const usages: VariableUsage[] = [];
+  visitFieldSources(template, (source, site) => {
+    if (!isUsedAt(template, ownerId, variable.name, source, site)) return;
+    const fieldName = site.property?.label ?? `var.${site.variable?.name}`;
+    const description = site.layer ? `${getLayerTitle(site.layer)} · ${fieldName}` : fieldName;
+    usages.push({ description, keepsValue: canInline(variable, source, site) });
+  });
+  return usages;
+}
+
+/** Renames `variable` and rewrites every reference to it. */
+export function renameVariable(
+  template: Template,
+  ownerId: VariableOwnerId,
+  variable: TemplateVariable,
+  newName: string,
+): Template {
+  const rewrittenTemplate = mapFieldSources(template, (source, site) =>
+    isUsedAt(template, ownerId, variable.name, source, site)
+      ? replaceReferences(source, getSiteFieldType(site), variable.name, newName)
+      : source,
+  );
+  return updateVariable(rewrittenTemplate, ownerId, variable.name, { name: newName });
+}
+
+/** Removes `variable`. A property that was linked to it keeps its value. */
+export function deleteVariable(template: Template, ownerId: VariableOwnerId, variable: TemplateVariable): Template {
+  const inlinedTemplate = mapFieldSources(template, (source, site) =>
+    site.property && isUsedAt(template, ownerId, variable.name, source, site) && canInline(variable, source, site)
+      ? String(convertToFixedValue(site.property, variable.value))
+      : source,
+  );
+  const variables = getVariables(inlinedTemplate, ownerId).filter(({ name }) => name !== variable.name);
+  return setVariables(inlinedTemplate, ownerId, variables);
+}

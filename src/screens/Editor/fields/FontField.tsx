@@ -1,0 +1,33 @@
+import { useMemo, type ReactElement } from 'react';
+import { Notice } from '../../../components/Notice';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFonts } from '../../../hooks/useFonts';
+import type { ControlProps } from './controlProps';
+import { FontSample } from './FontSample';
+import { SelectControl } from './SelectControl';
+
+/** `value` is a font id. */
+export function FontField(props: ControlProps<string>): ReactElement {
+  const navigation = useAppNavigation();
+  const fonts = useFonts();
+  const options = useMemo(() => fonts.map(font => ({ value: font.id, label: font.name })), [fonts]);
+  const openFonts = (): void => navigation.navigate('Fonts');
+
+  return (
+    <SelectControl
+      {...props}
+      options={options}
+      placeholder="Missing font"
+      renderOption={option => <FontSample text={option.label} fontId={option.value} />}
+      footer={{ icon: 'folder-plus-outline', title: 'Add your own fonts', onPress: openFonts }}
+    >
+      {!fonts.some(font => font.id === props.value) && (
+        <Notice
+          tone="warning"
+          message={`The font “${props.value}” isn’t on this phone, so the system font is shown. Choose another, or add it to your fonts folder.`}
+          actions={[{ label: 'Open Fonts', onPress: openFonts }]}
+        />
+      )}
+    </SelectControl>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { getApplicableProperties, getPropertyValue } from '../../../engine/template/layerProperties';
+import { isContainerLayer } from '../../../engine/template/layerTree';
+import type { PropertyDefinition, PropertySection } from '../../../engine/template/propertyDefinition';
+import { setGradientEnabled, setShadowEnabled } from '../../../engine/editing/fieldEffects';
+import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
+import type { Layer } from '../../../types/layer';
+import { ChoiceControl } from '../fields/ChoiceControl';
+import { ToggleControl } from '../fields/ToggleControl';
+import { useFieldEnvironment } from '../fields/useFieldEnvironment';
+import { ContainerFormulas } from './ContainerFormulas';
+import { PropertyField } from './PropertyField';
+
+const FILL_OPTIONS = [
+  { value: 'solid', label: 'Solid' },
+  { value: 'gradient', label: 'Gradient' },
+];
+
+interface SectionFieldsProps {
+  layer: Layer;
+  section: PropertySection;
+}
+
+function isFillProperty(property: PropertyDefinition): boolean {
+  return property.path === 'color' || property.owner === 'gradient';
+}
+
+/** The fields of one tab, in the order of their declarations. */
+export function SectionFields({ layer, section }: SectionFieldsProps): ReactElement {
+  const environment = useFieldEnvironment(layer.id);
+  const { updateLayer } = useDraftCommands();
+  const properties = getApplicableProperties(layer).filter(property => property.section === section);
+
+  const renderField = (property: PropertyDefinition): ReactElement => (
+    <PropertyField
+      key={property.path}
+      layerId={layer.id}
+      property={property}
+      value={getPropertyValue(layer, property)}
+      environment={environment}
+    />
+  );
+
+  if (section === 'style' && 'gradient' in layer) {
+    return (
+      <>
+        <ChoiceControl
+          label="Fill"
+          options={FILL_OPTIONS}
+          value={layer.gradient ? 'gradient' : 'solid'}
+          onChange={fill => updateLayer(layer.id, () => setGradientEnabled(layer, fill === 'gradient'))}
+        />
+        {properties.filter(isFillProperty).map(renderField)}
+        {properties.filter(property => !isFillProperty(property) && property.owner !== 'shadow').map(renderField)}
+        <ToggleControl
+          label="Shadow"
+          value={layer.shadow !== null}
+          onChange={isEnabled => updateLayer(layer.id, () => setShadowEnabled(layer, isEnabled))}
+        />
+        {properties.filter(property => property.owner === 'shadow').map(renderField)}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {properties.map(renderField)}
+      {section === 'content' && isContainerLayer(layer) && (
+        <ContainerFormulas layer={layer} environment={environment} />
+      )}
+    </>
+  );
+}
