@@ -5,7 +5,12 @@ module.exports = function withCanvasKit(BaseEnvironment) {
   return class extends BaseEnvironment {
     async setup() {
       await super.setup();
-      this.global.CanvasKit = await initializeCanvasKit();
+      const canvasKit = await initializeCanvasKit();
+      // CanvasKit tests the colour list with `instanceof Array`, which is false for an array from Jest's sandbox.
+      const { MakeLinearGradient } = canvasKit.Shader;
+      canvasKit.Shader.MakeLinearGradient = (start, end, colors, ...rest) =>
+        MakeLinearGradient(start, end, [...colors], ...rest);
+      this.global.CanvasKit = canvasKit;
     }
   };
 };

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { SURFACE_LABELS } from '../../constants/surfaceLabels';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStorageFaults } from '../../hooks/useStorageFaults';
+import { useStoredDraft } from '../../hooks/useStoredDraft';
+import type { HostWidget } from '../../services/WidgetHost';
+import { formatCount } from '../../utils/formatCount';
+
+interface WidgetListNoticesProps {
+  unassignedWidgets: readonly HostWidget[];
+}
+
+export function WidgetListNotices({ unassignedWidgets }: WidgetListNoticesProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { damagedFileCount, hasNewerData, dismissDamagedFiles } = useStorageFaults();
+  const { storedDraft, resumeStoredDraft, discardStoredDraft } = useStoredDraft();
+
+  return (
+    <>
+      {storedDraft && (
+        <Notice
+          icon="history"
+          title="Pick up where you left off"
+          message={`Your changes to “${storedDraft.draft.template.name}” aren’t saved yet.`}
+          actions={[
+            { label: 'Continue editing', onPress: resumeStoredDraft },
+            { label: 'Discard changes', onPress: discardStoredDraft },
+          ]}
+        />
+      )}
+      {hasNewerData && (
+        <Notice
+          tone="warning"
+          title="Update the app"
+          message="Some of your things were saved by a newer version of Inlay. They are untouched, and will be back after you update."
+        />
+      )}
+      {damagedFileCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(damagedFileCount, 'saved file')} couldn’t be opened`}
+          message="A design or a setting may be missing. Nothing was deleted, and everything else works as usual."
+          actions={[{ label: 'OK', onPress: dismissDamagedFiles }]}
+        />
+      )}
+      {unassignedWidgets.map(({ hostId, surface }) => (
+        <Notice
+          key={hostId}
+          icon="widgets-outline"
+          title="A widget is waiting for a design"
+          message={SURFACE_LABELS[surface]}
+          actions={[{ label: 'Choose a design', onPress: () => navigation.navigate('TemplatePicker', { hostId }) }]}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCallback, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AdBanner } from '../../components/AdBanner';
+import { AppText } from '../../components/AppText';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { MenuSheet } from '../../components/MenuSheet';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../constants/theme';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { usePaidGate } from '../../hooks/usePaidGate';
+import { usePlacedWidgets, type AssignedWidget } from '../../hooks/usePlacedWidgets';
+import type { RootStackParamList } from '../../types/navigation';
+import { Welcome } from './Welcome';
+import { WidgetCard } from './WidgetCard';
+import { WidgetListNotices } from './WidgetListNotices';
+import { WidgetListToolbar } from './WidgetListToolbar';
+
+type WidgetListScreenProps = NativeStackScreenProps<RootStackParamList, 'WidgetList'>;
+
+export function WidgetListScreen({ navigation, route }: WidgetListScreenProps): ReactElement {
+  const { assignedWidgets, unassignedWidgets, setLocked } = usePlacedWidgets();
+  const { runIfPaid } = usePaidGate();
+  const paddingBottom = useBottomPadding({ hasToolbar: true });
+  const [menuWidget, setMenuWidget] = useState<AssignedWidget | null>(null);
+  const lockedWidget = assignedWidgets.find(({ instance }) => instance.hostId === route.params?.hostId);
+  const widgetCount = assignedWidgets.length + (unassignedWidgets?.length ?? 0);
+
+  const openEditor = useCallback(
+    ({ instance }: AssignedWidget) =>
+      navigation.navigate('Editor', { templateId: instance.templateId, hostId: instance.hostId }),
+    [navigation],
+  );
+  const handleWidgetPress = useCallback(
+    (widget: AssignedWidget) =>
+      widget.instance.locked ? navigation.setParams({ hostId: widget.instance.hostId }) : openEditor(widget),
+    [navigation, openEditor],
+  );
+  const closeUnlockPrompt = (): void => navigation.setParams({ hostId: undefined });
+  const handleUnlock = async (widget: AssignedWidget): Promise<void> => {
+    closeUnlockPrompt();
+    await setLocked(widget.instance, false);
+    openEditor(widget);
+  };
+
+  return (
+    <Screen>
+      <FlatList
+        data={assignedWidgets}
+        keyExtractor={({ instance }) => instance.id}
+        renderItem={({ item, index }) => (
+          <WidgetCard
+            widget={item}
+            backdropName={index % 2 === 0 ? 'forest' : 'dusk'}
+            onPress={handleWidgetPress}
+            onMenuPress={setMenuWidget}
+          />
+        )}
+        initialNumToRender={4}
+        windowSize={3}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {widgetCount > 0 && (
+              <View>
+                <AppText role="heading" variant="heading">
+                  Your widgets
+                </AppText>
+                <AppText variant="caption" color="textHint">
+                  {widgetCount} placed
+                </AppText>
+              </View>
+            )}
+            <WidgetListNotices unassignedWidgets={unassignedWidgets ?? []} />
+            {widgetCount === 0 && unassignedWidgets && (
+              <Welcome onBrowse={() => navigation.navigate('TemplatePicker')} />
+            )}
+          </View>
+        }
+        ListFooterComponent={widgetCount > 0 ? <AdBanner /> : null}
+      />
+      <WidgetListToolbar />
+      {menuWidget && (
+        <MenuSheet
+          title={menuWidget.template.name}
+          onClose={() => setMenuWidget(null)}
+          items={[
+            { label: 'Edit', icon: 'pencil-outline', onPress: () => handleWidgetPress(menuWidget) },
+            !menuWidget.instance.locked && {
+              label: 'Change design',
+              icon: 'swap-horizontal',
+              onPress: () => navigation.navigate('TemplatePicker', { hostId: menuWidget.instance.hostId }),
+            },
+            menuWidget.instance.locked
+              ? { label: 'Unlock', icon: 'lock-open-outline', onPress: () => setLocked(menuWidget.instance, false) }
+              : {
+                  label: 'Lock',
+                  description: 'A tap no longer opens the editor',
+                  icon: 'lock-outline',
+                  onPress: () => runIfPaid(() => setLocked(menuWidget.instance, true)),
+                },
+            { label: 'Widget status', icon: 'heart-pulse', onPress: () => navigation.navigate('WidgetStatus') },
+          ]}
+        />
+      )}
+      {lockedWidget && (
+        <ConfirmSheet
+          title="This widget is locked"
+          message={`Unlock “${lockedWidget.template.name}” to change it. Tapping it on your home screen will then open the editor again.`}
+          choices={[{ label: 'Unlock and edit', onPress: () => handleUnlock(lockedWidget) }]}
+          cancelLabel="Keep locked"
+          onClose={closeUnlockPrompt}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.cardPadding, paddingTop: SPACING.cardPadding, paddingHorizontal: SPACING.gutter },
+  header: { gap: SPACING.cardPadding },
+});

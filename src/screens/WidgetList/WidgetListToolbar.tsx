@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Toolbar } from '../../components/Toolbar';
+import { ToolbarButton } from '../../components/ToolbarButton';
+import { COLORS } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePaidGate } from '../../hooks/usePaidGate';
+
+export function WidgetListToolbar(): ReactElement {
+  const navigation = useAppNavigation();
+  const { runIfPaid } = usePaidGate();
+
+  return (
+    <Toolbar>
+      <Button label="New widget" icon="plus" variant="filled" onPress={() => navigation.navigate('TemplatePicker')} />
+      <View style={styles.divider} />
+      <ToolbarButton icon="map-marker-outline" label="Places" onPress={() => navigation.navigate('Locations')} />
+      <ToolbarButton
+        icon="palette-outline"
+        label="Themes"
+        onPress={() => runIfPaid(() => navigation.navigate('ThemeBrowser'))}
+      />
+      <ToolbarButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { width: 1, height: 36, marginLeft: 10, marginRight: 4, backgroundColor: COLORS.toolbarBorder },
+});
