@@ -1,0 +1,19 @@
+import type { Option } from '../../components/option';
+import type { Template } from '../../types/template';
+
+export const ALL_CATEGORIES = '';
+
+/** `All`, then each category in the order of its first template. */
+export function listCategoryOptions(templates: readonly Template[]): Option<string>[] {
+  const categories = new Set([ALL_CATEGORIES, ...templates.map(({ category }) => category)]);
+  return [...categories].map(value => ({ value, label: value === ALL_CATEGORIES ? 'All' : value }));
+}
+
+/** The templates whose name or category holds every word of `query`, in any letter case. */
+export function searchTemplates(templates: readonly Template[], query: string): Template[] {
+  const words = query.toLowerCase().split(/\s+/);
+  return templates.filter(({ name, category }) => {
+    const searchedText = `${name} ${category}`.toLowerCase();
+    return words.every(word => searchedText.includes(word));
+  });
+}
