@@ -1,0 +1,16 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestRuntime } from '../../../test/support/createTestRuntime';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { LICENCES } from './credits';
+import { CreditsScreen } from './CreditsScreen';
+
+test('pressing a font shows its licence', async () => {
+  await renderComponent(createTestRuntime(), <CreditsScreen />);
+  fireEvent.press(screen.getByText('Outfit'));
+  expect(await screen.findByText(/Outfit Project Authors/)).toBeOnTheScreen();
+});
+
+test.each(LICENCES)('the licence of $title ships with the app', async ({ path }) => {
+  const bytes = await createTestRuntime().services.assetStore.readAsset(path);
+  expect(bytes.length).toBeGreaterThan(0);
+});

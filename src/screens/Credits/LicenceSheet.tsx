@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { LoadingState } from '../../components/LoadingState';
+import { Sheet } from '../../components/Sheet';
+import { SPACING } from '../../constants/theme';
+import { useAssetText } from '../../hooks/useAssetText';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import type { Licence } from './credits';
+
+/** Licence files are wrapped for a terminal; a phone wraps each paragraph itself. */
+function splitParagraphs(text: string): string[] {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim());
+}
+
+interface LicenceSheetProps {
+  licence: Licence;
+  onClose: () => void;
+}
+
+export function LicenceSheet({ licence, onClose }: LicenceSheetProps): ReactElement {
+  const text = useAssetText(licence.path);
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <Sheet title={licence.title} layout="list" onClose={onClose}>
+      <FlatList
+        data={text === null ? [] : splitParagraphs(text)}
+        renderItem={({ item }) => (
+          <AppText variant="caption" color="textSecondary">
+            {item}
+          </AppText>
+        )}
+        ListEmptyComponent={LoadingState}
+        contentContainerStyle={{ gap: SPACING.gap, paddingBottom }}
+      />
+    </Sheet>
+  );
+}
