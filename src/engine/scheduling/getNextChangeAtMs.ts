@@ -33,7 +33,7 @@ function listWeatherThresholdsMs({ weatherLocationReferences }: Dependencies, sn
 
 /**
  * Returns the first instant at which the passing of time can change a template that was evaluated with `snapshot`,
- * or null if only an event can. `readingsExpireAtMs` is when its first interval source is due to be read again.
+ * or null if only an event can. `readingsExpireAtMs` is when its first source is due to be read again.
  */
 export function getNextChangeAtMs(
   dependencies: Dependencies,
@@ -47,6 +47,6 @@ export function getNextChangeAtMs(
   return getEarliestTimeMs([
     ...(triggers.has('day') ? listNextMidnightsMs(dependencies, snapshot) : []),
     ...listWeatherThresholdsMs(dependencies, snapshot),
-    triggers.has('interval') ? readingsExpireAtMs : null,
+    readingsExpireAtMs,
   ]);
 }

@@ -1,8 +1,10 @@
 import { createRefreshPlan } from '../../engine/scheduling/createRefreshPlan';
 import { getEarliestTimeMs, getNextMinuteMs } from '../../engine/scheduling/getNextChangeAtMs';
 import { getRetryAtMs } from '../../engine/scheduling/getRetryAtMs';
+import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import type { RefreshPlan, RefreshReason, RefreshRequest } from '../../types/refresh';
 import { getErrorMessage } from '../../utils/getErrorMessage';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 import type { Runtime } from '../runtime';
 import type { ActivityLog } from './createActivityLog';
 import { loadPlacedWidgets } from './loadPlacedWidgets';
@@ -24,6 +26,8 @@ export interface PassResult {
 export interface RefreshPass {
   /** Never rejects. */
   run(request: RefreshRequest): Promise<PassResult>;
+  /** Makes no weather request due for one update interval. */
+  postponeWeather(): Promise<void>;
   getWidgets(): readonly PlacedWidget[];
   /** Why the last pass was incomplete, other than by the failure of one widget; null if it was complete. */
   getError(): string | null;
@@ -38,6 +42,7 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
   /** What arrived while the screen was off. */
   let deferredRequest: RefreshRequest | null = null;
   let appliedPlan: RefreshPlan | null = null;
+  let weatherPostponedUntilMs = 0;
   let failure: { readonly message: string; readonly consecutiveCount: number } | null = null;
 
   function recordFailure(error: unknown): void {
@@ -48,7 +53,7 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
   async function applyPlan(otherWorkAtMs: number | null): Promise<RefreshPlan> {
     const { isSchedulerServiceEnabled } = await repositories.settings.read();
     const plan = createRefreshPlan(widgets, otherWorkAtMs, isSchedulerServiceEnabled);
-    if (JSON.stringify(plan) !== JSON.stringify(appliedPlan)) {
+    if (!isDeepEqual(plan, appliedPlan)) {
       await services.scheduler.applyPlan(plan);
       appliedPlan = plan;
     }
@@ -80,8 +85,16 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
     return failure && getRetryAtMs(services.clock.getNowMs(), failure.consecutiveCount);
   }
 
+  async function getWeatherRequestAtMs(locationIds: readonly string[]): Promise<number | null> {
+    const requestAtMs = locationIds.length > 0 ? await weatherUpdater.getNextRequestAtMs(locationIds) : null;
+    return requestAtMs === null ? null : Math.max(requestAtMs, weatherPostponedUntilMs);
+  }
+
   async function refresh({ reasons, forcedHostIds, isNetworkAllowed }: RefreshRequest): Promise<PassResult> {
-    if (reasons.some(reason => INVALIDATION_REASONS.includes(reason))) snapshotReader.invalidate();
+    if (reasons.some(reason => INVALIDATION_REASONS.includes(reason))) {
+      snapshotReader.invalidate();
+      weatherPostponedUntilMs = 0;
+    }
     if (isReloadNeeded || forcedHostIds.length > 0 || reasons.some(reason => RELOAD_REASONS.includes(reason))) {
       await reloadWidgets(forcedHostIds);
     }
@@ -91,8 +104,7 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
     widgets = await refreshDueWidgets(runtime, activityLog, widgets, reasons);
     if (!isReloadNeeded) failure = null;
 
-    const requestAtMs =
-      weatherLocationIds.length > 0 ? await weatherUpdater.getNextRequestAtMs(weatherLocationIds) : null;
+    const requestAtMs = await getWeatherRequestAtMs(weatherLocationIds);
     const nowMs = services.clock.getNowMs();
     const isWeatherDue = requestAtMs !== null && requestAtMs <= nowMs;
     // A due time makes the scheduler call back at once. That is pointless if this task is about to send the request,
@@ -126,6 +138,10 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
         await scheduleRetry();
         return EMPTY_RESULT;
       }
+    },
+    async postponeWeather() {
+      const { minIntervalMin } = await repositories.settings.read();
+      weatherPostponedUntilMs = services.clock.getNowMs() + minIntervalMin * MS_PER_MINUTE;
     },
     getWidgets: () => widgets,
     getError: () => failure?.message ?? null,

@@ -69,6 +69,19 @@ export function createWidgetRefresher(runtime: Omit<Runtime, 'widgetRefresher'>)
     }
   }
 
+  /** Resolves to whether a cached forecast may have changed. */
+  async function updateWeather(locationIds: readonly string[], isForced: boolean): Promise<boolean> {
+    try {
+      const { hasChanged, requestedLocationIds } = await weatherUpdater.updateWeatherCaches(locationIds, { isForced });
+      await recordRequests(requestedLocationIds);
+      return hasChanged;
+    } catch {
+      // A response that could not be stored leaves the request due, so it would be sent again each minute.
+      await pass.postponeWeather();
+      return true;
+    }
+  }
+
   /** Weather is awaited outside the queue, so that a slow request delays no other refresh. */
   async function finishTask(request: RefreshRequest, passResult: Promise<PassResult>): Promise<void> {
     const { weatherLocationIds, isWeatherDue } = await passResult;
@@ -76,10 +89,7 @@ export function createWidgetRefresher(runtime: Omit<Runtime, 'widgetRefresher'>)
     const isForced = request.reasons.includes('user') && weatherLocationIds.length > 0;
     if (!request.isNetworkAllowed || !(isWeatherDue || isForced)) return;
 
-    const { hasChanged, requestedLocationIds } = await weatherUpdater.updateWeatherCaches(weatherLocationIds, {
-      isForced,
-    });
-    await recordRequests(requestedLocationIds);
+    const hasChanged = await updateWeather(weatherLocationIds, isForced);
     await enqueuePass({ reasons: [hasChanged ? 'app' : 'due'], forcedHostIds: [], isNetworkAllowed: true });
     refreshEmitter.emit();
   }

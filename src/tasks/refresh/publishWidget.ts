@@ -2,6 +2,7 @@ import type { Scene } from '../../engine/layout/scene';
 import type { Frame, FrameVariant } from '../../types/frame';
 import type { Snapshot } from '../../types/snapshot';
 import type { WidgetInstance } from '../../types/widgetInstance';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 import type { Runtime } from '../runtime';
 import type { PlacedWidget, PublishedFrame, PublishedVariant } from './placedWidget';
@@ -60,7 +61,7 @@ function isFrameCurrent(
   instance: WidgetInstance,
 ): boolean {
   return (
-    JSON.stringify(frame.backgroundTap) === JSON.stringify(getBackgroundTap(instance)) &&
+    isDeepEqual(frame.backgroundTap, getBackgroundTap(instance)) &&
     frame.variants.length === scenes.length &&
     frame.variants.every((variant, index) => scenes[index] && renderer.areScenesEqual(scenes[index], variant.scene))
   );

@@ -104,6 +104,7 @@ test('a forecast that arrives after the screen went off is shown at screen-on', 
   const { fetchForecast } = provider;
   jest.spyOn(provider, 'fetchForecast').mockImplementationOnce(request => {
     runtime.device.update({ isScreenOn: false });
+    runtime.services.clock.advanceTime(2000);
     return fetchForecast(request);
   });
   const hostId = await placeText(runtime, HUMIDITY);
