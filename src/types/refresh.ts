@@ -31,6 +31,6 @@ export interface RefreshRequest {
   readonly reasons: readonly RefreshReason[];
   /** Widgets that need a full frame even if nothing changed, because Android asked for an update. */
   readonly forcedHostIds: readonly number[];
-  /** False inside a broadcast receiver's time limit. */
+  /** False if the sender cannot keep the process active for as long as a weather request may take. */
   readonly isNetworkAllowed: boolean;
 }

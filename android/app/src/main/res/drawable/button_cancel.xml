@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+    android:color="@color/ripple">
+    <item>
+        <shape>
+            <solid android:color="@color/control" />
+            <corners android:radius="12dp" />
+            <stroke android:width="1dp" android:color="@color/control_boundary" android:dashWidth="5dp" android:dashGap="4dp" />
+        </shape>
+    </item>
+</ripple>
