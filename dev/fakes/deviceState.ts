@@ -101,7 +101,6 @@ export const deviceStateSchema = z.strictObject({
   mailApps: z.array(mailAppSchema).optional(),
   palette: z.strictObject({ light: paletteSchema, dark: paletteSchema }).optional(),
   currentPosition: z.strictObject(coordinatesShape).optional(),
-  automation: z.record(z.string(), z.string()).optional(),
 
   // The command-line tools put the remaining fields in storage; no fake reads them.
   units: z.enum(['metric', 'imperial']).default('metric'),
@@ -109,6 +108,7 @@ export const deviceStateSchema = z.strictObject({
   locations: z.array(locationSchema).default([]),
   /** Field sources of `{var.*}`, evaluated in order. */
   variables: z.record(z.string(), z.string()).default({}),
+  automation: z.record(z.string(), z.string()).optional(),
   weatherCaches: z.array(weatherCacheSchema).default([]),
   weatherResponses: z.array(weatherResponseSchema).default([]),
 });

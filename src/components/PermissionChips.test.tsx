@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import type { DeviceState } from '../../dev/fakes/deviceState';
 import { createTestRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
-import { renderComponent } from '../../test/support/renderApp';
+import { renderComponent } from '../../test/support/renderComponent';
 import { appendMailApp } from '../tasks/mail/mailAccountEdits';
 import type { PermissionId } from '../types/permission';
 import { PermissionChips } from './PermissionChips';

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { listMissingPermissions } from '../tasks/permissions/listMissingPermissions';
 import { requestPermission } from '../tasks/permissions/requestPermission';
+import type { Runtime } from '../tasks/runtime';
 import { PERMISSION_IDS, type PermissionId } from '../types/permission';
-import { useIsAppActive } from './useIsAppActive';
-import { useReportFailure } from './useReportFailure';
+import { useRefreshedQuery } from './useRefreshedQuery';
 import { useRuntime } from './useRuntime';
 
 export interface PermissionsState {
@@ -16,36 +16,19 @@ export interface PermissionsState {
 /** Checks again when the app returns to the foreground, and after each widget refresh, which every grant causes. */
 export function usePermissions(permissions: ReadonlySet<PermissionId>): PermissionsState {
   const runtime = useRuntime();
-  const reportFailure = useReportFailure();
-  const isAppActive = useIsAppActive();
-  const [missingPermissions, setMissingPermissions] = useState<readonly PermissionId[]>([]);
   // Callers pass a new set with the same content on most renders.
   const permissionKey = [...permissions].join();
-
-  useEffect(() => {
-    if (!isAppActive) return;
-    const checkedPermissions = PERMISSION_IDS.filter(permission => permissionKey.split(',').includes(permission));
-    let isSubscribed = true;
-    const checkPermissions = (): void => {
-      listMissingPermissions(runtime, checkedPermissions).then(missing => {
-        if (isSubscribed) setMissingPermissions(previous => (previous.join() === missing.join() ? previous : missing));
-      }, reportFailure);
-    };
-
-    checkPermissions();
-    const unsubscribe = runtime.widgetRefresher.subscribe(checkPermissions);
-    return () => {
-      isSubscribed = false;
-      unsubscribe();
-    };
-  }, [isAppActive, permissionKey, runtime, reportFailure]);
+  const readMissingPermissions = useCallback(
+    (currentRuntime: Runtime) => {
+      const checkedPermissions = PERMISSION_IDS.filter(permission => permissionKey.split(',').includes(permission));
+      return listMissingPermissions(currentRuntime, checkedPermissions);
+    },
+    [permissionKey],
+  );
+  const { value, runCommand } = useRefreshedQuery(readMissingPermissions);
 
   return {
-    missingPermissions,
-    requestPermission: permission =>
-      requestPermission(runtime, permission).catch(error => {
-        reportFailure(error);
-        return false;
-      }),
+    missingPermissions: value ?? [],
+    requestPermission: async permission => (await runCommand(() => requestPermission(runtime, permission))) ?? false,
   };
 }

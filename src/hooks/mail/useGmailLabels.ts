@@ -1,25 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import type { GmailLabel } from '../../services/DeviceDataSource';
-import { useRuntime } from '../useRuntime';
+import type { Runtime } from '../../tasks/runtime';
+import { type RefreshedQuery, useRefreshedQuery } from '../useRefreshedQuery';
 
-type LabelsResult = readonly GmailLabel[] | 'loading' | 'unreadable';
-
-export interface GmailLabelsState {
-  readonly labels: LabelsResult;
-  reloadLabels(): void;
-}
-
-export function useGmailLabels(address: string): GmailLabelsState {
-  const { deviceData } = useRuntime().services;
-  const [labels, setLabels] = useState<LabelsResult>('loading');
-
-  useEffect(() => {
-    if (labels !== 'loading') return;
-    deviceData.listGmailLabels(address).then(
-      gmailLabels => setLabels(gmailLabels ?? 'unreadable'),
-      () => setLabels('unreadable'),
-    );
-  }, [labels, address, deviceData]);
-
-  return { labels, reloadLabels: () => setLabels('loading') };
+/** The query fails if Gmail does not have the account. */
+export function useGmailLabels(address: string): RefreshedQuery<readonly GmailLabel[]> {
+  const listLabels = useCallback(
+    async ({ services }: Runtime) => {
+      const labels = await services.deviceData.listGmailLabels(address);
+      if (labels === null) throw new Error(`Gmail has no labels for address "${address}"`);
+      return labels;
+    },
+    [address],
+  );
+  return useRefreshedQuery(listLabels);
 }

@@ -1,23 +1,11 @@
-import { useEffect, useState } from 'react';
 import type { InstalledApp } from '../../services/ActionRunner';
-import { useIsAppActive } from '../useIsAppActive';
-import { useReportFailure } from '../useReportFailure';
-import { useRuntime } from '../useRuntime';
+import type { Runtime } from '../../tasks/runtime';
+import { type RefreshedQuery, useRefreshedQuery } from '../useRefreshedQuery';
 
-/** The installed mail apps; null while loading. Listed again when the app returns to the foreground. */
-export function useMailApps(): readonly InstalledApp[] | null {
-  const { deviceData } = useRuntime().services;
-  const reportFailure = useReportFailure();
-  const isAppActive = useIsAppActive();
-  const [apps, setApps] = useState<readonly InstalledApp[] | null>(null);
+function listMailApps({ services }: Runtime): Promise<readonly InstalledApp[]> {
+  return services.deviceData.listMailApps();
+}
 
-  useEffect(() => {
-    if (!isAppActive) return;
-    deviceData.listMailApps().then(setApps, error => {
-      setApps([]);
-      reportFailure(error);
-    });
-  }, [isAppActive, deviceData, reportFailure]);
-
-  return apps;
+export function useMailApps(): RefreshedQuery<readonly InstalledApp[]> {
+  return useRefreshedQuery(listMailApps);
 }

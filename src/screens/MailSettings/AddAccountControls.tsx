@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { GMAIL_PACKAGE_NAME } from '../../constants/gmail';
 import { SPACING } from '../../constants/theme';
 import { useMailAccounts } from '../../hooks/mail/useMailAccounts';
-import type { InstalledApp } from '../../services/ActionRunner';
+import { useMailApps } from '../../hooks/mail/useMailApps';
 import type { AddGmailOutcome } from '../../tasks/mail/addGmailAccount';
 import { hasMailApp } from '../../tasks/mail/mailAccountEdits';
 
@@ -27,14 +27,12 @@ const GMAIL_NOTICES: Partial<Record<GmailAttempt, Parameters<typeof Notice>[0]>>
   },
 };
 
-interface AddAccountControlsProps {
-  mailApps: readonly InstalledApp[];
-}
-
-export function AddAccountControls({ mailApps }: AddAccountControlsProps): ReactElement {
+export function AddAccountControls(): ReactElement {
   const { accountList, addGmailAccount, addMailApp } = useMailAccounts();
+  const appQuery = useMailApps();
   const [gmailAttempt, setGmailAttempt] = useState<GmailAttempt | null>(null);
   const [isAppSheetOpen, setIsAppSheetOpen] = useState(false);
+  const mailApps = appQuery.value ?? [];
   const hasGmail = mailApps.some(app => app.packageName === GMAIL_PACKAGE_NAME);
   const otherApps = mailApps.filter(
     ({ packageName }) => packageName !== GMAIL_PACKAGE_NAME && !hasMailApp(accountList, packageName),
@@ -49,7 +47,14 @@ export function AddAccountControls({ mailApps }: AddAccountControlsProps): React
   return (
     <View style={styles.controls}>
       {notice && <Notice {...notice} />}
-      {mailApps.length === 0 && (
+      {appQuery.hasFailed && (
+        <Notice
+          tone="error"
+          message="Your mail apps couldn’t be listed."
+          actions={[{ label: 'Try again', onPress: appQuery.reload }]}
+        />
+      )}
+      {appQuery.value?.length === 0 && (
         <Notice title="No mail app found" message="Install Gmail or another mail app, then come back here." />
       )}
       {hasGmail && (

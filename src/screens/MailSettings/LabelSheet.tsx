@@ -40,7 +40,7 @@ function listLabelChoices(account: GmailAccount, gmailLabels: readonly GmailLabe
 }
 
 export function LabelSheet({ account, onClose }: LabelSheetProps): ReactElement {
-  const { labels, reloadLabels } = useGmailLabels(account.address);
+  const { value: labels, hasFailed: hasLoadFailed, reload } = useGmailLabels(account.address);
   const { setLabelSelected } = useMailAccounts();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
@@ -55,16 +55,16 @@ export function LabelSheet({ account, onClose }: LabelSheetProps): ReactElement 
       {hasSaveFailed && (
         <Notice tone="error" message="That change couldn’t be saved. Free up some space and try again." />
       )}
-      {labels === 'loading' && <LoadingState />}
-      {labels === 'unreadable' && (
+      {!labels && !hasLoadFailed && <LoadingState />}
+      {hasLoadFailed && (
         <Notice
           tone="error"
           title="Gmail didn’t list its labels"
           message="Check that Inlay is allowed to read Gmail, and that this account is still in the Gmail app."
-          actions={[{ label: 'Try again', onPress: reloadLabels }]}
+          actions={[{ label: 'Try again', onPress: reload }]}
         />
       )}
-      {typeof labels !== 'string' && (
+      {labels && (
         <Card>
           {listLabelChoices(account, labels).map(choice => (
             <ListRow

@@ -39,6 +39,12 @@ test('the total covers every chosen label and app', async () => {
   expect(await screen.findByLabelText('All unread mail: 11 unread')).toBeOnTheScreen();
 });
 
+test('tapping a label copies its variable', async () => {
+  const { services } = await openScreenWithGmailAccount();
+  await pressControl('Primary');
+  expect(services.clipboard.state.get().text).toBe('{notif.mail.account1.label1}');
+});
+
 test('an account is removed after confirmation', async () => {
   await openScreenWithGmailAccount();
   await pressControl(`Remove ${ADDRESS}`);
@@ -102,4 +108,14 @@ test('a label change that cannot be saved is reported in the sheet', async () =>
 test('a phone without a mail app says what to install', async () => {
   await openScreen({ gmailAccounts: undefined, mailApps: [] });
   expect(await screen.findByText('No mail app found')).toBeOnTheScreen();
+});
+
+test('a failure to list the mail apps can be retried', async () => {
+  const runtime = createTestRuntime();
+  const listMailApps = jest.spyOn(runtime.services.deviceData, 'listMailApps').mockRejectedValue(new Error('Failed'));
+  await renderApp(runtime, 'MailSettings');
+  await screen.findByText('Your mail apps couldn’t be listed.');
+  listMailApps.mockRestore();
+  await pressControl('Try again');
+  expect(await screen.findByText('Add a Gmail account')).toBeOnTheScreen();
 });

@@ -7,7 +7,6 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { createDependencies } from '../../engine/variables/dependencies';
 import { useMailAccounts } from '../../hooks/mail/useMailAccounts';
-import { useMailApps } from '../../hooks/mail/useMailApps';
 import { useLiveSnapshot } from '../../hooks/useLiveSnapshot';
 import { AddAccountControls } from './AddAccountControls';
 import { MailAccountCard } from './MailAccountCard';
@@ -18,10 +17,9 @@ const MAIL_DEPENDENCIES = createDependencies({ sources: ['mail'], permissions: [
 
 export function MailSettingsScreen(): ReactElement {
   const { accountList, removeAccount } = useMailAccounts();
-  const mailApps = useMailApps();
   const snapshot = useLiveSnapshot(MAIL_DEPENDENCIES);
 
-  if (!mailApps || !snapshot) {
+  if (!snapshot) {
     return (
       <ScrollScreen title={TITLE}>
         <LoadingState />
@@ -35,9 +33,9 @@ export function MailSettingsScreen(): ReactElement {
         <EmptyState
           icon="email-outline"
           title="Show unread mail on a widget"
-          message="Choose the accounts and labels to count. Inlay only sees the numbers, never your messages."
+          message="Choose the accounts and labels to count. Inlay never reads your messages."
         >
-          <AddAccountControls mailApps={mailApps} />
+          <AddAccountControls />
         </EmptyState>
       </ScrollScreen>
     );
@@ -56,7 +54,7 @@ export function MailSettingsScreen(): ReactElement {
         </Card>
         <PermissionChips permissions={MAIL_DEPENDENCIES.permissions} />
       </Section>
-      <Section title="Accounts" footer="Put a value in any text layer to show that count.">
+      <Section title="Accounts" footer="Tap a row to copy its value, then paste it into a text layer.">
         {accountList.accounts.map(account => (
           <MailAccountCard
             key={account.id}
@@ -66,7 +64,7 @@ export function MailSettingsScreen(): ReactElement {
           />
         ))}
       </Section>
-      <AddAccountControls mailApps={mailApps} />
+      <AddAccountControls />
     </ScrollScreen>
   );
 }

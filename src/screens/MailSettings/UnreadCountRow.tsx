@@ -7,6 +7,7 @@ import { compileField } from '../../engine/expression/compileField';
 import { createEvaluationContext } from '../../engine/expression/evaluationContext';
 import { convertToDisplayText } from '../../engine/expression/fieldResults';
 import { createRootScope } from '../../engine/expression/scope';
+import { useCopyText } from '../../hooks/useCopyText';
 import type { Snapshot } from '../../types/snapshot';
 
 const NO_WIDGET_SIZE = { widthDp: 0, heightDp: 0 };
@@ -20,6 +21,7 @@ interface UnreadCountRowProps {
 }
 
 export function UnreadCountRow({ title, icon, reference, snapshot }: UnreadCountRowProps): ReactElement {
+  const copyText = useCopyText();
   const field = compileField(reference, 'text', createRootScope());
   const countText = convertToDisplayText(field.evaluate(createEvaluationContext(snapshot, NO_WIDGET_SIZE)), snapshot);
 
@@ -27,8 +29,9 @@ export function UnreadCountRow({ title, icon, reference, snapshot }: UnreadCount
     <ListRow
       title={title}
       icon={icon}
+      onPress={() => copyText(reference, reference)}
       subtitle={
-        <AppText selectable variant="smallCode" color="textHint">
+        <AppText variant="smallCode" color="textHint">
           {reference}
         </AppText>
       }

@@ -63,12 +63,16 @@ describe('sources', () => {
   });
 
   test('automation variables are keyed in lower case', async () => {
-    const { readSources } = setUpReader({ automation: { StepCount: '4200' } });
+    const { readSources, services } = setUpReader();
+    await services.automation.setEnabled(true);
+    services.automation.sendVariable('StepCount', '4200');
     expect((await readSources('automation')).automation?.get('stepcount')).toBe('4200');
   });
 
   test('automation variables are null while automation is off', async () => {
-    const { readSources, services } = setUpReader({ automation: { stepCount: '4200' } });
+    const { readSources, services } = setUpReader();
+    await services.automation.setEnabled(true);
+    services.automation.sendVariable('StepCount', '4200');
     await services.automation.setEnabled(false);
     expect((await readSources('automation')).automation).toBeNull();
   });
