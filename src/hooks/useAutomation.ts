@@ -3,7 +3,6 @@ import type { Runtime } from '../tasks/runtime';
 import { formatCount } from '../utils/formatCount';
 import { type RefreshedQuery, useRefreshedQuery } from './useRefreshedQuery';
 import { useRuntime } from './useRuntime';
-import { useToast } from './useToast';
 
 export interface AutomationState extends AutomationConfiguration {
   readonly nowMs: number;
@@ -18,8 +17,6 @@ export interface AutomationApi {
   setEnabled(isEnabled: boolean): void;
   regenerateToken(): void;
   deleteVariables(names: readonly string[]): void;
-  /** `label` names the text in the confirmation. */
-  copyText(label: string, text: string): void;
 }
 
 async function readAutomationState({ services: { automation, clock } }: Runtime): Promise<AutomationState> {
@@ -36,8 +33,7 @@ function summarizeState({ isEnabled, variables }: AutomationState): string {
 /** A variable that no widget shows causes no refresh, so a screen that lists variables passes `pollIntervalMs`. */
 export function useAutomation(pollIntervalMs?: number): AutomationApi {
   const { services, widgetRefresher } = useRuntime();
-  const { automation, clipboard } = services;
-  const showToast = useToast();
+  const { automation } = services;
   const query = useRefreshedQuery(readAutomationState, pollIntervalMs);
 
   return {
@@ -48,9 +44,5 @@ export function useAutomation(pollIntervalMs?: number): AutomationApi {
     regenerateToken: () => query.runCommand(() => automation.regenerateToken()),
     deleteVariables: names =>
       query.runCommand(() => automation.deleteVariables(names).then(widgetRefresher.refreshAfterChange)),
-    copyText(label, text) {
-      clipboard.copyText(text);
-      showToast(`${label} copied`);
-    },
   };
 }

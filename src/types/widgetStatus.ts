@@ -7,7 +7,7 @@ import type { WidgetInstance, WidgetSurface } from './widgetInstance';
 
 /** What the refresh task did for one widget. */
 export interface WidgetActivity {
-  /** When a frame was last published; null if none has been. */
+  /** When the widget was last drawn; null if it has not been. */
   readonly lastUpdateAtMs: number | null;
   /** The local day, in days since 1970-01-01, to which the counts belong. */
   readonly epochDay: number;
@@ -15,6 +15,8 @@ export interface WidgetActivity {
   readonly requestCount: number;
   /** Why the last refresh failed; null if it succeeded. */
   readonly lastError: string | null;
+  /** Identifies the images that the host displays, so that a new process need not draw them again; null if unknown. */
+  readonly imageHash: number | null;
 }
 
 export interface StoredWidgetStatus {

@@ -13,29 +13,14 @@ import {
   OSLO,
   placeText,
 } from '../support/placedWidgets';
+import { readFrameAlphas } from '../support/readFrameAlphas';
 
 const CLOCK = '{time.now:HH:mm}';
 
-/** The coordinates of the mostly opaque pixels in the widget's first full image. */
-function listOpaquePixels({ services }: TestRuntime, hostId: number) {
-  const { pngBase64 } = services.widgetHost.getWidget(hostId).frame!.variants[0];
-  const { AlphaType, ColorSpace, ColorType, MakeImageFromEncoded } = global.CanvasKit;
-  const image = MakeImageFromEncoded(Buffer.from(pngBase64, 'base64'))!;
-  const [width, height] = [image.width(), image.height()];
-  const imageInfo = {
-    width,
-    height,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-    colorSpace: ColorSpace.SRGB,
-  };
-  const bytes = image.readPixels(0, 0, imageInfo)!;
-  image.delete();
-  return Array.from({ length: width * height }, (_, index) => ({
-    x: index % width,
-    y: Math.floor(index / width),
-    alpha: bytes[index * 4 + 3],
-  })).filter(pixel => pixel.alpha > 200);
+function listOpaquePixels(runtime: TestRuntime, hostId: number) {
+  const { width, alphas } = readFrameAlphas(runtime, hostId);
+  const pixels = Array.from(alphas, (alpha, index) => ({ x: index % width, y: Math.floor(index / width), alpha }));
+  return pixels.filter(pixel => pixel.alpha > 200);
 }
 
 test('a clock placed at 10:00:40 changes at 10:01:00', async () => {

@@ -6,13 +6,15 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Toggle } from '../../components/Toggle';
 import { useAutomation } from '../../hooks/useAutomation';
+import { useCopyText } from '../../hooks/useCopyText';
 import { SetupSection } from './SetupSection';
 import { VariablesSection } from './VariablesSection';
 
 const POLL_INTERVAL_MS = 2000;
 
 export function AutomationSettingsScreen(): ReactElement {
-  const { query, setEnabled, regenerateToken, deleteVariables, copyText } = useAutomation(POLL_INTERVAL_MS);
+  const { query, setEnabled, regenerateToken, deleteVariables } = useAutomation(POLL_INTERVAL_MS);
+  const copyText = useCopyText();
   const state = query.value;
 
   return (

@@ -29,7 +29,16 @@ export function VariablesSection({ variables, nowMs, onCopy, onDelete }: Variabl
   };
 
   return (
-    <Section title="Received" footer={variables.length > 0 ? 'Tap a variable to copy it for a text layer.' : undefined}>
+    <Section
+      title="Received"
+      accessory={
+        variables.length > 0 && (
+          <AppText variant="small" color="textHint">
+            Tap to copy
+          </AppText>
+        )
+      }
+    >
       <Card>
         {variables.length === 0 && (
           <ListRow icon="tray-arrow-down" title="Nothing yet" subtitle="Run your task, and its variable appears here" />

@@ -9,6 +9,7 @@ import { ReservedHostDesign } from '../../components/ReservedHostDesign';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { StepList } from '../../components/StepList';
+import { SurfaceIllustration } from '../../components/SurfaceIllustration';
 import { Toggle } from '../../components/Toggle';
 import { LAUNCHER_HOST_ID } from '../../constants/hostIds';
 import { useLauncherPlugin } from '../../hooks/useLauncherPlugin';
@@ -51,8 +52,9 @@ export function LauncherSettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={TITLE}>
       <Card>
+        {!state.design && <SurfaceIllustration />}
         <ListRow
-          icon="rocket-launch-outline"
+          icon="view-agenda-outline"
           title="Show in At a Glance"
           subtitle={isPaid || state.isEnabled ? 'At the top of Lawnchair’s home screen' : 'Part of Inlay Pro'}
           trailing={<Toggle label="Show in At a Glance" value={state.isEnabled} onChange={setEnabled} />}

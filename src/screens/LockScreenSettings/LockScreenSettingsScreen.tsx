@@ -6,6 +6,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { ReservedHostDesign } from '../../components/ReservedHostDesign';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
+import { SurfaceIllustration } from '../../components/SurfaceIllustration';
 import { Toggle } from '../../components/Toggle';
 import { NOTIFICATION_HOST_ID } from '../../constants/hostIds';
 import { useLockScreen } from '../../hooks/useLockScreen';
@@ -41,6 +42,7 @@ export function LockScreenSettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={TITLE}>
       <Card>
+        {!state.design && <SurfaceIllustration />}
         <ListRow
           icon="cellphone-lock"
           title="Show on the lock screen"

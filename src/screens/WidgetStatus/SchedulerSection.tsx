@@ -9,7 +9,7 @@ import type { SchedulerStatus } from '../../services/Scheduler';
 const MODE_TEXTS: Readonly<Record<SchedulerStatus['mode'], string>> = {
   service: 'Running while the screen is on',
   exactAlarm: 'Not running · using exact alarms',
-  inexactAlarm: 'Not running · using rough alarms',
+  inexactAlarm: 'Not running · updates can be late',
   idle: 'Nothing needs them right now',
 };
 

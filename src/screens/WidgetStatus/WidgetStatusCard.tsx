@@ -7,11 +7,11 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PermissionChip } from '../../components/PermissionChip';
 import { TemplateThumbnail } from '../../components/TemplateThumbnail';
+import { SURFACE_LABELS } from '../../constants/surfaceLabels';
 import { RADII, SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenWidget } from '../../hooks/useOpenWidget';
 import type { PermissionId } from '../../types/permission';
-import type { WidgetSurface } from '../../types/widgetInstance';
 import type { WidgetStatus } from '../../types/widgetStatus';
 import { formatCount } from '../../utils/formatCount';
 import { formatElapsedTime } from '../../utils/formatElapsedTime';
@@ -19,12 +19,6 @@ import { formatGridSize } from '../../utils/gridSize';
 import { describeNextUpdate } from './describeNextUpdate';
 import { ProblemRow } from './ProblemRow';
 import { describeProblem, type FixId } from './problemTexts';
-
-const SURFACE_NAMES: Readonly<Record<WidgetSurface, string>> = {
-  home: 'Home screen',
-  lock: 'Lock screen',
-  launcher: 'Lawnchair',
-};
 
 interface WidgetStatusCardProps {
   status: WidgetStatus;
@@ -83,7 +77,7 @@ export function WidgetStatusCard({
           }
           title={details?.template.name ?? 'Empty widget'}
           subtitle={
-            details ? `${formatGridSize(details.instance)} · ${SURFACE_NAMES[surface]}` : SURFACE_NAMES[surface]
+            details ? `${formatGridSize(details.instance)} · ${SURFACE_LABELS[surface]}` : SURFACE_LABELS[surface]
           }
           trailing={
             <View

@@ -8,6 +8,7 @@ const activitySchema = z.object({
   redrawCount: z.number(),
   requestCount: z.number(),
   lastError: z.string().nullable(),
+  imageHash: z.number().nullable(),
 });
 
 export const WIDGET_STATUS_DOCUMENT: DocumentDefinition<StoredWidgetStatus> = {

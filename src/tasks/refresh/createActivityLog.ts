@@ -14,12 +14,13 @@ export interface ActivityLog {
   load(): Promise<void>;
   /** The counts are those of the local day of `time`. */
   getActivity(instanceId: string, time: LocalTime): WidgetActivity;
-  recordRedraw(instanceId: string, time: LocalTime): void;
+  getImageHash(instanceId: string): number | null;
+  recordRedraw(instanceId: string, time: LocalTime, imageHash: number | null): void;
   recordRequests(instanceId: string, time: LocalTime, requestCount: number): void;
   recordError(instanceId: string, time: LocalTime, message: string): void;
   /**
    * Stores the activities of `instanceIds` if any has changed. If `isProcessKeptAlive`, it does so at most once in
-   * `SAVE_INTERVAL_MS`.
+   * `SAVE_INTERVAL_MS`, unless an image hash has changed.
    */
   save(instanceIds: readonly string[], isProcessKeptAlive: boolean): Promise<void>;
 }
@@ -28,21 +29,36 @@ export function createActivityLog({ services, repositories }: Pick<Runtime, 'ser
   let activities = new Map<string, WidgetActivity>();
   let savedAtMs: number | null = null;
   let hasUnsavedChanges = false;
+  let hasUnsavedImageHash = false;
 
   function getActivity(instanceId: string, { nowMs, timeZone }: LocalTime): WidgetActivity {
     const epochDay = getEpochDay(nowMs, timeZone);
     const activity = activities.get(instanceId);
     if (activity?.epochDay === epochDay) return activity;
-    return { lastUpdateAtMs: null, lastError: null, ...activity, epochDay, redrawCount: 0, requestCount: 0 };
+    return {
+      lastUpdateAtMs: null,
+      lastError: null,
+      imageHash: null,
+      ...activity,
+      epochDay,
+      redrawCount: 0,
+      requestCount: 0,
+    };
+  }
+
+  function getImageHash(instanceId: string): number | null {
+    return activities.get(instanceId)?.imageHash ?? null;
   }
 
   function setActivity(instanceId: string, activity: WidgetActivity): void {
+    hasUnsavedImageHash ||= activity.imageHash !== getImageHash(instanceId);
     activities.set(instanceId, activity);
     hasUnsavedChanges = true;
   }
 
   return {
     getActivity,
+    getImageHash,
 
     async load() {
       if (savedAtMs !== null) return;
@@ -51,10 +67,10 @@ export function createActivityLog({ services, repositories }: Pick<Runtime, 'ser
       savedAtMs = stored.savedAtMs;
     },
 
-    recordRedraw(instanceId, time) {
+    recordRedraw(instanceId, time, imageHash) {
       const activity = getActivity(instanceId, time);
       const redrawCount = activity.redrawCount + 1;
-      setActivity(instanceId, { ...activity, redrawCount, lastUpdateAtMs: time.nowMs, lastError: null });
+      setActivity(instanceId, { ...activity, redrawCount, imageHash, lastUpdateAtMs: time.nowMs, lastError: null });
     },
 
     recordRequests(instanceId, time, requestCount) {
@@ -64,19 +80,20 @@ export function createActivityLog({ services, repositories }: Pick<Runtime, 'ser
 
     recordError(instanceId, time, message) {
       const activity = getActivity(instanceId, time);
-      if (activity.lastError !== message) setActivity(instanceId, { ...activity, lastError: message });
+      if (activity.lastError !== message) setActivity(instanceId, { ...activity, lastError: message, imageHash: null });
     },
 
     async save(instanceIds, isProcessKeptAlive) {
       const nowMs = services.clock.getNowMs();
-      if (!hasUnsavedChanges || savedAtMs === null) return;
-      if (isProcessKeptAlive && Math.abs(nowMs - savedAtMs) < SAVE_INTERVAL_MS) return;
+      if (savedAtMs === null || !(hasUnsavedChanges || hasUnsavedImageHash)) return;
+      if (isProcessKeptAlive && !hasUnsavedImageHash && Math.abs(nowMs - savedAtMs) < SAVE_INTERVAL_MS) return;
 
       activities = new Map([...activities].filter(([instanceId]) => instanceIds.includes(instanceId)));
       savedAtMs = nowMs;
       hasUnsavedChanges = false;
       const activitiesByInstanceId = Object.fromEntries(activities);
       await repositories.widgetStatus.update(() => ({ savedAtMs: nowMs, activitiesByInstanceId }));
+      hasUnsavedImageHash = false;
     },
   };
 }

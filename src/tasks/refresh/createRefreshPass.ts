@@ -81,6 +81,11 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
     }
   }
 
+  /** Android often ends the process between two screen-on periods, and most widgets have not changed since. */
+  function attachStoredImageHashes(): void {
+    widgets = widgets.map(widget => ({ ...widget, storedImageHash: activityLog.getImageHash(widget.instance.id) }));
+  }
+
   function getRetryTimeMs(): number | null {
     return failure && getRetryAtMs(services.clock.getNowMs(), failure.consecutiveCount);
   }
@@ -95,8 +100,11 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
       snapshotReader.invalidate();
       weatherPostponedUntilMs = 0;
     }
-    if (isReloadNeeded || forcedHostIds.length > 0 || reasons.some(reason => RELOAD_REASONS.includes(reason))) {
+    if (forcedHostIds.length > 0 || reasons.some(reason => RELOAD_REASONS.includes(reason))) {
       await reloadWidgets(forcedHostIds);
+    } else if (isReloadNeeded) {
+      await reloadWidgets([]);
+      attachStoredImageHashes();
     }
     const weatherLocationIds = [...new Set(widgets.flatMap(widget => widget.weatherLocationIds))];
     weatherUpdater.cancelUnreferencedRequests(weatherLocationIds);
@@ -114,7 +122,7 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
     const plan = await applyPlan(getEarliestTimeMs([weatherAtMs, getRetryTimeMs()]));
 
     const instanceIds = widgets.map(widget => widget.instance.id);
-    // The counts are informational: failing to store them is no reason to refresh again.
+    // A failure to store the activities is no reason to refresh again; the next pass repeats the attempt.
     await activityLog.save(instanceIds, plan.hasMinuteUpdates).catch(() => {});
     return { weatherLocationIds, isWeatherDue };
   }

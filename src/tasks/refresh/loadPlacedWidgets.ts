@@ -10,10 +10,14 @@ import { reconcileInstances } from './reconcileInstances';
 type StorageRuntime = Pick<Runtime, 'services' | 'repositories'>;
 
 export interface PlacedWidgetsResult {
-  /** All are due. */
+  /** All are due. Clocks come first, so that drawing the others does not delay them. */
   readonly widgets: PlacedWidget[];
   /** The failures that left the result incomplete. */
   readonly errors: unknown[];
+}
+
+function isClock(widget: PlacedWidget): boolean {
+  return widget.dependencies.triggers.has('minute');
 }
 
 /** Resolves to null, after publishing the placeholder, if the widget has no instance or no readable template. */
@@ -38,6 +42,7 @@ async function loadPlacedWidget(
     weatherLocationIds: listUsedLocations(dependencies.weatherLocationReferences, locations).map(({ id }) => id),
     nextChangeAtMs: 0,
     publishedFrame: previousWidget?.instance.id === instance.id ? previousWidget.publishedFrame : null,
+    storedImageHash: null,
     failureCount: 0,
   };
 }
@@ -65,5 +70,6 @@ export async function loadPlacedWidgets(
       result.errors.push(error);
     }
   }
+  result.widgets.sort((first, second) => Number(isClock(second)) - Number(isClock(first)));
   return result;
 }

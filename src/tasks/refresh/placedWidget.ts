@@ -7,14 +7,15 @@ import type { WidgetInstance } from '../../types/widgetInstance';
 
 export interface PublishedVariant {
   readonly scene: Scene;
-  /** The scene of the last full image, which patches refer to. */
-  readonly baseScene: Scene;
+  /** The scene of the last full image, which patches refer to; null if an earlier process published that image. */
+  readonly baseScene: Scene | null;
 }
 
 /** What the host displays for a widget. */
 export interface PublishedFrame {
   readonly variants: readonly PublishedVariant[];
   readonly density: number;
+  readonly imageHash: number | null;
   readonly backgroundTap: Frame['backgroundTap'];
 }
 
@@ -27,6 +28,8 @@ export interface PlacedWidget extends WidgetSchedule {
   readonly weatherLocationIds: readonly string[];
   /** Null if the next frame must consist of full images. */
   readonly publishedFrame: PublishedFrame | null;
+  /** The hash of the images that an earlier process published, until this process has refreshed the widget. */
+  readonly storedImageHash: number | null;
   /** The number of refreshes in a row that failed. */
   readonly failureCount: number;
 }

@@ -2,6 +2,7 @@ import type { Scene } from '../../engine/layout/scene';
 import type { Frame, FrameVariant } from '../../types/frame';
 import type { Snapshot } from '../../types/snapshot';
 import type { WidgetInstance } from '../../types/widgetInstance';
+import { hashText } from '../../utils/hashText';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 import type { Runtime } from '../runtime';
@@ -11,27 +12,43 @@ type RenderRuntime = Pick<Runtime, 'services' | 'renderer'>;
 
 export const PUBLISH_TIMEOUT_MS = 5000;
 
+export interface PublishResult {
+  /** What the host now displays. */
+  readonly publishedFrame: PublishedFrame;
+  /** Whether any image was drawn. */
+  readonly isRedrawn: boolean;
+}
+
 function getBackgroundTap({ locked, tapAction }: WidgetInstance): Frame['backgroundTap'] {
   return locked ? tapAction : 'openEditor';
+}
+
+/** Null for a widget that can change each minute: storing its hash would cost more than it saves. */
+function getImageHash(
+  { dependencies: { triggers }, hostWidget }: PlacedWidget,
+  scenes: readonly Scene[],
+): number | null {
+  if (triggers.has('minute') || triggers.has('batteryDetail')) return null;
+  const images = scenes.map(({ size, commands, assetRevisions }) => [size, commands, assetRevisions]);
+  return hashText(JSON.stringify([hostWidget.hostId, hostWidget.density, images]));
 }
 
 function encodeVariant(
   { renderer }: RenderRuntime,
   scene: Scene,
-  baseFrame: PublishedFrame | null,
+  shownVariants: readonly PublishedVariant[],
   density: number,
 ): { frameVariant: FrameVariant; publishedVariant: PublishedVariant } {
   const { widthDp, heightDp } = scene.size;
-  const previous = baseFrame?.variants.find(
-    ({ scene: { size } }) => size.widthDp === widthDp && size.heightDp === heightDp,
-  );
+  const shown = shownVariants.find(({ scene: { size } }) => size.widthDp === widthDp && size.heightDp === heightDp);
+  const baseScene = shown?.baseScene ?? null;
   const image =
-    previous && renderer.areScenesEqual(scene, previous.scene)
+    shown && renderer.areScenesEqual(scene, shown.scene)
       ? ({ type: 'unchanged' } as const)
-      : renderer.encodeFrameImage(scene, previous?.baseScene ?? null, density);
+      : renderer.encodeFrameImage(scene, baseScene, density);
   return {
     frameVariant: { widthDp, heightDp, image, tapRegions: scene.tapRegions },
-    publishedVariant: { scene, baseScene: previous && image.type !== 'full' ? previous.baseScene : scene },
+    publishedVariant: { scene, baseScene: image.type === 'full' ? scene : baseScene },
   };
 }
 
@@ -39,19 +56,21 @@ async function publishScenes(
   runtime: RenderRuntime,
   widget: PlacedWidget,
   scenes: readonly Scene[],
-  baseFrame: PublishedFrame | null,
-): Promise<PublishedFrame> {
+  shownVariants: readonly PublishedVariant[],
+): Promise<{ variants: PublishedVariant[]; isRedrawn: boolean }> {
   const { hostId, density } = widget.hostWidget;
-  const backgroundTap = getBackgroundTap(widget.instance);
-  const variants = scenes.map(scene => encodeVariant(runtime, scene, baseFrame, density));
+  const variants = scenes.map(scene => encodeVariant(runtime, scene, shownVariants, density));
   const frame: Frame = {
     variants: variants.map(variant => variant.frameVariant),
     description: scenes[0]?.description || widget.template.name,
-    backgroundTap,
+    backgroundTap: getBackgroundTap(widget.instance),
   };
   const result = await rejectAfterTimeout(runtime.services.widgetHost.publishFrame(hostId, frame), PUBLISH_TIMEOUT_MS);
-  if (result === 'baseImageMissing' && baseFrame) return publishScenes(runtime, widget, scenes, null);
-  return { variants: variants.map(variant => variant.publishedVariant), density, backgroundTap };
+  if (result === 'baseImageMissing' && shownVariants.length > 0) return publishScenes(runtime, widget, scenes, []);
+  return {
+    variants: variants.map(variant => variant.publishedVariant),
+    isRedrawn: frame.variants.some(variant => variant.image.type !== 'unchanged'),
+  };
 }
 
 function isFrameCurrent(
@@ -67,18 +86,30 @@ function isFrameCurrent(
   );
 }
 
-/** Resolves to what the host now displays: `widget.publishedFrame` itself if nothing visible has changed. */
+/**
+ * Publishes nothing if nothing visible has changed. Images from an earlier process that are still right are published
+ * as `unchanged`, which draws nothing and proves that the host still has them.
+ */
 export async function publishWidget(
   runtime: RenderRuntime,
   widget: PlacedWidget,
   snapshot: Snapshot,
-): Promise<PublishedFrame> {
-  const { hostWidget, template, publishedFrame } = widget;
+): Promise<PublishResult> {
+  const { hostWidget, instance, template } = widget;
+  const { density } = hostWidget;
   const sizes =
     hostWidget.sizes.length > 0 ? hostWidget.sizes : [{ widthDp: template.widthDp, heightDp: template.heightDp }];
   const scenes = await Promise.all(sizes.map(size => runtime.renderer.loadScene(template, snapshot, size)));
 
-  const baseFrame = publishedFrame?.density === hostWidget.density ? publishedFrame : null;
-  if (baseFrame && isFrameCurrent(runtime, baseFrame, scenes, widget.instance)) return baseFrame;
-  return publishScenes(runtime, widget, scenes, baseFrame);
+  const shownFrame = widget.publishedFrame?.density === density ? widget.publishedFrame : null;
+  if (shownFrame && isFrameCurrent(runtime, shownFrame, scenes, instance)) {
+    return { publishedFrame: shownFrame, isRedrawn: false };
+  }
+
+  const imageHash = getImageHash(widget, scenes);
+  const isShownAlready = imageHash !== null && imageHash === widget.storedImageHash;
+  const shownVariants =
+    shownFrame?.variants ?? (isShownAlready ? scenes.map(scene => ({ scene, baseScene: null })) : []);
+  const { variants, isRedrawn } = await publishScenes(runtime, widget, scenes, shownVariants);
+  return { publishedFrame: { variants, density, imageHash, backgroundTap: getBackgroundTap(instance) }, isRedrawn };
 }

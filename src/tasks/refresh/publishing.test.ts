@@ -72,7 +72,48 @@ describe('images', () => {
     expect(getShownText(runtime, hostId)).toBe('09:42');
   });
 
-  test('a new process starts with a full image', async () => {
+  test('a new process draws no widget that still shows the right image', async () => {
+    const runtime = createWidgetRuntime();
+    await placeText(runtime, '{time.now:D} {batt.pct}');
+    await placeText(runtime, CLOCK);
+    await changeDevice(runtime, { battery: { percent: 71, isCharging: false } });
+    const getImageTypes = recordImageTypes(runtime);
+    await advanceMinutes(restartRuntime(runtime), 1);
+    expect(getImageTypes()).toEqual(['full', 'unchanged']);
+  });
+
+  test('a new process draws a value that has changed back since the last process', async () => {
+    const runtime = createWidgetRuntime();
+    await placeText(runtime, CLOCK);
+    const hostId = await placeText(runtime, '{batt.isCharging}');
+    await changeDevice(runtime, { battery: { percent: 72, isCharging: true } });
+    const getImageTypes = recordImageTypes(runtime);
+    await changeDevice(restartRuntime(runtime), { battery: { percent: 72, isCharging: false } });
+    expect(getImageTypes()).toEqual(['full', 'full']);
+    expect(getShownText(runtime, hostId)).toBe('false');
+  });
+
+  test('a new process draws an unchanged widget whose image the host has lost', async () => {
+    const runtime = createWidgetRuntime();
+    await placeText(runtime, CLOCK);
+    const hostId = await placeText(runtime, 'Hello');
+    await runtime.services.widgetHost.publishPlaceholder(hostId);
+    await advanceMinutes(restartRuntime(runtime), 1);
+    expect(getShownText(runtime, hostId)).toBe('Hello');
+  });
+
+  test('a new process sends no patch against an image of the last process', async () => {
+    const runtime = createWidgetRuntime();
+    await placeText(runtime, CLOCK);
+    await placeText(runtime, '{batt.pct}');
+    const restartedRuntime = restartRuntime(runtime);
+    await advanceMinutes(restartedRuntime, 1);
+    const getImageTypes = recordImageTypes(runtime);
+    await changeDevice(restartedRuntime, { battery: { percent: 71, isCharging: false } });
+    expect(getImageTypes()).toEqual(['full']);
+  });
+
+  test('a clock in a new process starts with a full image', async () => {
     const runtime = createWidgetRuntime();
     await placeText(runtime, CLOCK);
     const getImageTypes = recordImageTypes(runtime);

@@ -44,12 +44,13 @@ async function refreshWidget(
 ): Promise<PlacedWidget> {
   try {
     const isRedacted = widget.hostWidget.surface === 'lock' && !settings.isPrivateDataOnLockScreen;
-    const publishedFrame = await publishWidget(runtime, widget, isRedacted ? redactForLockScreen(snapshot) : snapshot);
-    if (publishedFrame !== widget.publishedFrame) activityLog.recordRedraw(widget.instance.id, snapshot);
+    const visibleSnapshot = isRedacted ? redactForLockScreen(snapshot) : snapshot;
+    const { publishedFrame, isRedrawn } = await publishWidget(runtime, widget, visibleSnapshot);
+    if (isRedrawn) activityLog.recordRedraw(widget.instance.id, snapshot, publishedFrame.imageHash);
 
     const readingsExpireAtMs = getReadingsExpiryMs(runtime, widget, settings);
     const nextChangeAtMs = getNextChangeAtMs(widget.dependencies, snapshot, readingsExpireAtMs);
-    return { ...widget, publishedFrame, nextChangeAtMs, failureCount: 0 };
+    return { ...widget, publishedFrame, storedImageHash: null, nextChangeAtMs, failureCount: 0 };
   } catch (error) {
     activityLog.recordError(widget.instance.id, snapshot, getErrorMessage(error));
     const failureCount = widget.failureCount + 1;
@@ -57,6 +58,7 @@ async function refreshWidget(
     return {
       ...widget,
       publishedFrame: null,
+      storedImageHash: null,
       nextChangeAtMs: getRetryAtMs(snapshot.nowMs, failureCount),
       failureCount,
     };
