@@ -64,7 +64,9 @@ export function LocationsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="Places" />
+      <ScreenHeader title="Places">
+        {locations.length > 0 && <IconButton icon="plus" label="New place" onPress={() => setIsAdding(true)} />}
+      </ScreenHeader>
       <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
         {locations.length === 0 && positionAttempt === null ? (
           <EmptyState

@@ -29,7 +29,7 @@ const KEY_NOTICES = {
   accepted: {
     tone: 'success',
     title: 'Key accepted',
-    message: 'It stays on this phone, and is never exported with a design.',
+    message: 'It is never included when you export a design.',
   },
   refused: {
     tone: 'error',
@@ -82,13 +82,12 @@ export function ApiKeySection({ keyState, onOpenAccount }: ApiKeySectionProps): 
           />
         }
       />
-      {isSaved ? (
+      {!isSaved && <Button label="Save key" onPress={handleSave} />}
+      {isSaved && !(hasFormatError && keyState === 'unchecked') && (
         <Notice
           {...KEY_NOTICES[keyState]}
           actions={keyState === 'missing' || keyState === 'refused' ? [accountAction] : []}
         />
-      ) : (
-        <Button label="Save key" onPress={handleSave} />
       )}
     </Section>
   );

@@ -13,7 +13,7 @@ import { LastUpdateSection } from './LastUpdateSection';
 
 const PROVIDER_ROWS = [
   { id: 'metno', icon: 'weather-partly-cloudy', description: 'Free and worldwide, with no account' },
-  { id: 'owm', icon: 'key-outline', description: 'Your own key; chance of rain worldwide' },
+  { id: 'owm', icon: 'key-outline', description: 'With your own free or paid key' },
 ] as const;
 
 export function WeatherSettingsScreen(): ReactElement {

@@ -76,6 +76,14 @@ describe('refreshCurrentLocationIfStale', () => {
     expect([await countReadsAfterMinutes(30), await countReadsAfterMinutes(1)]).toEqual([0, 1]);
   });
 
+  test('concurrent calls read once', async () => {
+    await requestCurrentLocation(runtime);
+    await placeText(runtime, '{wx.current.temp}');
+    runtime.services.clock.advanceTime(60 * MS_PER_MINUTE);
+    await Promise.all([refreshCurrentLocationIfStale(runtime), refreshCurrentLocationIfStale(runtime)]);
+    expect(runtime.services.geolocation.getReadCount()).toBe(2);
+  });
+
   test('does not read if no widget uses the current location', async () => {
     await requestCurrentLocation(runtime);
     await addLocation(runtime, OSLO);

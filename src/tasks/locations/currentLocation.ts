@@ -13,6 +13,12 @@ const POSITION_DECIMAL_COUNT = 2;
 /** Beyond this distance, the cached forecast describes another place. */
 const MAX_FORECAST_DISTANCE_KM = 25;
 
+interface PositionReading {
+  readonly attempt: PositionAttempt;
+  /** Null unless the attempt succeeded. */
+  readonly position: NewLocation | null;
+}
+
 export type LocateResult = { status: 'located'; locationId: string } | { status: 'off' | 'timeout' };
 
 function findCurrentLocation({ locations }: SavedLocations): Location | null {
@@ -31,40 +37,49 @@ async function describePosition({ services }: Runtime, coordinates: Coordinates)
   };
 }
 
-function applyPosition(saved: SavedLocations, position: NewLocation): SavedLocations {
+/** Without the permission, the position is not read. */
+export async function readPosition(runtime: Runtime, isPermitted: boolean): Promise<PositionReading> {
+  const { geolocation, clock } = runtime.services;
+  const result: PositionResult = isPermitted ? await geolocation.readPosition() : { status: 'off' };
+  return {
+    attempt: { status: result.status, attemptedAtMs: clock.getNowMs() },
+    position: result.status === 'located' ? await describePosition(runtime, result.coordinates) : null,
+  };
+}
+
+function applyPosition(saved: SavedLocations, position: NewLocation | null): SavedLocations {
+  if (position === null) {
+    return saved;
+  }
   const location = findCurrentLocation(saved);
   return location ? changeLocation(saved, location.id, position) : appendLocation(saved, position, true);
 }
 
-/** Reads and stores the position. After a failure the last position stays in use. */
-export async function updateCurrentLocation(runtime: Runtime, isPermitted: boolean): Promise<LocateResult> {
-  const { services, repositories } = runtime;
-  const result: PositionResult = isPermitted ? await services.geolocation.readPosition() : { status: 'off' };
-  const positionAttempt: PositionAttempt = { status: result.status, attemptedAtMs: services.clock.getNowMs() };
-  if (result.status !== 'located') {
-    await repositories.locations.update(saved => ({ ...saved, positionAttempt }));
-    return result;
-  }
-
-  const position = await describePosition(runtime, result.coordinates);
+/** After a failed reading, the last position stays in use. */
+export async function storePositionReading(
+  { repositories }: Runtime,
+  { attempt, position }: PositionReading,
+): Promise<SavedLocations> {
   const previousLocation = findCurrentLocation(await repositories.locations.read());
-  if (previousLocation && getDistanceKm(previousLocation, position) > MAX_FORECAST_DISTANCE_KM) {
+  if (previousLocation && position && getDistanceKm(previousLocation, position) > MAX_FORECAST_DISTANCE_KM) {
     await repositories.weather.remove(previousLocation.id);
   }
-  const location = findCurrentLocation(
-    await repositories.locations.update(saved => ({ ...applyPosition(saved, position), positionAttempt })),
-  );
-  if (location === null) {
-    throw new Error('The current location is missing from the repository after it was stored');
-  }
-  return { status: 'located', locationId: location.id };
+  return repositories.locations.update(saved => ({ ...applyPosition(saved, position), positionAttempt: attempt }));
 }
 
 /** For the user's tap only, because it may show the permission prompt. */
 export async function requestCurrentLocation(runtime: Runtime): Promise<LocateResult> {
   const { permissions } = runtime.services;
   const isPermitted = (await permissions.isGranted('location')) || (await permissions.requestPermission('location'));
-  return updateCurrentLocation(runtime, isPermitted);
+  const reading = await readPosition(runtime, isPermitted);
+  const location = findCurrentLocation(await storePositionReading(runtime, reading));
+  if (reading.attempt.status !== 'located') {
+    return { status: reading.attempt.status };
+  }
+  if (location === null) {
+    throw new Error('The current location is missing from the repository after it was stored');
+  }
+  return { status: 'located', locationId: location.id };
 }
 
 /** Removes the entry of a current location that has never had a position. */

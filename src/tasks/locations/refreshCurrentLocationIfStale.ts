@@ -2,16 +2,38 @@ import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
 import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import { mergeDependencies } from '../../engine/variables/dependencies';
 import { CURRENT_LOCATION_REFERENCE } from '../../engine/variables/locationReferences';
-import type { SavedLocations } from '../../types/location';
+import type { PositionAttempt } from '../../types/location';
 import type { Runtime } from '../runtime';
-import { updateCurrentLocation } from './currentLocation';
+import { readPosition, storePositionReading } from './currentLocation';
 import { listPlacedDependencies } from './listPlacedDependencies';
 
 const MAX_POSITION_AGE_MS = 30 * MS_PER_MINUTE;
 
-function isPositionStale({ positionAttempt }: SavedLocations, nowMs: number): boolean {
+function isStale(attempt: PositionAttempt | null, nowMs: number): attempt is PositionAttempt {
   // The absolute value covers a device clock that was set back.
-  return positionAttempt !== null && Math.abs(nowMs - positionAttempt.attemptedAtMs) > MAX_POSITION_AGE_MS;
+  return attempt !== null && Math.abs(nowMs - attempt.attemptedAtMs) > MAX_POSITION_AGE_MS;
+}
+
+async function isCurrentLocationInUse({ repositories }: Runtime): Promise<boolean> {
+  const { locations } = await repositories.locations.read();
+  const { locationReferences } = mergeDependencies(await listPlacedDependencies(repositories));
+  return (
+    locationReferences.has(CURRENT_LOCATION_REFERENCE) ||
+    listUsedLocations(locationReferences, locations).some(location => location.isCurrent)
+  );
+}
+
+/** Records the attempt before it starts, so that calls made while it waits for a fix do not start another. */
+async function claimAttempt({ repositories }: Runtime, nowMs: number): Promise<boolean> {
+  let isClaimed = false;
+  await repositories.locations.update(saved => {
+    if (!isStale(saved.positionAttempt, nowMs)) {
+      return saved;
+    }
+    isClaimed = true;
+    return { ...saved, positionAttempt: { ...saved.positionAttempt, attemptedAtMs: nowMs } };
+  });
+  return isClaimed;
 }
 
 /**
@@ -20,15 +42,15 @@ function isPositionStale({ positionAttempt }: SavedLocations, nowMs: number): bo
  */
 export async function refreshCurrentLocationIfStale(runtime: Runtime): Promise<void> {
   const { services, repositories } = runtime;
-  const saved = await repositories.locations.read();
-  if (!isPositionStale(saved, services.clock.getNowMs())) {
+  const nowMs = services.clock.getNowMs();
+  const { positionAttempt } = await repositories.locations.read();
+  const isDue = isStale(positionAttempt, nowMs) && (await isCurrentLocationInUse(runtime));
+  if (!isDue || !(await claimAttempt(runtime, nowMs))) {
     return;
   }
-  const { locationReferences } = mergeDependencies(await listPlacedDependencies(repositories));
-  const isInUse =
-    locationReferences.has(CURRENT_LOCATION_REFERENCE) ||
-    listUsedLocations(locationReferences, saved.locations).some(location => location.isCurrent);
-  if (isInUse) {
-    await updateCurrentLocation(runtime, await services.permissions.isGranted('location'));
+  const reading = await readPosition(runtime, await services.permissions.isGranted('location'));
+  const wasRemovedMeanwhile = (await repositories.locations.read()).positionAttempt === null;
+  if (!wasRemovedMeanwhile) {
+    await storePositionReading(runtime, reading);
   }
 }

@@ -130,6 +130,12 @@ describe('retries', () => {
     expect(getProvider().requests).toHaveLength(1);
   });
 
+  test('a response that cannot be stored does not make the next request due at once', async () => {
+    jest.spyOn(runtime.services.fileStore, 'writeText').mockRejectedValue(new Error('ENOSPC'));
+    await expect(updateOslo()).rejects.toThrow('ENOSPC');
+    expect(await getMinutesUntilNextRequest()).toBe(30);
+  });
+
   test('a success clears the recorded cause', async () => {
     getProvider().setFailure('serverError');
     await updateOslo();

@@ -1,5 +1,5 @@
 import type { Location } from '../../types/location';
-import type { WeatherStatus } from '../../types/weatherRequest';
+import type { WeatherRecord, WeatherStatus } from '../../types/weatherRequest';
 import type { Runtime } from '../runtime';
 import {
   createRequestState,
@@ -43,6 +43,22 @@ export function createWeatherUpdater({
   repositories,
 }: Pick<Runtime, 'services' | 'repositories'>): WeatherUpdater {
   const pendingUpdates = new Map<string, PendingUpdate>();
+  /** Records that could not be written. Without them, a full disk would cause a request at every refresh. */
+  const unsavedRecords = new Map<string, WeatherRecord>();
+
+  async function readRecord(locationId: string): Promise<WeatherRecord | null> {
+    return unsavedRecords.get(locationId) ?? repositories.weather.read(locationId);
+  }
+
+  async function writeRecord(record: WeatherRecord): Promise<void> {
+    try {
+      await repositories.weather.write(record);
+      unsavedRecords.delete(record.id);
+    } catch (error) {
+      unsavedRecords.set(record.id, record);
+      throw error;
+    }
+  }
 
   async function findLocation(locationId: string): Promise<Location | undefined> {
     const { locations } = await repositories.locations.read();
@@ -54,7 +70,7 @@ export function createWeatherUpdater({
     if (location === undefined) {
       return 'skipped';
     }
-    const [settings, record] = await Promise.all([repositories.settings.read(), repositories.weather.read(locationId)]);
+    const [settings, record] = await Promise.all([repositories.settings.read(), readRecord(locationId)]);
     const signature = getRequestSignature(location, settings);
     const lastRequest = findMatchingRequest(record, signature);
     const nowMs = services.clock.getNowMs();
@@ -78,7 +94,7 @@ export function createWeatherUpdater({
     if (signal.aborted || latestLocation === undefined || getRequestSignature(latestLocation, settings) !== signature) {
       return 'failed';
     }
-    await repositories.weather.write({
+    await writeRecord({
       id: locationId,
       cache: result.isSuccess ? result.cache : previousCache,
       lastRequest: createRequestState(result, lastRequest, signature, nowMs),
@@ -117,7 +133,10 @@ export function createWeatherUpdater({
         .filter(location => locationIds.includes(location.id))
         .map(async location => {
           const record = await repositories.weather.read(location.id);
-          const lastRequest = findMatchingRequest(record, getRequestSignature(location, settings));
+          const lastRequest = findMatchingRequest(
+            await readRecord(location.id),
+            getRequestSignature(location, settings),
+          );
           return {
             locationId: location.id,
             fetchedAtMs: record?.cache ? Date.parse(record.cache.fetchedAt) : null,
