@@ -3,11 +3,11 @@ import type { ForecastResult } from '../../services/WeatherProvider';
 import type { Location } from '../../types/location';
 import type { Settings } from '../../types/settings';
 import type { WeatherFailure, WeatherRecord, WeatherRequestState } from '../../types/weatherRequest';
+import { hashText } from '../../utils/hashText';
 
 const FIRST_RETRY_DELAY_MS = 2 * MS_PER_MINUTE;
 const FIRST_BACKOFF_MS = 30 * MS_PER_MINUTE;
 const MAX_BLOCK_MS = 6 * MS_PER_HOUR;
-const KEY_HASH_MODULUS = 2 ** 31 - 1;
 
 export function getApiKey(settings: Settings): string {
   return settings.provider === 'owm' ? settings.openWeatherMapKey : '';
@@ -15,11 +15,7 @@ export function getApiKey(settings: Settings): string {
 
 /** Changes whenever a stored response no longer answers the request. The key enters as a 31-bit hash. */
 export function getRequestSignature(location: Location, settings: Settings): string {
-  const keyHash = [...getApiKey(settings)].reduce(
-    (hash, character) => (hash * 131 + character.charCodeAt(0)) % KEY_HASH_MODULUS,
-    0,
-  );
-  return [settings.provider, keyHash, location.lat, location.lon, location.tz].join(' ');
+  return [settings.provider, hashText(getApiKey(settings)), location.lat, location.lon, location.tz].join(' ');
 }
 
 /** The record's last request, or null if it was made with another provider, key or position. */
