@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import type { Scene } from '../../src/engine/layout/scene';
 import { MAX_TEMPLATE_SIDE_DP, parseTemplate } from '../../src/engine/template/templateSchema';
@@ -7,21 +7,13 @@ import type { Template } from '../../src/types/template';
 import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import { loadSkia } from '../fakes/loadSkia';
 import { createRuntimeFromState } from './createRuntimeFromState';
+import { readJsonFile } from './readJsonFile';
 
 const DENSITY = 3;
 const USAGE = 'Usage: npm run -s render -- TEMPLATE.json --output FRAME.png [--state STATE.json] [--size 360x180]';
 
-async function readJson(path: string, syntaxErrorTitle: string): Promise<unknown> {
-  const text = await readFile(path, 'utf8');
-  try {
-    return JSON.parse(text.replace(/^\uFEFF/, ''));
-  } catch (error) {
-    throw new Error(`${path}: ${syntaxErrorTitle} (${getErrorMessage(error)})`, { cause: error });
-  }
-}
-
 async function readTemplate(path: string): Promise<Template> {
-  const result = parseTemplate(await readJson(path, 'Not a template file'));
+  const result = parseTemplate(await readJsonFile(path, 'Not a template file'));
   if ('error' in result) {
     const { error } = result;
     throw new Error(`${path}: ${error.message}${error.type === 'notTemplate' ? ` (${error.detail})` : ''}`);
@@ -61,8 +53,7 @@ async function renderTemplateFile(): Promise<void> {
 
   const template = await readTemplate(templatePath);
   const size = options.size === undefined ? template : parseSize(options.size);
-  const state =
-    options.state === undefined ? { nowUtc: new Date().toISOString() } : await readJson(options.state, 'Invalid JSON');
+  const state = options.state === undefined ? { nowUtc: new Date().toISOString() } : await readJsonFile(options.state);
   const { runtime, snapshot, variables } = await createRuntimeFromState(state, await loadSkia());
 
   // A variable of the state replaces the template's variable of the same name.

@@ -35,12 +35,9 @@ describe('dependencies', () => {
 
 describe('reuse', () => {
   test('constant fields are not evaluated at refresh', () => {
-    const template = createTemplate(
-      [{ id: 'a', kind: 'text', x: '2 * 3', color: '{var.ink}', props: { text: 'Hi' } }],
-      {
-        variables: [{ name: 'ink', type: 'color', value: '#112233' }],
-      },
-    );
+    const template = createTemplate([{ id: 'a', kind: 'text', x: '6', color: '{var.ink}', props: { text: 'Hi' } }], {
+      variables: [{ name: 'ink', type: 'color', value: '#112233' }],
+    });
     expect(compileTemplate(template).layers[0]).toMatchObject({
       dynamicProperties: [],
       constantValues: { x: 6, color: '#FF112233', text: 'Hi' },
@@ -52,6 +49,19 @@ describe('reuse', () => {
     const edited = { ...template, layers: [template.layers[0]!, { ...template.layers[1]!, x: 5 }] };
     expect(compileTemplate(edited).layers[0]).toBe(compileTemplate(template).layers[0]);
   });
+
+  test.each(['{i}', '{ I :00}', '{ VAR.level }', '{wx.max.d{i}}', '{until:var.level}'])(
+    '%s becomes an error when its layer leaves the series that declares it',
+    text => {
+      const children = [{ id: 'a', kind: 'text', props: { text } }];
+      const template = createTemplate([
+        { id: 'series', kind: 'series', variables: [LEVEL_VARIABLE], props: { children } },
+      ]);
+      const nested = compileTemplate(template).layers[0]!.body!.layers[0]!;
+      const moved = compileTemplate({ ...template, layers: [nested.layer] }).layers[0]!;
+      expect([nested, moved].map(layer => layer.dynamicProperties[0]?.field.error === null)).toEqual([true, false]);
+    },
+  );
 
   test('changing a variable recompiles the layers that can read it', () => {
     const variable = { name: 'offset', label: '', type: 'number', value: 1 } as const;

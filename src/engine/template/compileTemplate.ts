@@ -29,11 +29,12 @@ export interface CompiledBody extends Declarations {
 
 export interface CompiledLayer {
   readonly layer: Layer;
-  readonly scope: Scope;
   /** A value for every property; a dynamic one has its default. */
   readonly constantValues: Readonly<Record<string, PropertyValue | null>>;
   /** The properties that are evaluated at each refresh. The visibility, if it is one of them, comes first. */
   readonly dynamicProperties: readonly DynamicProperty[];
+  /** The properties to compile again in another scope: those with an error or a possible reference to the scope. */
+  readonly scopedProperties: readonly PropertyDefinition[];
   /** The locations whose forecast the layer's own fields read. */
   readonly weatherLocationReferences: ReadonlySet<string>;
   /** Includes the descendants' dependencies. */
@@ -45,7 +46,10 @@ export type CompiledTemplate = CompiledBody;
 
 // Both live as long as their keys. An edit replaces only the changed layer and its ancestors.
 const compiledTemplates = new WeakMap<Template, CompiledTemplate>();
-const compiledLayers = new WeakMap<Layer, CompiledLayer>();
+const compiledLayers = new WeakMap<Layer, { readonly scope: Scope; readonly compiled: CompiledLayer }>();
+
+/** Matches every source that reads a template variable or a series index, and some that do not. */
+const SCOPE_REFERENCE_PATTERN = /var\s*\.|\{[^.}]*[:}]/i;
 
 /** A constant field ignores its context. */
 const CONSTANT_CONTEXT = {} as EvaluationContext;
@@ -63,10 +67,13 @@ function foldConstant(field: CompiledField, property: PropertyDefinition): Prope
   return isExpressionError(value) ? undefined : value;
 }
 
-function compileLayer(layer: Layer, scope: Scope): CompiledLayer {
-  const constantValues: Record<string, PropertyValue | null> = {};
-  const dynamicProperties: DynamicProperty[] = [];
-  for (const property of LAYER_PROPERTIES[layer.kind]) {
+/** `previous` is the same layer compiled in another scope, as after a Customise control changes a variable. */
+function compileLayer(layer: Layer, scope: Scope, previous: CompiledLayer | undefined): CompiledLayer {
+  const constantValues: Record<string, PropertyValue | null> = { ...previous?.constantValues };
+  const scopedProperties: PropertyDefinition[] = [];
+  const dynamicProperties =
+    previous?.dynamicProperties.filter(({ property }) => !previous.scopedProperties.includes(property)) ?? [];
+  for (const property of previous?.scopedProperties ?? LAYER_PROPERTIES[layer.kind]) {
     const valueKey = getValueKey(property);
     const source = isPropertyApplicable(layer, property) ? getPropertyValue(layer, property) : property.defaultValue;
     if (!isFieldProperty(property) || (source === property.defaultValue && property.type !== 'condition')) {
@@ -76,6 +83,9 @@ function compileLayer(layer: Layer, scope: Scope): CompiledLayer {
     const field = compileField(source, getFieldType(property), scope);
     const value = foldConstant(field, property);
     constantValues[valueKey] = value === undefined ? property.defaultValue : value;
+    if (field.error || SCOPE_REFERENCE_PATTERN.test(String(source))) {
+      scopedProperties.push(property);
+    }
     if (value === undefined) {
       const index = property.type === 'condition' ? 0 : dynamicProperties.length;
       dynamicProperties.splice(index, 0, { property, valueKey, field });
@@ -88,24 +98,31 @@ function compileLayer(layer: Layer, scope: Scope): CompiledLayer {
     : null;
   return {
     layer,
-    scope,
     constantValues,
     dynamicProperties,
+    scopedProperties,
     weatherLocationReferences: ownDependencies.weatherLocationReferences,
     dependencies: body ? mergeDependencies([ownDependencies, body.dependencies]) : ownDependencies,
     body,
   };
 }
 
+function getCompiledLayer(layer: Layer, scope: Scope): CompiledLayer {
+  const cached = compiledLayers.get(layer);
+  const isScopeIndependent = cached?.compiled.scopedProperties.length === 0 && cached.compiled.body === null;
+  if (cached && (cached.scope === scope || isScopeIndependent)) {
+    return cached.compiled;
+  }
+  const compiled = compileLayer(layer, scope, cached?.compiled);
+  compiledLayers.set(layer, { scope, compiled });
+  return compiled;
+}
+
 function compileBody(layerId: string | null, declarations: Declarations, siblings: readonly Layer[]): CompiledBody {
   const layers: CompiledLayer[] = [];
   for (const layer of siblings) {
     if (!layer.isHidden) {
-      const cachedLayer = compiledLayers.get(layer);
-      const compiled =
-        cachedLayer?.scope === declarations.scope ? cachedLayer : compileLayer(layer, declarations.scope);
-      compiledLayers.set(layer, compiled);
-      layers.push(compiled);
+      layers.push(getCompiledLayer(layer, declarations.scope));
     }
   }
   const diagnostics = declarations.variableScopes.flatMap(({ variable, field: { error } }) =>
