@@ -21,7 +21,7 @@ export function copyLayer(template: Template, layerId: string): LayerClipboard |
   let variables = listVisibleVariables(template, getLayerPosition(template, layerId).parentId);
   // A formula reads only earlier variables, so one pass from the end removes every unused chain.
   for (const variable of [...variables].reverse()) {
-    if (listVariableUsages({ ...template, variables, layers: [layer] }, variable).length === 0) {
+    if (listVariableUsages({ ...template, variables, layers: [layer] }, null, variable).length === 0) {
       variables = variables.filter(other => other !== variable);
     }
   }

@@ -21,6 +21,8 @@ export type BuildScene = (template: Template) => Scene;
 
 /** Offsets are stored to a tenth of a dp. */
 const POSITION_TOLERANCE_DP = 0.2;
+/** A size of 0 would mean automatic. */
+const MIN_FIXED_SIZE_DP = 0.1;
 
 /** `delta` is in the coordinates of the layer's parent. */
 export function offsetLayer<Type extends Layer>(layer: Type, delta: Point): Type {
@@ -69,8 +71,8 @@ function hasAnyLayerMoved(template: Template, previous: Scene, current: Scene): 
 
 function fixAutomaticSize(layer: Layer, box: Box | null): Layer {
   if (layer.kind !== 'group' || layer.props.layout !== 'overlay' || !box) return layer;
-  const width = layer.props.width || addOffset(0, box.width);
-  const height = layer.props.height || addOffset(0, box.height);
+  const width = layer.props.width || addOffset(0, Math.max(box.width, MIN_FIXED_SIZE_DP));
+  const height = layer.props.height || addOffset(0, Math.max(box.height, MIN_FIXED_SIZE_DP));
   return { ...layer, props: { ...layer.props, width, height } };
 }
 

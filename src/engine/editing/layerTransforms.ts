@@ -1,5 +1,5 @@
 import type { Point, Rectangle } from '../../types/geometry';
-import type { Layer } from '../../types/layer';
+import type { Layer, ProgressLayer, ShapeLayer } from '../../types/layer';
 import type { Template } from '../../types/template';
 import { ANCHOR_FRACTIONS } from '../layout/anchors';
 import { getBoxBounds } from '../layout/matrix';
@@ -49,7 +49,7 @@ export function listSnapTargets(template: Template, scene: Scene, box: LayerBox)
   const siblingBoxes = scene.boxes.filter(
     other => siblingIds.has(other.layerId) && other.seriesIndexes.join() === repetition,
   );
-  return [scene.design, box.parent, ...siblingBoxes].map(getBoxBounds);
+  return [scene.design, box.parent, ...siblingBoxes].map(target => getBoxBounds(target));
 }
 
 function roundPoint({ x, y }: Point): Point {
@@ -118,8 +118,13 @@ function resizeProportionally({ layer, box }: DragOrigin, corner: Point, displac
   return { layer: scaleLayer(layer, factor), growth, guides: [] };
 }
 
-function resizeFreely<Type extends Extract<Layer, { kind: 'shape' | 'progress' }>>(
-  layer: Type,
+function growLayer<Type extends ShapeLayer | ProgressLayer>(layer: Type, growth: Point): Type {
+  const size = { width: addOffset(layer.props.width, growth.x), height: addOffset(layer.props.height, growth.y) };
+  return { ...layer, props: { ...layer.props, ...size } };
+}
+
+function resizeFreely(
+  layer: ShapeLayer | ProgressLayer,
   { box, snapTargets, snapThreshold }: DragOrigin,
   corner: Point,
   displacement: Point,
@@ -134,8 +139,7 @@ function resizeFreely<Type extends Extract<Layer, { kind: 'shape' | 'progress' }
     x: Math.max(delta.x * signs.x, MIN_SIZE_DP - box.width),
     y: isLine ? 0 : Math.max(delta.y * signs.y, MIN_SIZE_DP - box.height),
   };
-  const size = { width: addOffset(layer.props.width, growth.x), height: addOffset(layer.props.height, growth.y) };
-  return { layer: { ...layer, props: { ...layer.props, ...size } }, growth, guides };
+  return { layer: growLayer(layer, growth), growth, guides };
 }
 
 /**

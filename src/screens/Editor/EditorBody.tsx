@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Option } from '../../components/option';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SPACING } from '../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useEditorSelector } from '../../hooks/editor/useEditorState';
 import { useLayerCommands } from '../../hooks/editor/useLayerCommands';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -46,7 +46,7 @@ export function EditorBody(): ReactElement {
     <View style={styles.fill} onLayout={event => setSize(event.nativeEvent.layout)}>
       <CanvasArea width={width} availableHeight={height} isCompact={isCompact} />
       <View style={styles.fill}>
-        <View aria-hidden={isPropertiesOpen} style={[styles.fill, isPropertiesOpen && styles.covered]}>
+        <View aria-hidden={isPropertiesOpen} style={[styles.panel, isPropertiesOpen && styles.covered]}>
           {!isCompact && <EditorNotices />}
           <View style={styles.tabs}>
             <SegmentedControl role="tab" options={TAB_OPTIONS} value={tab} onChange={setTab} />
@@ -67,6 +67,7 @@ export function EditorBody(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  covered: { pointerEvents: 'none' },
+  panel: { flex: 1, backgroundColor: COLORS.background },
+  covered: { pointerEvents: 'none', borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   tabs: { paddingHorizontal: SPACING.gutter, paddingVertical: 12 },
 });

@@ -1,5 +1,6 @@
 import type { Draft, EditorTarget } from '../../types/draft';
 import type { Template } from '../../types/template';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 import type { Runtime } from '../runtime';
 import { storeAssignment } from '../widgets/storeAssignment';
 import { readTemplate } from './readTemplate';
@@ -21,8 +22,9 @@ export type SaveResult =
   | { readonly type: 'scopeRequired'; readonly otherWidgetCount: number };
 
 /** Ignores the fields that saving assigns. */
-function serializeContent({ name, category, widthDp, heightDp, scaleMode, variables, layers }: Template): string {
-  return JSON.stringify([name, category, widthDp, heightDp, scaleMode, variables, layers]);
+function hasSameContent(original: Template, edited: Template): boolean {
+  const { id, source, themeId, updatedAt } = original;
+  return isDeepEqual(original, { ...edited, id, source, themeId, updatedAt });
 }
 
 async function createUserCopy({ repositories }: Runtime, template: Template, id: string): Promise<Template> {
@@ -36,7 +38,7 @@ async function createUserCopy({ repositories }: Runtime, template: Template, id:
 async function writeTemplate(runtime: Runtime, { target, draft, copyId, scope }: SaveRequest): Promise<SaveResult> {
   const { repositories, services } = runtime;
   const original = target.templateId === null ? null : await readTemplate(repositories, target.templateId);
-  if (original && serializeContent(original) === serializeContent(draft.template)) {
+  if (original && hasSameContent(original, draft.template)) {
     return { type: 'saved', template: original };
   }
 

@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Backdrop, type BackdropName } from '../../../components/Backdrop';
+import { RADII } from '../../../constants/theme';
 import { FITTED_CAMERA, getViewport } from '../../../engine/editing/viewport';
 import { useEditorPreview } from '../../../hooks/editor/useEditorPreview';
 import { useLayerDrag } from '../../../hooks/editor/useLayerDrag';
@@ -32,14 +33,14 @@ export function CanvasArea({ width, availableHeight, isCompact }: CanvasAreaProp
   const handleResetZoom = useCallback(() => setCamera(FITTED_CAMERA), []);
 
   return (
-    <Backdrop name={backdrop} style={{ height: visibleArea.height }}>
+    <Backdrop name={backdrop} style={isCompact && styles.behindSheet}>
       <GestureDetector gesture={gesture}>
         <View
           accessible
           role="img"
           aria-label={`Widget preview. ${scene.description}`}
           collapsable={false}
-          style={styles.fill}
+          style={{ height: visibleArea.height }}
         >
           <SceneCanvas scene={scene} viewport={viewport} visibleArea={visibleArea} guides={layerDrag.guides} />
         </View>
@@ -56,5 +57,6 @@ export function CanvasArea({ width, availableHeight, isCompact }: CanvasAreaProp
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // The backdrop shows around the rounded corners of a sheet.
+  behindSheet: { paddingBottom: RADII.sheet, marginBottom: -RADII.sheet },
 });

@@ -40,6 +40,7 @@ export function useCanvasGesture({
     if (origin) onCameraChange(moveCamera(size, fitArea, origin.zoom * scale, origin.widgetPoint, screenPoint));
   }
 
+  /* eslint-disable react-hooks/refs -- The builders store these callbacks; none runs during a render. */
   const tap = Gesture.Tap()
     .withTestId('canvasTap')
     .runOnJS(true)
@@ -69,6 +70,7 @@ export function useCanvasGesture({
       // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers === 2) updateCamera({ x: focalX, y: focalY }, scale);
     });
+  /* eslint-enable react-hooks/refs */
 
   return Gesture.Race(pinch, pan, tap);
 }

@@ -4,7 +4,6 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import type { RowDescription } from './describeLayerRows';
-import { LAYER_KIND_ICONS } from './layerKindIcons';
 import { getIndentation } from './LayerListRow';
 import type { DraggedRow } from './useRowDrag';
 
@@ -26,7 +25,7 @@ export function DraggedRowPreview({ description, draggedRow, rowHeight }: Dragge
     <View style={styles.overlay}>
       <View style={[styles.dropLine, { left, top: Math.max(0, dropLineTop - DROP_LINE_HEIGHT_DP / 2) }]} />
       <View style={[styles.label, { left: left + 2 * SPACING.gutter, top: top + (rowHeight - LABEL_HEIGHT_DP) / 2 }]}>
-        <Icon name={LAYER_KIND_ICONS[description.kind]} size={18} color="accent" />
+        <Icon name={description.icon} size={18} color="accent" />
         <AppText variant="label" numberOfLines={1} style={styles.title}>
           {description.title}
         </AppText>

@@ -2,13 +2,11 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { COLORS, RADII, SIZES } from '../../../constants/theme';
 import type { Point } from '../../../types/geometry';
-import type { LayerKind } from '../../../types/layer';
-import { LAYER_KIND_ICONS } from './layerKindIcons';
 
 const INDENT_DP = 16;
 /** Deeper levels share an indentation, which leaves room for their titles. */
@@ -33,12 +31,13 @@ export interface LayerRowHandlers {
 /** Only primitives besides `handlers`, so that an edit re-renders only the rows whose content it changes. */
 export interface LayerListRowProps {
   layerId: string;
-  kind: LayerKind;
+  icon: IconName;
   title: string;
   summary: string;
   depth: number;
   height: number;
   hasError: boolean;
+  isContainer: boolean;
   isHidden: boolean;
   isSelected: boolean;
   isExpanded: boolean;
@@ -49,7 +48,7 @@ export interface LayerListRowProps {
 }
 
 export const LayerListRow = memo(function LayerListRow(props: LayerListRowProps): ReactElement {
-  const { layerId, kind, title, summary, hasError, isHidden, isSelected, isExpanded, handlers } = props;
+  const { layerId, icon, title, summary, hasError, isContainer, isHidden, isSelected, isExpanded, handlers } = props;
   const dragGesture = useMemo(
     () =>
       Gesture.Pan()
@@ -60,10 +59,7 @@ export const LayerListRow = memo(function LayerListRow(props: LayerListRowProps)
         .onEnd((_, isSuccessful) => handlers.onDragEnd(isSuccessful)),
     [layerId, handlers],
   );
-  const isContainer = kind === 'group' || kind === 'series';
-  const tile = (
-    <IconTile name={LAYER_KIND_ICONS[kind]} color={isSelected ? 'accent' : isHidden ? 'textHint' : undefined} />
-  );
+  const tile = <IconTile name={icon} color={isSelected ? 'accent' : isHidden ? 'textHint' : undefined} />;
 
   return (
     <View

@@ -1,6 +1,8 @@
 import type { LayerRow } from '../../../engine/editing/layerRows';
 import { getLayerTitle } from '../../../engine/editing/layerTitle';
 import type { Scene } from '../../../engine/layout/scene';
+import { isContainerLayer } from '../../../engine/template/layerTree';
+import { getLayerIcon } from './layerKindIcons';
 import type { LayerListRowProps } from './LayerListRow';
 
 export type RowDescription = Omit<LayerListRowProps, 'height' | 'isSelected' | 'isDimmed' | 'handlers'>;
@@ -13,7 +15,8 @@ export function describeLayerRows(rows: readonly LayerRow[], scene: Scene): RowD
 
   return rows.map(({ layer, depth, isExpanded }, index) => ({
     layerId: layer.id,
-    kind: layer.kind,
+    icon: getLayerIcon(layer),
+    isContainer: isContainerLayer(layer),
     title: getLayerTitle(layer),
     summary: layer.isHidden ? 'Hidden' : (errors.get(layer.id) ?? summaries.get(layer.id) ?? 'Not shown now'),
     hasError: !layer.isHidden && errors.has(layer.id),

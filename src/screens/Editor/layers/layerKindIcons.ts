@@ -1,5 +1,5 @@
 import type { IconName } from '../../../components/Icon';
-import type { LayerKind } from '../../../types/layer';
+import type { IconMode, Layer, LayerKind } from '../../../types/layer';
 
 export const LAYER_KIND_ICONS: Readonly<Record<LayerKind, IconName>> = {
   text: 'format-text',
@@ -10,3 +10,14 @@ export const LAYER_KIND_ICONS: Readonly<Record<LayerKind, IconName>> = {
   group: 'folder-outline',
   series: 'dots-grid',
 };
+
+const ICON_MODE_ICONS: Readonly<Record<IconMode, IconName>> = {
+  static: LAYER_KIND_ICONS.icon,
+  weather: 'weather-partly-cloudy',
+  battery: 'battery-70',
+  moon: 'weather-night',
+};
+
+export function getLayerIcon(layer: Layer): IconName {
+  return layer.kind === 'icon' ? ICON_MODE_ICONS[layer.props.mode] : LAYER_KIND_ICONS[layer.kind];
+}

@@ -46,7 +46,13 @@ function resolveDrag(
   const index = rows.findIndex(row => row.layer.id === layerId);
   const top = index * rowHeight - startOffset + translation.y;
   const preferredDepth = (rows[index]?.depth ?? 0) + Math.round(translation.x / DEPTH_STEP_DP);
-  const dropTarget = findDropTarget(rows, index, Math.round((top + offset) / rowHeight + 0.5), preferredDepth);
+  const nearestIndex = Math.round((top + offset) / rowHeight);
+  const dropTarget = findDropTarget(
+    rows,
+    index,
+    nearestIndex > index ? nearestIndex + 1 : nearestIndex,
+    preferredDepth,
+  );
   return {
     index,
     top,

@@ -1,0 +1,33 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import type { Template } from '../../src/types/template';
+import type { TestRuntime } from './createTestRuntime';
+import { placeTemplate } from './placeTemplate';
+import { renderApp } from './renderApp';
+
+export async function openEditor(runtime: TestRuntime, templateId: string | null, hostId?: number) {
+  await renderApp(runtime, 'Editor', { templateId, hostId });
+  await screen.findByRole('tab', { name: 'Layers' });
+}
+
+/** Resolves to the widget's host id once the Editor shows it. */
+export async function placeAndEdit(runtime: TestRuntime, template: Template) {
+  const hostId = await placeTemplate(runtime, template);
+  await openEditor(runtime, template.id, hostId);
+  return hostId;
+}
+
+/** Of several matches, the last is the one in the front sheet. */
+export async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await fireEventAsync.press(buttons.at(-1)!);
+}
+
+export async function saveDesign() {
+  await pressButton('Save');
+  await screen.findByText(/· Saved$/);
+}
+
+/** The layer list's titles, from the top. */
+export function listRowTitles() {
+  return screen.getAllByLabelText(/^More for /).map(button => button.props.accessibilityLabel.replace('More for ', ''));
+}
