@@ -2,7 +2,11 @@ import { createValueNode, toConditionEvaluator, toValueEvaluator, type Node } fr
 import type { BinaryOperator } from './operators';
 import type { Value } from './values';
 
-// A flat chain can have thousands of links. Evaluating it in a loop keeps the call stack shallow.
+/**
+ * A flat chain can have thousands of links, so it is evaluated in a loop, which keeps the call stack shallow. Up to
+ * this many links become nested closures instead, which are faster.
+ */
+export const MAX_NESTED_LINK_COUNT = 4;
 
 export interface ChainLink {
   readonly operator: BinaryOperator;
@@ -33,8 +37,7 @@ export function compileOperatorChain(first: Node, links: readonly ChainLink[], e
   );
 }
 
-/** Compiles `condition ? result : otherwise`. */
-export function compileConditional({ condition, result }: ConditionalBranch, otherwise: Node): Node {
+function nestBranch(otherwise: Node, { condition, result }: ConditionalBranch): Node {
   const isMet = toConditionEvaluator(condition);
   const evaluateResult = toValueEvaluator(result);
   const evaluateOtherwise = toValueEvaluator(otherwise);
@@ -46,7 +49,11 @@ export function compileConditional({ condition, result }: ConditionalBranch, oth
 }
 
 /** Compiles `condition ? result : condition ? result : ... otherwise`. */
-export function compileElseChain(branches: readonly ConditionalBranch[], otherwise: Node, startIndex: number): Node {
+export function compileConditional(branches: readonly ConditionalBranch[], otherwise: Node, startIndex: number): Node {
+  if (branches.length <= MAX_NESTED_LINK_COUNT) {
+    return branches.reduceRight(nestBranch, otherwise);
+  }
+
   const compiledBranches = branches.map(({ condition, result }) => ({
     isMet: toConditionEvaluator(condition),
     evaluate: toValueEvaluator(result),

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../types/dependencies';
-import { createDependencies, mergeDependencies } from '../variables/dependencies';
+import { createDependencies, mergeDependencyPair, NO_DEPENDENCIES } from '../variables/dependencies';
 import { ExpressionError } from './expressionError';
 import type { Node } from './nodes';
 import type { Scope } from './scope';
@@ -10,10 +10,12 @@ export interface Compilation {
   readonly scope: Scope;
   /** Index of the next unread character. */
   index: number;
+  /** In a formula, the character at `index`, which is never whitespace; empty at the end of the source. */
+  character: string;
   depth: number;
   /** True between the `$` signs of a formula. */
   isDelimited: boolean;
-  readonly dependenciesList: Dependencies[];
+  dependencies: Dependencies;
   /** The number of running clocks whose time of day is read. If it is not zero, the field has the minute trigger. */
   clockReadCount: number;
 }
@@ -22,7 +24,16 @@ export const MINUTE_DEPENDENCIES = createDependencies({ triggers: ['minute'] });
 export const DAY_DEPENDENCIES = createDependencies({ triggers: ['day'] });
 
 export function createCompilation(source: string, scope: Scope): Compilation {
-  return { source, scope, index: 0, depth: 0, isDelimited: false, dependenciesList: [], clockReadCount: 0 };
+  return {
+    source,
+    scope,
+    index: 0,
+    character: '',
+    depth: 0,
+    isDelimited: false,
+    dependencies: NO_DEPENDENCIES,
+    clockReadCount: 0,
+  };
 }
 
 /** Records that only the calendar date of `node` is read. */
@@ -32,8 +43,12 @@ export function ignoreTimeOfDay(compilation: Compilation, node: Node): void {
   }
 }
 
-export function collectDependencies({ dependenciesList, clockReadCount }: Compilation): Dependencies {
-  return mergeDependencies(clockReadCount > 0 ? [...dependenciesList, MINUTE_DEPENDENCIES] : dependenciesList);
+export function addDependencies(compilation: Compilation, dependencies: Dependencies): void {
+  compilation.dependencies = mergeDependencyPair(compilation.dependencies, dependencies);
+}
+
+export function collectDependencies({ dependencies, clockReadCount }: Compilation): Dependencies {
+  return clockReadCount > 0 ? mergeDependencyPair(dependencies, MINUTE_DEPENDENCIES) : dependencies;
 }
 
 /** Returns an error that marks the character at `index`, or the last character if `index` is past the end. */

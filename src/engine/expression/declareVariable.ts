@@ -1,16 +1,18 @@
 import type { TemplateVariable } from '../../types/templateVariable';
 import { compileField, createConstantField } from './compileField';
-import { getNextSlotIndex, type Scope, type VariableScope } from './scope';
+import { getNextSlotIndex, TEMPLATE_VARIABLE_PREFIX, type Scope, type VariableScope } from './scope';
 
 /**
  * Returns `scope` extended with `{var.NAME}`. Pass the result to `assignVariable` before evaluating fields that were
  * compiled in it. A literal value is compiled into those fields, so changing it needs a new scope.
  */
 export function declareVariable(scope: Scope, variable: TemplateVariable): VariableScope {
+  const path = TEMPLATE_VARIABLE_PREFIX + variable.name;
   return {
     kind: 'variable',
     parent: scope,
-    key: variable.name.toLowerCase(),
+    path,
+    key: path.toLowerCase(),
     slotIndex: getNextSlotIndex(scope),
     variable,
     field:

@@ -10,7 +10,8 @@ export function findNearestName(name: string, candidates: Iterable<string>): str
 
   const key = name.toLowerCase();
   let nearestName: string | null = null;
-  let nearestDistance = Math.max(2, Math.ceil(name.length / 2));
+  // Two swapped letters are a distance of 2, which even a name of three letters must tolerate.
+  let nearestDistance = Math.max(Math.min(name.length, 3), Math.ceil(name.length / 2));
   for (const candidate of candidates) {
     const candidateDistance = distance(key, candidate.toLowerCase());
     if (candidateDistance < nearestDistance) {

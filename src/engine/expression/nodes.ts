@@ -1,4 +1,4 @@
-import { isTruthy, requireNumber, toFiniteOrNull } from './conversions';
+import { isTruthy, requireNumber } from './conversions';
 import { ExpressionError, type SourceRange } from './expressionError';
 import type { EvaluationContext, Evaluator, FieldResult } from './types';
 import type { Value } from './values';
@@ -49,6 +49,8 @@ interface ValueNode extends NodeBase {
 /** A compiled subexpression. Its kind lets the parent skip conversions; nodes are dropped after compilation. */
 export type Node = ConstantNode | SlotNode | NumberNode | BooleanNode | ValueNode;
 
+const { isFinite } = Number;
+
 export function createConstantNode(value: Value, startIndex: number, endIndex: number): Node {
   return { kind: 'constant', value, isLiteral: true, startIndex, endIndex };
 }
@@ -91,7 +93,10 @@ export function toValueEvaluator(node: Node): Evaluator {
     }
     case 'number': {
       const { evaluate } = node;
-      return context => toFiniteOrNull(evaluate(context));
+      return context => {
+        const value = evaluate(context);
+        return isFinite(value) ? value : null;
+      };
     }
     default:
       return node.evaluate;
@@ -131,7 +136,6 @@ export function toConditionEvaluator(node: Node): ConditionEvaluator {
   return context => isTruthy(evaluate(context));
 }
 
-/** Returns true if the node can only give a number or null. */
-export function isNumericNode(node: Node): boolean {
-  return node.kind === 'number' || (node.kind === 'constant' && typeof node.value === 'number');
+export function isNumberConstant(node: Node): node is ConstantNode & { readonly value: number } {
+  return node.kind === 'constant' && typeof node.value === 'number';
 }

@@ -5,7 +5,7 @@ import {
   createBooleanNode,
   createNumberNode,
   createValueNode,
-  isNumericNode,
+  isNumberConstant,
   toConditionEvaluator,
   toNumberEvaluator,
   toValueEvaluator,
@@ -21,15 +21,24 @@ export interface BinaryOperator {
   readonly compile: (left: Node, right: Node) => Node;
 }
 
-type NumberCombiner<Result> = (left: NumberEvaluator, right: NumberEvaluator) => Result;
-
 const { isFinite } = Number;
 
-function defineArithmetic(precedence: number, combine: NumberCombiner<NumberEvaluator>): BinaryOperator {
+/** `combineConstant` serves the common case of a literal on the right, and saves a call in each evaluation. */
+function defineArithmetic(
+  precedence: number,
+  combine: (left: NumberEvaluator, right: NumberEvaluator) => NumberEvaluator,
+  combineConstant?: (left: NumberEvaluator, right: number) => NumberEvaluator,
+): BinaryOperator {
   return {
     precedence,
-    compile: (left, right) =>
-      createNumberNode(combine(toNumberEvaluator(left), toNumberEvaluator(right)), left.startIndex, right.endIndex),
+    compile: (leftNode, rightNode) => {
+      const left = toNumberEvaluator(leftNode);
+      const evaluate =
+        combineConstant !== undefined && isNumberConstant(rightNode)
+          ? combineConstant(left, rightNode.value)
+          : combine(left, toNumberEvaluator(rightNode));
+      return createNumberNode(evaluate, leftNode.startIndex, rightNode.endIndex);
+    },
   };
 }
 
@@ -58,21 +67,24 @@ function compileDifference(leftNode: Node, rightNode: Node): NumberEvaluator {
   };
 }
 
-function evaluateZero(): number {
-  return 0;
-}
-
-function defineComparison(combine: NumberCombiner<ConditionEvaluator>): BinaryOperator {
+function defineComparison(resultIfLess: boolean, resultIfEqual: boolean, resultIfGreater: boolean): BinaryOperator {
   return {
     precedence: 5,
-    compile: (left, right) =>
-      createBooleanNode(
-        isNumericNode(left) || isNumericNode(right)
-          ? combine(toNumberEvaluator(left), toNumberEvaluator(right))
-          : combine(compileDifference(left, right), evaluateZero),
-        left.startIndex,
-        right.endIndex,
-      ),
+    compile: (leftNode, rightNode) => {
+      const isThresholdConstant = isNumberConstant(rightNode);
+      const threshold = isThresholdConstant ? rightNode.value : 0;
+      const evaluateOperand = isThresholdConstant
+        ? toNumberEvaluator(leftNode)
+        : compileDifference(leftNode, rightNode);
+      const evaluate: ConditionEvaluator = context => {
+        const operand = evaluateOperand(context);
+        if (!isFinite(operand)) {
+          return null;
+        }
+        return operand < threshold ? resultIfLess : operand > threshold ? resultIfGreater : resultIfEqual;
+      };
+      return createBooleanNode(evaluate, leftNode.startIndex, rightNode.endIndex);
+    },
   };
 }
 
@@ -131,38 +143,47 @@ const AND = defineLogical(3, (left, right) => context => left(context) === true 
 const EQUAL = defineEquality(true);
 const NOT_EQUAL = defineEquality(false);
 
-const LESS = defineComparison((left, right) => context => {
-  const difference = left(context) - right(context);
-  return isFinite(difference) ? difference < 0 : null;
-});
-const LESS_OR_EQUAL = defineComparison((left, right) => context => {
-  const difference = left(context) - right(context);
-  return isFinite(difference) ? difference <= 0 : null;
-});
-const GREATER = defineComparison((left, right) => context => {
-  const difference = left(context) - right(context);
-  return isFinite(difference) ? difference > 0 : null;
-});
-const GREATER_OR_EQUAL = defineComparison((left, right) => context => {
-  const difference = left(context) - right(context);
-  return isFinite(difference) ? difference >= 0 : null;
-});
+const LESS = defineComparison(true, false, false);
+const LESS_OR_EQUAL = defineComparison(true, true, false);
+const GREATER = defineComparison(false, false, true);
+const GREATER_OR_EQUAL = defineComparison(false, true, true);
 
-const ADD = defineArithmetic(6, (left, right) => context => left(context) + right(context));
-const SUBTRACT = defineArithmetic(6, (left, right) => context => left(context) - right(context));
-const MULTIPLY = defineArithmetic(7, (left, right) => context => left(context) * right(context));
-const DIVIDE = defineArithmetic(7, (left, right) => context => {
-  const dividend = left(context);
-  const divisor = right(context);
-  return isFinite(divisor) ? dividend / divisor : NaN;
-});
+const ADD = defineArithmetic(
+  6,
+  (left, right) => context => left(context) + right(context),
+  (left, right) => context => left(context) + right,
+);
+const SUBTRACT = defineArithmetic(
+  6,
+  (left, right) => context => left(context) - right(context),
+  (left, right) => context => left(context) - right,
+);
+const MULTIPLY = defineArithmetic(
+  7,
+  (left, right) => context => left(context) * right(context),
+  (left, right) => context => left(context) * right,
+);
+const DIVIDE = defineArithmetic(
+  7,
+  (left, right) => context => {
+    const dividend = left(context);
+    const divisor = right(context);
+    return isFinite(divisor) ? dividend / divisor : NaN;
+  },
+  (left, right) => context => left(context) / right,
+);
+
 /** The result takes the divisor's sign. */
-const MODULO = defineArithmetic(7, (left, right) => context => {
-  const dividend = left(context);
-  const divisor = right(context);
+function computeModulo(dividend: number, divisor: number): number {
   const remainder = isFinite(divisor) ? dividend % divisor : NaN;
   return remainder * divisor < 0 ? remainder + divisor : remainder;
-});
+}
+
+const MODULO = defineArithmetic(
+  7,
+  (left, right) => context => computeModulo(left(context), right(context)),
+  (left, right) => context => computeModulo(left(context), right),
+);
 
 /** Right-associative and tighter than the unary operators, so the parser applies it apart from the others. */
 export const POWER = defineArithmetic(8, (left, right) => context => {

@@ -32,12 +32,12 @@ function parsePart(compilation: Compilation): Node {
 
 /** Parses the whole source as text with references and formulas. A source of one part keeps that part's type. */
 export function parseText(compilation: Compilation): Node {
-  const range = { startIndex: 0, endIndex: compilation.source.length };
   const firstPart = parsePart(compilation);
-  if (compilation.index === range.endIndex) {
+  if (compilation.index === compilation.source.length) {
     return firstPart;
   }
 
+  const range = { startIndex: 0, endIndex: compilation.source.length };
   const evaluators = [toValueEvaluator(firstPart)];
   while (compilation.index < range.endIndex) {
     evaluators.push(toValueEvaluator(parsePart(compilation)));

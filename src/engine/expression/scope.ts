@@ -4,7 +4,9 @@ import type { CompiledField } from './types';
 interface Declaration {
   /** The enclosing scope. */
   readonly parent: Scope;
-  /** Lower-case name. */
+  /** `var.NAME`, or the name of an index. */
+  readonly path: string;
+  /** `path` in lower case. */
   readonly key: string;
   /** Index into `EvaluationContext.slots`. Sibling scopes reuse slots, so evaluate a layer tree depth first. */
   readonly slotIndex: number;
@@ -19,13 +21,13 @@ export interface VariableScope extends Declaration {
 
 export interface IndexScope extends Declaration {
   readonly kind: 'index';
-  readonly name: string;
 }
 
 /** The names that a field can read: an immutable linked list of declarations, innermost first. */
 export type Scope = VariableScope | IndexScope | { readonly kind: 'root' };
 
 export const DEFAULT_INDEX_NAME = 'i';
+export const TEMPLATE_VARIABLE_PREFIX = 'var.';
 
 const ROOT_SCOPE: Scope = { kind: 'root' };
 
@@ -39,39 +41,35 @@ export function getNextSlotIndex(scope: Scope): number {
 
 /** Returns `scope` extended with a series index. Pass the result to `assignIndex` for each repetition. */
 export function declareIndex(scope: Scope, name: string): IndexScope {
-  return { kind: 'index', parent: scope, key: name.toLowerCase(), slotIndex: getNextSlotIndex(scope), name };
+  return { kind: 'index', parent: scope, path: name, key: name.toLowerCase(), slotIndex: getNextSlotIndex(scope) };
 }
 
-export function findVariable(scope: Scope, key: string): VariableScope | null {
-  for (let current = scope; current.kind !== 'root'; current = current.parent) {
-    if (current.kind === 'variable' && current.key === key) {
-      return current;
-    }
-  }
-  return null;
-}
-
-/** `i` names the innermost index, unless an enclosing series has that name and the inner ones have others. */
-export function findIndex(scope: Scope, key: string): IndexScope | null {
+/** `key` is in lower case. If no series is named `i`, that name stands for the innermost index. */
+export function findDeclaration(scope: Scope, key: string): VariableScope | IndexScope | null {
   let innermostIndex: IndexScope | null = null;
   for (let current = scope; current.kind !== 'root'; current = current.parent) {
+    if (current.key === key) {
+      return current;
+    }
     if (current.kind === 'index') {
-      if (current.key === key) {
-        return current;
-      }
       innermostIndex ??= current;
     }
   }
   return key === DEFAULT_INDEX_NAME ? innermostIndex : null;
 }
 
+/** `name` has no `var.` prefix, and is in any letter case. */
+export function findVariable(scope: Scope, name: string): VariableScope | null {
+  const declaration = findDeclaration(scope, TEMPLATE_VARIABLE_PREFIX + name.toLowerCase());
+  return declaration?.kind === 'variable' ? declaration : null;
+}
+
 /** Returns the declarations that are not shadowed, outermost first. */
 export function listDeclarations(scope: Scope): (VariableScope | IndexScope)[] {
   const declarations = new Map<string, VariableScope | IndexScope>();
   for (let current = scope; current.kind !== 'root'; current = current.parent) {
-    const id = `${current.kind}:${current.key}`;
-    if (!declarations.has(id)) {
-      declarations.set(id, current);
+    if (!declarations.has(current.key)) {
+      declarations.set(current.key, current);
     }
   }
   return [...declarations.values()].reverse();

@@ -10,22 +10,28 @@ export const NO_DEPENDENCIES: Dependencies = {
   weatherLocationReferences: EMPTY_SET,
 };
 
+function createSet<Item>(items: readonly Item[] = []): ReadonlySet<Item> {
+  return items.length === 0 ? EMPTY_SET : new Set(items);
+}
+
 export function createDependencies(lists: {
   readonly [Key in keyof Dependencies]?: readonly (Dependencies[Key] extends ReadonlySet<infer Item> ? Item : never)[];
 }): Dependencies {
-  return {
-    sources: new Set(lists.sources),
-    triggers: new Set(lists.triggers),
-    permissions: new Set(lists.permissions),
-    locationReferences: new Set(lists.locationReferences),
-    weatherLocationReferences: new Set(lists.weatherLocationReferences),
+  const dependencies = {
+    sources: createSet(lists.sources),
+    triggers: createSet(lists.triggers),
+    permissions: createSet(lists.permissions),
+    locationReferences: createSet(lists.locationReferences),
+    weatherLocationReferences: createSet(lists.weatherLocationReferences),
   };
+  // The shared empty values let a merge return early.
+  return Object.values(dependencies).every(set => set === EMPTY_SET) ? NO_DEPENDENCIES : dependencies;
 }
 
 /** Returns `left` itself if it already holds every item of `right`. */
 function mergeSets<Item>(left: ReadonlySet<Item>, right: ReadonlySet<Item>): ReadonlySet<Item> {
-  if (left.size === 0) {
-    return right;
+  if (left === EMPTY_SET || right === EMPTY_SET) {
+    return left === EMPTY_SET ? right : left;
   }
   let union = left;
   right.forEach(item => {
@@ -34,20 +40,22 @@ function mergeSets<Item>(left: ReadonlySet<Item>, right: ReadonlySet<Item>): Rea
   return union;
 }
 
-export function mergeDependencies(dependenciesList: Iterable<Dependencies>): Dependencies {
-  let merged = NO_DEPENDENCIES;
-  for (const next of dependenciesList) {
-    if (merged === NO_DEPENDENCIES) {
-      merged = next;
-    } else if (next !== NO_DEPENDENCIES && next !== merged) {
-      merged = {
-        sources: mergeSets(merged.sources, next.sources),
-        triggers: mergeSets(merged.triggers, next.triggers),
-        permissions: mergeSets(merged.permissions, next.permissions),
-        locationReferences: mergeSets(merged.locationReferences, next.locationReferences),
-        weatherLocationReferences: mergeSets(merged.weatherLocationReferences, next.weatherLocationReferences),
-      };
-    }
+export function mergeDependencyPair(left: Dependencies, right: Dependencies): Dependencies {
+  if (left === NO_DEPENDENCIES || left === right) {
+    return right;
   }
-  return merged;
+  if (right === NO_DEPENDENCIES) {
+    return left;
+  }
+  return {
+    sources: mergeSets(left.sources, right.sources),
+    triggers: mergeSets(left.triggers, right.triggers),
+    permissions: mergeSets(left.permissions, right.permissions),
+    locationReferences: mergeSets(left.locationReferences, right.locationReferences),
+    weatherLocationReferences: mergeSets(left.weatherLocationReferences, right.weatherLocationReferences),
+  };
+}
+
+export function mergeDependencies(dependenciesList: Iterable<Dependencies>): Dependencies {
+  return [...dependenciesList].reduce(mergeDependencyPair, NO_DEPENDENCIES);
 }

@@ -8,7 +8,6 @@ import type { VariableDefinition, VariableType } from '../../variables/variableD
 import { formatLabel, formatPath, readIndices } from '../../variables/variablePaths';
 import { DATE_PATTERN, NUMBER_PATTERN, TIME_UNIT, TIME_ZONE, type ParameterType } from '../functions/parameters';
 import { parseNumberPattern } from '../numberFormats';
-import { getDeclarationPath } from '../references/suggestPath';
 import { listDeclarations, type Scope } from '../scope';
 import {
   DATE_PATTERN_EXAMPLES,
@@ -52,7 +51,7 @@ function createCatalogCandidate(definition: VariableDefinition, typedPath: strin
 /** An indexed variable takes its index from `typedPath`. */
 export function listPathCandidates(typedPath: string, scope: Scope, locations: readonly Location[]): PathCandidate[] {
   const declaredCandidates = listDeclarations(scope).map((declaration): PathCandidate => {
-    const text = getDeclarationPath(declaration);
+    const text = declaration.path;
     return declaration.kind === 'index'
       ? { text, description: 'Position in the series', type: 'number' }
       : { text, description: declaration.variable.label, type: TEMPLATE_VARIABLE_TYPES[declaration.variable.type] };

@@ -1,4 +1,5 @@
 import type { Location } from '../../../types/location';
+import { measureDateTarget } from '../../time/dateTargets';
 import { getPathPrefix } from '../../variables/variablePaths';
 import type { SourceRange } from '../expressionError';
 import { findFunction, FUNCTIONS } from '../functions/functionCatalog';
@@ -36,7 +37,6 @@ interface Request {
 
 const MAX_COMPLETION_COUNT = 24;
 const COUNTDOWN_PATTERN = /^(?:until|since)\s*:\s*/i;
-const COUNTDOWN_TARGET_PATTERN = /^[\w.-]+(?:T\d\d:\d\d)?:/;
 const COUNTDOWN_CANDIDATES: readonly Candidate[] = [
   { text: 'until:', description: 'Time until a date' },
   { text: 'since:', description: 'Time since a date' },
@@ -63,10 +63,10 @@ function listReferenceCandidates({ listPaths }: Request, content: string): [Cand
   const countdownPrefix = COUNTDOWN_PATTERN.exec(content)?.[0];
   if (countdownPrefix !== undefined) {
     const rest = content.slice(countdownPrefix.length);
-    const target = COUNTDOWN_TARGET_PATTERN.exec(rest)?.[0];
-    return target === undefined || /T\d\d:$/.test(target)
+    const unitColonIndex = rest.indexOf(':', measureDateTarget(rest));
+    return unitColonIndex < 0 || /T\d+:$/.test(rest)
       ? [listPaths(rest).filter(({ type }) => type === 'date' || type === 'dateTime'), rest]
-      : [toFormatCandidates(COUNTDOWN_FORMAT_EXAMPLES), rest.slice(target.length)];
+      : [toFormatCandidates(COUNTDOWN_FORMAT_EXAMPLES), rest.slice(unitColonIndex + 1)];
   }
 
   const colonIndex = content.indexOf(':');

@@ -1,4 +1,4 @@
-import { DAY_DEPENDENCIES, ignoreTimeOfDay, type Compilation } from '../compilation';
+import { addDependencies, DAY_DEPENDENCIES, ignoreTimeOfDay, type Compilation } from '../compilation';
 import { checkResultLength } from '../displayText';
 import { ExpressionError, type SourceRange } from '../expressionError';
 import { findNearestName } from '../findNearestName';
@@ -93,7 +93,7 @@ export function compileCall(
   const dateNodes = argumentNodes.filter((_, index) => declaration.parameterTypes[index] === DATE_TIME);
   for (const dateNode of dateNodes) {
     // Any text may be a yearly date, whose year depends on today.
-    compilation.dependenciesList.push(DAY_DEPENDENCIES);
+    addDependencies(compilation, DAY_DEPENDENCIES);
     if (timeOfDayUse === 'ignored') {
       ignoreTimeOfDay(compilation, dateNode);
     }

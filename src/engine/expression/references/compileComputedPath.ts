@@ -9,13 +9,13 @@ import {
   splitLocation,
   type LocatedPath,
 } from '../../variables/variablePaths';
-import type { Compilation } from '../compilation';
+import { addDependencies, type Compilation } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
 import { createValueNode, requireSlotValue, toValueEvaluator, type Node } from '../nodes';
-import { listDeclarations } from '../scope';
+import { findDeclaration, listDeclarations, TEMPLATE_VARIABLE_PREFIX } from '../scope';
 import type { EvaluationContext } from '../types';
 import type { Value } from '../values';
-import { compileDeclaredName, findVariableByPath, TEMPLATE_VARIABLE_PREFIX } from './compileDeclaredName';
+import { compileDeclaredName } from './compileDeclaredName';
 import { createUnknownPathError } from './suggestPath';
 
 /** Resolves a path whose nested references have been replaced by their values. */
@@ -34,12 +34,12 @@ const UNKNOWN_LOCATION_ID = 'loc0';
 /** Replaces a `location` variable in the location segment of a lower-case path with the location that it holds. */
 export function substituteLocationVariable(compilation: Compilation, path: string): string {
   const [segments = '', prefix = '', nestedPath = ''] = LOCATION_VARIABLE_PATTERN.exec(path) ?? [];
-  const variable = isLocationPrefix(prefix) ? findVariableByPath(compilation, nestedPath.trim())?.variable : undefined;
-  if (variable?.type !== 'location') {
+  const declaration = isLocationPrefix(prefix) ? findDeclaration(compilation.scope, nestedPath.trim()) : null;
+  if (declaration?.kind !== 'variable' || declaration.variable.type !== 'location') {
     return path;
   }
 
-  const reference = String(variable.value).toLowerCase();
+  const reference = String(declaration.variable.value).toLowerCase();
   const rest = path.slice(segments.length);
   if (reference === FIRST_LOCATION_REFERENCE) {
     return prefix + rest;
@@ -61,10 +61,9 @@ function compileTemplateLookup(
   const pattern = createPathPattern(fixedParts);
   const slotIndices = new Map<string, number>();
   for (const declaration of listDeclarations(compilation.scope)) {
-    const path = TEMPLATE_VARIABLE_PREFIX + declaration.key;
-    if (declaration.kind === 'variable' && pattern.test(path)) {
-      slotIndices.set(path, declaration.slotIndex);
-      compilation.dependenciesList.push(declaration.field.dependencies);
+    if (declaration.kind === 'variable' && pattern.test(declaration.key)) {
+      slotIndices.set(declaration.key, declaration.slotIndex);
+      addDependencies(compilation, declaration.field.dependencies);
     }
   }
   if (slotIndices.size === 0) {
@@ -89,7 +88,7 @@ function compileCatalogLookup(
   }
 
   for (const definition of candidates) {
-    compilation.dependenciesList.push(getVariableDependencies(definition, locationReference));
+    addDependencies(compilation, getVariableDependencies(definition, locationReference));
     compilation.clockReadCount += definition.isRunningClock ? 1 : 0;
   }
   return (path, context) => {

@@ -3,7 +3,13 @@ import { addCalendarUnits, countCalendarUnits } from '../../time/calendarArithme
 import { measureDateTarget, parseDateTarget } from '../../time/dateTargets';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../time/timeUnits';
 import { getEpochDay } from '../../time/zones';
-import { DAY_DEPENDENCIES, ignoreTimeOfDay, MINUTE_DEPENDENCIES, type Compilation } from '../compilation';
+import {
+  addDependencies,
+  DAY_DEPENDENCIES,
+  ignoreTimeOfDay,
+  MINUTE_DEPENDENCIES,
+  type Compilation,
+} from '../compilation';
 import { toDateTimeOrNull } from '../conversions';
 import { ExpressionError, type SourceRange } from '../expressionError';
 import { createConstantNode, createValueNode, toValueEvaluator, type Node } from '../nodes';
@@ -68,7 +74,7 @@ function parseLiteralTarget({ source }: Compilation, range: SourceRange): Parsed
 
 function parseTarget(compilation: Compilation, keyword: string, range: SourceRange): ParsedTarget {
   const { source } = compilation;
-  if (range.startIndex === range.endIndex) {
+  if (range.startIndex === range.endIndex || source[range.startIndex] === ':') {
     const keywordRange = { startIndex: source.lastIndexOf('{', range.startIndex), endIndex: compilation.index };
     throw new ExpressionError(`Add a date, like {${keyword}:2025-12-24}`, keywordRange);
   }
@@ -78,9 +84,9 @@ function parseTarget(compilation: Compilation, keyword: string, range: SourceRan
 
   const { head, tail } = splitAtColon(source, range);
   // `{until:{var.date}}` is a natural way to write `{until:var.date}`.
-  const isBraced = /^\{[^{}]+\}$/.test(readRange(source, head));
+  const isBraced = /^\{\s*[^{}\s][^{}]*\}$/.test(readRange(source, head));
   const pathRange = isBraced ? trimRange(source, head.startIndex + 1, head.endIndex - 1) : head;
-  return { node: compilePath(compilation, readRange(source, pathRange).toLowerCase(), pathRange), tail };
+  return { node: compilePath(compilation, pathRange), tail };
 }
 
 function isConstantDate(node: Node): boolean {
@@ -96,7 +102,7 @@ export function compileCountdown(compilation: Compilation, keyword: 'until' | 's
   const formatRange = suffixes && unitMeasure ? suffixes.tail : tail;
 
   const isDayLevel = measure === countDates || (measure === measureByTarget && isConstantDate(targetNode));
-  compilation.dependenciesList.push(isDayLevel ? DAY_DEPENDENCIES : MINUTE_DEPENDENCIES);
+  addDependencies(compilation, isDayLevel ? DAY_DEPENDENCIES : MINUTE_DEPENDENCIES);
   if (isDayLevel) {
     ignoreTimeOfDay(compilation, targetNode);
   }

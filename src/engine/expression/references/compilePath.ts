@@ -2,12 +2,13 @@ import type { Dependencies } from '../../../types/dependencies';
 import { createMemo } from '../../../utils/createMemo';
 import { getVariableDependencies } from '../../variables/catalog';
 import { formatPath, isInRange, matchPath, splitLocation, type PathMatch } from '../../variables/variablePaths';
-import type { Compilation } from '../compilation';
+import { addDependencies, type Compilation } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
 import type { Node } from '../nodes';
 import type { Evaluator } from '../types';
 import { compileComputedPath, substituteLocationVariable } from './compileComputedPath';
 import { compileDeclaredName } from './compileDeclaredName';
+import { readRange } from './sourceRanges';
 import { createUnknownPathError } from './suggestPath';
 
 interface CatalogVariable {
@@ -39,29 +40,34 @@ function createIndexError({ definition, locationReference }: PathMatch, range: S
   return new ExpressionError(`This value goes from ${firstPath} to ${lastPath}`, range);
 }
 
-function compileCatalogPath(compilation: Compilation, path: string, range: SourceRange): Node {
+function compileCatalogPath(compilation: Compilation, path: string, range: SourceRange): Node | null {
   const variable = catalogVariableMemo(path, findCatalogVariable);
   if (variable === null) {
-    throw createUnknownPathError(compilation, range);
+    return null;
   }
   if (!variable.isInRange) {
     throw createIndexError(variable.match, range);
   }
 
   const { isRunningClock } = variable.match.definition;
-  compilation.dependenciesList.push(variable.dependencies);
+  addDependencies(compilation, variable.dependencies);
   compilation.clockReadCount += isRunningClock ? 1 : 0;
   const { startIndex, endIndex } = range;
   return { kind: 'value', evaluate: variable.evaluate, isRunningClock, startIndex, endIndex };
 }
 
-/** `path` is the source in `range`, in lower case. */
-export function compilePath(compilation: Compilation, path: string, range: SourceRange): Node {
-  if (!path.includes('{')) {
-    return compileDeclaredName(compilation, path, range) ?? compileCatalogPath(compilation, path, range);
+/** Compiles a lower-case path with no spaces or nested references; null if it is not one, or names nothing. */
+export function compilePlainPath(compilation: Compilation, path: string, range: SourceRange): Node | null {
+  return compileDeclaredName(compilation, path, range) ?? compileCatalogPath(compilation, path, range);
+}
+
+export function compilePath(compilation: Compilation, range: SourceRange): Node {
+  const path = substituteLocationVariable(compilation, readRange(compilation.source, range).toLowerCase());
+  const node = path.includes('{')
+    ? compileComputedPath(compilation, path, range)
+    : compilePlainPath(compilation, path, range);
+  if (node === null) {
+    throw createUnknownPathError(compilation, range);
   }
-  const locatedPath = substituteLocationVariable(compilation, path);
-  return locatedPath.includes('{')
-    ? compileComputedPath(compilation, locatedPath, range)
-    : compileCatalogPath(compilation, locatedPath, range);
+  return node;
 }

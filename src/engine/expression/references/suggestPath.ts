@@ -3,18 +3,13 @@ import { formatPath, readIndices, splitLocation } from '../../variables/variable
 import type { Compilation } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
 import { findNearestName } from '../findNearestName';
-import { DEFAULT_INDEX_NAME, listDeclarations, type IndexScope, type Scope, type VariableScope } from '../scope';
-import { TEMPLATE_VARIABLE_PREFIX } from './compileDeclaredName';
+import { DEFAULT_INDEX_NAME, listDeclarations, TEMPLATE_VARIABLE_PREFIX, type Scope } from '../scope';
 import { readRange } from './sourceRanges';
-
-export function getDeclarationPath(declaration: VariableScope | IndexScope): string {
-  return declaration.kind === 'index' ? declaration.name : TEMPLATE_VARIABLE_PREFIX + declaration.variable.name;
-}
 
 /** Returns the valid path that is nearest to `path`, keeping its location and indices; null if none is near. */
 export function suggestPath(path: string, scope: Scope): string | null {
   const { path: key, locationReference } = splitLocation(path.toLowerCase());
-  const declaredPaths = listDeclarations(scope).map(getDeclarationPath);
+  const declaredPaths = listDeclarations(scope).map(declaration => declaration.path);
   const unprefixedMatch = declaredPaths.find(declared => declared.toLowerCase() === TEMPLATE_VARIABLE_PREFIX + key);
   if (unprefixedMatch !== undefined || key.startsWith(TEMPLATE_VARIABLE_PREFIX)) {
     return unprefixedMatch ?? findNearestName(path, declaredPaths);

@@ -1,7 +1,6 @@
 import { DATE_PATTERN_EXAMPLES, NUMBER_FORMAT_EXAMPLES } from '../../../engine/expression/editor/formatExamples';
 import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
 import type { FunctionDeclaration } from '../../../engine/expression/functions/functionDeclaration';
-import { getDeclarationPath } from '../../../engine/expression/references/suggestPath';
 import { listDeclarations, type Scope } from '../../../engine/expression/scope';
 import { toCalendarDate } from '../../../engine/time/calendarDates';
 import { getEpochDay } from '../../../engine/time/zones';
@@ -94,7 +93,7 @@ export function listDeclarationEntries(scope: Scope): BrowserEntry[] {
   return listDeclarations(scope).map(declaration =>
     createReferenceEntry(
       declaration.kind === 'index' ? 'Position in the series' : declaration.variable.label || declaration.variable.name,
-      getDeclarationPath(declaration),
+      declaration.path,
     ),
   );
 }
