@@ -10,6 +10,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { SetupSection } from './SetupSection';
 import { VariablesSection } from './VariablesSection';
 
+const TITLE = 'Automation';
 const POLL_INTERVAL_MS = 2000;
 
 export function AutomationSettingsScreen(): ReactElement {
@@ -17,38 +18,34 @@ export function AutomationSettingsScreen(): ReactElement {
   const copyText = useCopyText();
   const state = query.value;
 
+  if (!state) return <QueryFallback title={TITLE} query={query} />;
+
   return (
-    <ScrollScreen title="Automation">
-      {state ? (
-        <>
-          <Card>
-            <ListRow
-              icon="robot-outline"
-              title="Receive variables"
-              subtitle={state.isEnabled ? 'From the tasks you set up' : 'Off · other apps can’t send any'}
-              trailing={<Toggle label="Receive variables" value={state.isEnabled} onChange={setEnabled} />}
-            />
-          </Card>
-          {state.isEnabled ? (
-            <SetupSection configuration={state} onCopy={copyText} onRegenerateToken={regenerateToken} />
-          ) : (
-            <EmptyState
-              icon="transit-connection-variant"
-              title="Show anything on a widget"
-              message="Steps, the song that’s playing, the heating: whatever Tasker, MacroDroid or Automate knows. Switch on to set it up."
-            />
-          )}
-          {(state.isEnabled || state.variables.length > 0) && (
-            <VariablesSection
-              variables={state.variables}
-              nowMs={state.nowMs}
-              onCopy={copyText}
-              onDelete={deleteVariables}
-            />
-          )}
-        </>
+    <ScrollScreen title={TITLE}>
+      <Card>
+        <ListRow
+          icon="robot-outline"
+          title="Receive variables"
+          subtitle={state.isEnabled ? 'From the tasks you set up' : 'Off · other apps can’t send any'}
+          trailing={<Toggle label="Receive variables" value={state.isEnabled} onChange={setEnabled} />}
+        />
+      </Card>
+      {state.isEnabled ? (
+        <SetupSection configuration={state} onCopy={copyText} onRegenerateToken={regenerateToken} />
       ) : (
-        <QueryFallback query={query} />
+        <EmptyState
+          icon="transit-connection-variant"
+          title="Show anything on a widget"
+          message="Steps, the song that’s playing, the heating: whatever Tasker, MacroDroid or Automate knows. Switch on to set it up."
+        />
+      )}
+      {(state.isEnabled || state.variables.length > 0) && (
+        <VariablesSection
+          variables={state.variables}
+          nowMs={state.nowMs}
+          onCopy={copyText}
+          onDelete={deleteVariables}
+        />
       )}
     </ScrollScreen>
   );

@@ -28,13 +28,7 @@ export function LauncherSettingsScreen(): ReactElement {
   const { isPaid, runIfPaid } = usePaidGate();
   const state = query.value;
 
-  if (!state) {
-    return (
-      <ScrollScreen title={TITLE}>
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
-  }
+  if (!state) return <QueryFallback title={TITLE} query={query} />;
   if (state.support.launcherPlugin === 'unsupported') {
     return (
       <ScrollScreen title={TITLE}>

@@ -31,13 +31,7 @@ export function LockScreenSettingsScreen(): ReactElement {
   const { settings, updateSettings } = useSettings();
   const state = query.value;
 
-  if (!state) {
-    return (
-      <ScrollScreen title={TITLE}>
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
-  }
+  if (!state) return <QueryFallback title={TITLE} query={query} />;
 
   return (
     <ScrollScreen title={TITLE}>

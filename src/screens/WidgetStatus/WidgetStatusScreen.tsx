@@ -24,13 +24,7 @@ export function WidgetStatusScreen(): ReactElement {
   const status = useWidgetStatus(POLL_INTERVAL_MS);
   const report = status.query.value;
 
-  if (!report) {
-    return (
-      <ScrollScreen title={TITLE}>
-        <QueryFallback query={status.query} />
-      </ScrollScreen>
-    );
-  }
+  if (!report) return <QueryFallback title={TITLE} query={status.query} />;
 
   const schedulerFixes: Record<SchedulerFixId, () => void> = {
     refresh: status.refreshNow,
