@@ -100,6 +100,8 @@ export function createRefreshPass(runtime: Omit<Runtime, 'widgetRefresher'>, act
       snapshotReader.invalidate();
       weatherPostponedUntilMs = 0;
     }
+    // Applying a plan restarts a terminated service, which Android allows while the app is visible.
+    if (reasons.includes('app')) appliedPlan = null;
     if (forcedHostIds.length > 0 || reasons.some(reason => RELOAD_REASONS.includes(reason))) {
       await reloadWidgets(forcedHostIds);
     } else if (isReloadNeeded) {

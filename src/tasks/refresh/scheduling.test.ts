@@ -82,6 +82,14 @@ describe('triggers', () => {
     expect(getShownText(runtime, hostId)).toBe('07:01');
   });
 
+  test('opening the app applies an unchanged plan again, to restart a terminated service', async () => {
+    const runtime = createWidgetRuntime();
+    await placeText(runtime, CLOCK);
+    const applyPlan = jest.spyOn(runtime.services.scheduler, 'applyPlan');
+    await runtime.widgetRefresher.refreshAfterChange();
+    expect(applyPlan).toHaveBeenCalledTimes(1);
+  });
+
   test('the plan has no trigger after the last widget is removed', async () => {
     const runtime = createWidgetRuntime();
     runtime.services.widgetHost.removeWidget(await placeText(runtime, CLOCK));
