@@ -1,6 +1,7 @@
 import type { Template } from '../../types/template';
 import type { TemplateVariable, TemplateVariableType } from '../../types/templateVariable';
 import { DEFAULT_FONT_ID } from '../../constants/defaultAssets';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 import { findLayer, findLayerPath, flattenLayers, isContainerLayer } from '../template/layerTree';
 import { updateLayer } from './layerStructure';
 import { NEW_LAYER_ACCENT_COLOR } from './newLayers';
@@ -70,11 +71,8 @@ export function updateVariable(
   changes: Partial<TemplateVariable>,
 ): Template {
   const variables = getVariables(template, ownerId);
-  return setVariables(
-    template,
-    ownerId,
-    variables.map(variable => (variable.name === name ? { ...variable, ...changes } : variable)),
-  );
+  const nextVariables = variables.map(variable => (variable.name === name ? { ...variable, ...changes } : variable));
+  return isDeepEqual(variables, nextVariables) ? template : setVariables(template, ownerId, nextVariables);
 }
 
 /** Swaps the variables at `index` and `index + 1`. */

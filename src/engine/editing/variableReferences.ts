@@ -1,36 +1,14 @@
 import type { Template } from '../../types/template';
 import type { TemplateVariable } from '../../types/templateVariable';
-import { scanField } from '../expression/scanField';
-import type { FieldType } from '../expression/types';
 import { mapFieldSources, visitFieldSources, type FieldSite } from '../template/fieldSources';
-import { findLayerPath, isContainerLayer } from '../template/layerTree';
-import { getFieldType } from '../template/propertyDefinition';
+import { getSiteFieldType, hasReference, listEnclosingContainers, replaceReferences } from './fieldReferences';
 import { convertToFixedValue, findLinkedName } from './fieldValues';
 import { getLayerTitle } from './layerTitle';
 import { getVariables, hasName, setVariables, updateVariable, type VariableOwnerId } from './variableLists';
 
-/** Text that only looks like a reference, in a string or after an escape, is left as it is. */
-function replaceReferences(source: string, fieldType: FieldType, name: string, replacement: string): string {
-  const pattern = new RegExp(`(\\{\\s*(?:(?:until|since)\\s*:\\s*)?)var\\.${name}\\b`, 'gi');
-  return source.replace(pattern, (match, prefix: string, index: number) => {
-    const token = scanField(source, fieldType).find(({ endIndex }) => index < endIndex);
-    return token?.kind === 'reference' ? `${prefix}var.${replacement}` : match;
-  });
-}
-
-function hasReference(source: string, fieldType: FieldType, name: string): boolean {
-  return replaceReferences(source, fieldType, name, '') !== source;
-}
-
-function getSiteFieldType({ property }: FieldSite): FieldType {
-  return property ? getFieldType(property) : 'text';
-}
-
 /** Returns the owner of the innermost declaration of `name` that precedes `site`, or undefined if there is none. */
 function findDeclaringOwnerId(template: Template, site: FieldSite, name: string): VariableOwnerId | undefined {
-  const path = site.layer ? findLayerPath(template.layers, site.layer.id) : [];
-  const containers = (site.variable ? path : path.slice(0, -1)).filter(isContainerLayer);
-  const owners = [{ id: null, variables: template.variables }, ...containers].reverse();
+  const owners = [...listEnclosingContainers(template, site), { id: null, variables: template.variables }];
   return owners.find(({ variables }, depth) => {
     const visibleCount = depth === 0 && site.variable ? variables.indexOf(site.variable) : variables.length;
     return variables.slice(0, visibleCount).some(variable => hasName(variable, name));
@@ -44,7 +22,10 @@ function isUsedAt(
   source: string,
   site: FieldSite,
 ): boolean {
-  return hasReference(source, getSiteFieldType(site), name) && findDeclaringOwnerId(template, site, name) === ownerId;
+  return (
+    hasReference(source, getSiteFieldType(site), `var.${name}`) &&
+    findDeclaringOwnerId(template, site, name) === ownerId
+  );
 }
 
 /** Whether the field is nothing but a reference to a literal, which can then replace it. */
@@ -53,7 +34,7 @@ function canInline(variable: TemplateVariable, source: string, site: FieldSite):
 }
 
 export function doesVariableRead(reader: TemplateVariable, variable: TemplateVariable): boolean {
-  return reader.type === 'formula' && hasReference(String(reader.value), 'text', variable.name);
+  return reader.type === 'formula' && hasReference(String(reader.value), 'text', `var.${variable.name}`);
 }
 
 export interface VariableUsage {
@@ -87,7 +68,7 @@ export function renameVariable(
 ): Template {
   const rewrittenTemplate = mapFieldSources(template, (source, site) =>
     isUsedAt(template, ownerId, variable.name, source, site)
-      ? replaceReferences(source, getSiteFieldType(site), variable.name, newName)
+      ? replaceReferences(source, getSiteFieldType(site), `var.${variable.name}`, `var.${newName}`)
       : source,
   );
   return updateVariable(rewrittenTemplate, ownerId, variable.name, { name: newName });

@@ -17,6 +17,7 @@ export function CustomiseTab(): ReactElement {
   const { variableScopes } = declareVariables(createRootScope(), variables);
   const visibleScopes = variableScopes.filter(({ variable }) => isEditing || variable.type !== 'formula');
   const hasVariables = variables.length > 0;
+  const addButton = <AddVariableButton ownerId={null} onAdded={() => setIsEditing(true)} />;
 
   return (
     <FieldScrollView>
@@ -25,7 +26,9 @@ export function CustomiseTab(): ReactElement {
           icon="tune-variant"
           title="Nothing to customise yet"
           message="Add a colour, font or date here, then link layers to it to change them all at once."
-        />
+        >
+          {addButton}
+        </EmptyState>
       )}
       {visibleScopes.map(scope => (
         <VariableField
@@ -36,9 +39,7 @@ export function CustomiseTab(): ReactElement {
           isEditable={isEditing}
         />
       ))}
-      {(isEditing || visibleScopes.length === 0) && (
-        <AddVariableButton ownerId={null} onAdded={() => setIsEditing(true)} />
-      )}
+      {isEditing && visibleScopes.length > 0 && addButton}
       {hasVariables && isEditing && <Button label="Done" onPress={() => setIsEditing(false)} />}
       {hasVariables && !isEditing && (
         <Button label="Edit variables" variant="neutral" icon="pencil-outline" onPress={() => setIsEditing(true)} />

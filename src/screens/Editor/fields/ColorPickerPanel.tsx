@@ -51,7 +51,7 @@ export function ColorPickerPanel({ label, value, onChange, onChangeEnd }: Contro
       >
         <Panel1 style={styles.panel} />
         <HueSlider accessibilityLabel={`${label} hue`} style={styles.slider} />
-        <OpacitySlider accessibilityLabel={`${label} opacity`} style={styles.slider} />
+        <OpacitySlider adaptSpectrum accessibilityLabel={`${label} opacity`} style={styles.slider} />
       </ColorPicker>
       <TextField
         label={`${label} hex code`}

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
   square: { position: 'absolute', width: '50%', height: '50%', backgroundColor: COLORS.controlBoundary },
   topLeft: { top: 0, left: 0 },
   bottomRight: { right: 0, bottom: 0 },
-  disc: { borderWidth: 1, borderColor: COLORS.toolbarBorder },
+  disc: { borderWidth: 1, borderColor: COLORS.track },
 });

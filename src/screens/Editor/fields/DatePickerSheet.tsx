@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
+import { SIZES, SPACING } from '../../../constants/theme';
 import { clampDay, parseTimeInput, type DateChoice } from '../../../engine/editing/fieldDates';
+import { fieldStyles } from './fieldStyles';
 import { MonthCalendar } from './MonthCalendar';
 
 const REPETITION_OPTIONS = [
@@ -51,20 +54,30 @@ export function DatePickerSheet({
         onChange={repetition => setChoice(clampDay({ ...choice, isYearly: repetition === 'yearly' }))}
       />
       <MonthCalendar value={choice} firstWeekday={firstWeekday} onChange={setChoice} />
-      {!choice.isYearly && (
-        <TextField
-          label="Time"
-          isLabelHidden
-          icon="clock-outline"
-          placeholder="All day, or a time such as 18.30"
-          value={timeText}
-          onChangeText={setTimeText}
-          onSubmitEditing={handleSubmit}
-          keyboardType="decimal-pad"
-          error={wasSubmitted && isTimeInvalid ? 'Enter a time from 00.00 to 23.59, or leave it empty.' : null}
-        />
-      )}
-      <Button label="Set date" onPress={handleSubmit} />
+      <View style={styles.footer}>
+        {!choice.isYearly && (
+          <View style={fieldStyles.fill}>
+            <TextField
+              label="Time"
+              isLabelHidden
+              icon="clock-outline"
+              placeholder="Time (optional)"
+              value={timeText}
+              onChangeText={setTimeText}
+              onSubmitEditing={handleSubmit}
+              keyboardType="decimal-pad"
+              error={wasSubmitted && isTimeInvalid ? 'Enter a time such as 18.30.' : null}
+            />
+          </View>
+        )}
+        <Button label="Set date" onPress={handleSubmit} style={[styles.button, choice.isYearly && fieldStyles.fill]} />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
+  // As high as the text field with its border.
+  button: { minHeight: SIZES.touchTarget + 2 },
+});

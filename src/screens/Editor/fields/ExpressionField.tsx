@@ -20,14 +20,14 @@ import { ResultLine } from './ResultLine';
 import { SourceInput } from './SourceInput';
 import { useSourceEditing } from './useSourceEditing';
 
-interface ExpressionFieldProps extends ControlProps<string> {
+interface ExpressionFieldProps extends Omit<ControlProps<string>, 'badge'> {
   role: ResultRole;
   environment: FieldEnvironment;
   placeholder?: string;
 }
 
 export function ExpressionField(props: ExpressionFieldProps): ReactElement {
-  const { label, value: source, onChange, onChangeEnd, badge, accessory, role, placeholder } = props;
+  const { label, value: source, onChange, onChangeEnd, accessory, role, placeholder } = props;
   const { scope, context } = props.environment;
   const fieldType = FIELD_TYPES[role];
   const fieldId = useId();
@@ -82,7 +82,11 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
   };
 
   return (
-    <FieldFrame label={label} badge={badge} isKeptVisible={isFocused}>
+    <FieldFrame
+      label={label}
+      badge={accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+      isKeptVisible={isFocused}
+    >
       <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focusedBox, error && fieldStyles.invalidBox]}>
         <SourceInput
           ref={inputRef}
@@ -102,7 +106,6 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
           color="textSecondary"
           onPress={handleBrowserOpen}
         />
-        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       </View>
       {lengthError !== null && (
         <AppText role="alert" variant="caption" color="error">
@@ -141,5 +144,6 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   box: { alignItems: 'flex-start' },
-  accessory: { marginLeft: -8 },
+  // On the label line, which leaves the source the full width. The touch target overlaps the gaps around it.
+  accessory: { marginVertical: -14 },
 });

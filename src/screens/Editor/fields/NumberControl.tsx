@@ -24,6 +24,8 @@ export function NumberControl(props: NumberControlProps): ReactElement {
   const { label, value, onChange, onChangeEnd, badge, accessory } = props;
   const { range, bounds, unit = 'dp', zeroLabel } = props.format;
   const [isFocused, setIsFocused] = useState(false);
+  // The slider library takes a value of 0 as no value, so a range around 0 is shifted to start there.
+  const sliderOrigin = Math.min(range.min, 0);
   const displayScale = unit === 'fraction' ? 100 : 1;
 
   const input = useTypedText({
@@ -49,9 +51,11 @@ export function NumberControl(props: NumberControlProps): ReactElement {
         <View style={fieldStyles.fill}>
           <Slider
             label={`${label} slider`}
-            value={Math.min(Math.max(value, range.min), range.max)}
-            {...range}
-            onChange={sliderValue => onChange(roundNumber(sliderValue))}
+            value={Math.min(Math.max(value, range.min), range.max) - sliderOrigin}
+            min={range.min - sliderOrigin}
+            max={range.max - sliderOrigin}
+            step={range.step}
+            onChange={sliderValue => onChange(roundNumber(sliderValue + sliderOrigin))}
             onChangeEnd={onChangeEnd}
           />
         </View>

@@ -7,8 +7,6 @@ import { useTypedText } from './useTypedText';
 interface TextControlProps extends ControlProps<string> {
   /** Returns the error for text that must not be stored. */
   getError: (text: string) => string | null;
-  hint?: string;
-  isCode?: boolean;
 }
 
 /** Plain text, which is never parsed as an expression. */
@@ -20,8 +18,6 @@ export function TextControl({
   badge,
   accessory,
   getError,
-  hint,
-  isCode,
 }: TextControlProps): ReactElement {
   const input = useTypedText({
     value,
@@ -36,14 +32,7 @@ export function TextControl({
 
   return (
     <FieldFrame label={label} badge={badge}>
-      <TextField
-        label={label}
-        isLabelHidden
-        {...input}
-        hint={hint}
-        trailing={accessory}
-        {...(isCode && { isMonospaced: true, autoCorrect: false, autoCapitalize: 'none' })}
-      />
+      <TextField label={label} isLabelHidden {...input} trailing={accessory} />
     </FieldFrame>
   );
 }

@@ -45,7 +45,9 @@ export function BindableField({ layerId, property, value, environment }: Propert
 
   const { label, path } = property;
   const mergeKey = `${layerId}:${path}`;
-  const variable = isEditingFormula ? null : findLinkedVariable(property, value, environment.scope);
+  // A live icon's binding has no control that could edit a variable.
+  const canEditVariable = canBeFixed || property.type !== 'text' || property.picker === undefined;
+  const variable = isEditingFormula || !canEditVariable ? null : findLinkedVariable(property, value, environment.scope);
   const literal = isEditingFormula || !canBeFixed ? null : getLiteralValue(property, value);
   const isFormula = variable === null && literal === null;
 

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { changeIconMode } from '../../../engine/editing/fieldIconModes';
-import { getIdentifierError } from '../../../engine/editing/variableNames';
 import type { FieldEnvironment } from '../../../engine/template/fieldEnvironment';
 import { setPropertyValue } from '../../../engine/template/layerProperties';
 import type { PropertyDefinition, PropertyValue } from '../../../engine/template/propertyDefinition';
@@ -9,8 +8,8 @@ import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import type { Anchor, IconMode } from '../../../types/layer';
 import { AnchorGrid } from '../fields/AnchorGrid';
 import { ChoiceControl } from '../fields/ChoiceControl';
-import { TextControl } from '../fields/TextControl';
 import { BindableField } from './BindableField';
+import { IndexNameField } from './IndexNameField';
 
 export interface PropertyFieldProps {
   layerId: string;
@@ -22,24 +21,12 @@ export interface PropertyFieldProps {
 /** Memoised, so that a keystroke or a drag renders only the field that it changes. */
 export const PropertyField = memo(function PropertyField(props: PropertyFieldProps) {
   const { layerId, property } = props;
-  const { setLayerProperty, updateLayer, endUndoStep } = useDraftCommands();
+  const { updateLayer } = useDraftCommands();
   const { changeAnchor } = useLayerCommands();
   const { label, path } = property;
   const value = String(props.value);
 
-  if (property.type === 'identifier') {
-    return (
-      <TextControl
-        label={label}
-        value={value}
-        isCode
-        hint={`Layers inside read it as {${value}}.`}
-        getError={getIdentifierError}
-        onChange={name => setLayerProperty(layerId, path, name, `${layerId}:${path}`)}
-        onChangeEnd={endUndoStep}
-      />
-    );
-  }
+  if (property.type === 'identifier') return <IndexNameField label={label} seriesId={layerId} />;
   if (property.type !== 'enum') return <BindableField {...props} />;
 
   if (path === 'anchor') {

@@ -3,6 +3,7 @@ import { getApplicableProperties, getPropertyValue } from '../../../engine/templ
 import { isContainerLayer } from '../../../engine/template/layerTree';
 import type { PropertyDefinition, PropertySection } from '../../../engine/template/propertyDefinition';
 import { setGradientEnabled, setShadowEnabled } from '../../../engine/editing/fieldEffects';
+import { labelIconBinding } from '../../../engine/editing/fieldIconModes';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import type { Layer } from '../../../types/layer';
 import { ChoiceControl } from '../fields/ChoiceControl';
@@ -35,7 +36,7 @@ export function SectionFields({ layer, section }: SectionFieldsProps): ReactElem
     <PropertyField
       key={property.path}
       layerId={layer.id}
-      property={property}
+      property={labelIconBinding(layer, property)}
       value={getPropertyValue(layer, property)}
       environment={environment}
     />

@@ -89,7 +89,7 @@ export function ValueSourceSheet(props: ValueSourceSheetProps): ReactElement {
           <ListRow
             icon="function-variant"
             title="Formula"
-            subtitle="Work it out from the time, battery and more"
+            subtitle="Follow the time, battery and more"
             isSelected={source === 'formula'}
             onPress={() => select(true)}
           />
@@ -97,7 +97,7 @@ export function ValueSourceSheet(props: ValueSourceSheetProps): ReactElement {
       )}
       <Section
         title="Link to a variable"
-        footer={`A variable is a control in Customise that many layers can share.${hasFormula ? ' Linking replaces the formula.' : ''}`}
+        footer={`Layers can share a variable. It appears in Customise.${hasFormula ? ' Linking replaces the formula.' : ''}`}
       >
         <Card>
           {variables.map(variable => (

@@ -9,6 +9,7 @@ import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { WidgetSize } from '../../../types/geometry';
 import { convertCellsToDp, formatGridSize } from '../../../utils/gridSize';
+import { isDeepEqual } from '../../../utils/isDeepEqual';
 import { FieldFrame } from '../fields/FieldFrame';
 import { fieldStyles } from '../fields/fieldStyles';
 import { useTypedText } from '../fields/useTypedText';
@@ -58,13 +59,19 @@ export function DesignSizeFields(): ReactElement {
   const gridSize = formatGridSize(useDraftTemplate());
   const { updateTemplate } = useDraftCommands();
 
+  const handlePresetChange = (index: number): void =>
+    updateTemplate(template => {
+      const resizedTemplate = { ...template, ...PRESET_SIZES[index] };
+      return isDeepEqual(resizedTemplate, template) ? template : resizedTemplate;
+    });
+
   return (
     <>
       <FieldFrame label="Design size">
         <ChipRow
           options={PRESET_OPTIONS}
           value={PRESET_OPTIONS.findIndex(option => option.label === gridSize)}
-          onChange={index => updateTemplate(template => ({ ...template, ...PRESET_SIZES[index] }))}
+          onChange={handlePresetChange}
         />
       </FieldFrame>
       <View style={styles.sides}>
