@@ -36,6 +36,12 @@ test('a cropped part of a layer is not hit', () => {
   expect(listHits([group], 30, 5)).toEqual([]);
 });
 
+test('a gap between a group’s layers hits the group', () => {
+  expect(listHits([createGroup('group', [createRectangle('a'), createRectangle('b', { x: 60 })])], 50, 5)).toEqual([
+    'group',
+  ]);
+});
+
 test('what shows through a ring precedes the ring', () => {
   const ring = createLayer('progress', 'ring', { props: { style: 'arc', width: 90, value: 50 } });
   expect(listHits([createRectangle('label', { anchor: 'center' }), ring], 100, 50)).toEqual(['label', 'ring']);

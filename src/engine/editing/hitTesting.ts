@@ -36,14 +36,24 @@ function isBackground(scene: Scene, box: Box): boolean {
   return box.width * box.height >= BACKGROUND_AREA_FRACTION * scene.design.width * scene.design.height;
 }
 
-/** The drawn layers under `touch`, front first. What shows through a ring precedes it, except the background. */
+/**
+ * The layers under `touch`, by priority: what is drawn there, front first; rings that surround it; groups whose box
+ * contains it, such as between two letters; the background.
+ */
 export function listHitLayerIds(scene: Scene, touch: Touch): string[] {
-  const hits = scene.commands
+  const drawnHits = scene.commands
     .filter(command => isBoxHit(command, touch) && command.clips.every(clip => isBoxHit(clip, touch)))
     .reverse();
-  const foregroundHits = hits.filter(command => !isBackground(scene, command));
-  const orderedHits = [...foregroundHits.filter(command => !isInsideRing(command, touch)), ...foregroundHits, ...hits];
-  return [...new Set(orderedHits.map(command => command.layerId))];
+  const foregroundHits = drawnHits.filter(command => !isBackground(scene, command));
+  const drawnIds = new Set(scene.commands.map(command => command.layerId));
+  const undrawnHits = scene.boxes.filter(box => !drawnIds.has(box.layerId) && isBoxHit(box, touch)).reverse();
+  const orderedHits = [
+    ...foregroundHits.filter(command => !isInsideRing(command, touch)),
+    ...foregroundHits,
+    ...undrawnHits.filter(box => !isBackground(scene, box)),
+    ...drawnHits,
+  ];
+  return [...new Set(orderedHits.map(hit => hit.layerId))];
 }
 
 function listPathIds(template: Template, layerId: string): string[] {

@@ -52,7 +52,6 @@ export function useEditorSession({ templateId, hostId }: EditorTarget, shouldRes
   const [recoveredDraft, setRecoveredDraft] = useState<Draft | null>(null);
 
   useEffect(() => {
-    const target = { templateId, hostId };
     const writer = createDraftWriter(runtime, error =>
       showToast(`Your changes aren’t backed up. ${describeFailure(error)}`),
     );
@@ -62,7 +61,7 @@ export function useEditorSession({ templateId, hostId }: EditorTarget, shouldRes
     function startSession(opened: OpenedDraft | null): void {
       if (isClosed) return;
       if (!opened) return setState({ status: 'missing' });
-      store.dispatch(editorActions.openDraft({ target, draft: opened.draft }));
+      store.dispatch(editorActions.openDraft({ target: opened.target, draft: opened.draft }));
       stopPersisting = persistChanges(store, writer);
       if (shouldResumeDraft && opened.recoveredDraft)
         store.dispatch(editorActions.editDraft({ draft: opened.recoveredDraft }));
@@ -70,7 +69,7 @@ export function useEditorSession({ templateId, hostId }: EditorTarget, shouldRes
       setState({ status: 'open', widgetSize: opened.widgetSize });
     }
 
-    openDraft(runtime, target).then(startSession, error =>
+    openDraft(runtime, { templateId, hostId }).then(startSession, error =>
       setState({ status: 'failed', message: describeFailure(error) }),
     );
     return () => {
@@ -89,7 +88,7 @@ export function useEditorSession({ templateId, hostId }: EditorTarget, shouldRes
         setRecoveredDraft(null);
       },
       discardDraft: () => {
-        runtime.repositories.drafts.remove(getDraftId({ templateId, hostId })).catch(reportFailure);
+        runtime.repositories.drafts.remove(getDraftId(store.getState().editor.target)).catch(reportFailure);
         setRecoveredDraft(null);
       },
     },

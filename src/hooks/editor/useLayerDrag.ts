@@ -59,7 +59,7 @@ export function useLayerDrag(viewport: Viewport, visibleArea: Rectangle): LayerD
 
     selectAt: point => {
       const { draft, selectedLayerId, isPropertiesOpen } = store.getState().editor;
-      // Until the properties are open, a tap on the selected layer opens them instead of selecting the next one.
+      // Only while the properties are open does a repeated tap step to the next layer.
       const layerId = findTapTarget(draft.template, scene, toTouch(point), isPropertiesOpen ? selectedLayerId : null);
       store.dispatch(layerId === null ? editorActions.selectLayer(null) : editorActions.openProperties(layerId));
     },

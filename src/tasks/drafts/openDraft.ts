@@ -11,6 +11,8 @@ import { getDraftId } from './storedDrafts';
 const DEFAULT_BLANK_SIZE: WidgetSize = { widthDp: convertCellsToDp(4), heightDp: convertCellsToDp(2) };
 
 export interface OpenedDraft {
+  /** The requested target, without its `hostId` if that widget has been removed. */
+  readonly target: EditorTarget;
   /** Equals what is stored. */
   readonly draft: Draft;
   /** Unsaved changes that an earlier session left for this target. */
@@ -25,20 +27,35 @@ function createBlankFor(runtime: Runtime, widgetSize: WidgetSize | null): Templa
   return createBlankTemplate(createId(), size, runtime.services.clock.getNowMs());
 }
 
+/** Transfers the stored draft of a removed widget to its template. Keeps `target` if the template has a draft too. */
+async function detachTarget({ repositories: { drafts } }: Runtime, target: EditorTarget): Promise<EditorTarget> {
+  const detachedTarget = { ...target, hostId: null };
+  const storedDraft = await drafts.read(getDraftId(target));
+  if (!storedDraft) return detachedTarget;
+  const id = getDraftId(detachedTarget);
+  if (await drafts.read(id)) return target;
+  await drafts.write({ ...storedDraft, ...detachedTarget, id });
+  await drafts.remove(storedDraft.id);
+  return detachedTarget;
+}
+
 /** Resolves to null if the template no longer exists and no draft of it is stored. */
-export async function openDraft(runtime: Runtime, target: EditorTarget): Promise<OpenedDraft | null> {
+export async function openDraft(runtime: Runtime, requestedTarget: EditorTarget): Promise<OpenedDraft | null> {
   const { services, repositories } = runtime;
-  const [storedTemplate, storedDraft, hostWidgets, instances] = await Promise.all([
+  const hostWidget = (await services.widgetHost.listWidgets()).find(({ hostId }) => hostId === requestedTarget.hostId);
+  const isWidgetRemoved = requestedTarget.hostId !== null && !hostWidget;
+  const target = isWidgetRemoved ? await detachTarget(runtime, requestedTarget) : requestedTarget;
+  const [storedTemplate, storedDraft, instances] = await Promise.all([
     target.templateId === null ? null : readTemplate(repositories, target.templateId),
     repositories.drafts.read(getDraftId(target)),
-    services.widgetHost.listWidgets(),
     repositories.instances.readAll(),
   ]);
   if (target.templateId !== null && !storedTemplate && !storedDraft) return null;
 
   const instance = instances.find(candidate => candidate.hostId === target.hostId);
-  const widgetSize = hostWidgets.find(widget => widget.hostId === target.hostId)?.sizes[0] ?? null;
+  const widgetSize = hostWidget?.sizes[0] ?? null;
   return {
+    target,
     draft: {
       template: storedTemplate ?? createBlankFor(runtime, widgetSize),
       tapAction: instance?.tapAction ?? null,

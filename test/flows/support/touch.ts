@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Point } from '../../../src/types/geometry';
 
-const STEP_COUNT = 8;
+const STEP_COUNT = 12;
+const STEP_DURATION_MS = 30;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
@@ -19,6 +20,7 @@ export async function dragFingers(page: Page, ...strokes: (readonly [start: Poin
       y: start.y + ((end.y - start.y) * step) / STEP_COUNT,
     }));
     await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+    await page.waitForTimeout(STEP_DURATION_MS);
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();

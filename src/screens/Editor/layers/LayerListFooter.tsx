@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { getLayerTitle } from '../../../engine/editing/layerTitle';
 import { useEditorSelector } from '../../../hooks/editor/useEditorState';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
@@ -18,18 +18,17 @@ export const LayerListFooter = memo(function LayerListFooter(): ReactElement {
   const { pasteLayer } = useLayerCommands();
 
   return (
-    <View>
+    <View style={styles.footer}>
       {copiedLayer && (
         <Button
           label={`Paste ${getLayerTitle(copiedLayer)}`}
           icon="content-paste"
           variant="secondary"
           onPress={() => pasteLayer(null)}
-          style={styles.pasteButton}
         />
       )}
       {isEmpty && (
-        <EmptyState
+        <Notice
           icon="layers-plus"
           title="Add your first layer"
           message="Start with Text for a clock, Progress for your battery or Series for a calendar."
@@ -40,5 +39,5 @@ export const LayerListFooter = memo(function LayerListFooter(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  pasteButton: { marginTop: 12 },
+  footer: { gap: 12, paddingTop: 12 },
 });

@@ -5,7 +5,6 @@ import { createGroup, createRectangle, createTemplateWith } from '../../../../te
 import { listRowTitles, placeAndEdit, pressButton } from '../../../../test/support/editorScreen';
 import { placeTemplate } from '../../../../test/support/placeTemplate';
 import * as iconTileModule from '../../../components/IconTile';
-import { SIZES } from '../../../constants/theme';
 import { withChildren } from '../../../engine/editing/layerStructure';
 import { createLayer } from '../../../engine/template/createLayer';
 
@@ -54,9 +53,9 @@ test('a group can be collapsed', async () => {
   expect(listRowTitles()).toEqual(['Front', 'Box', 'Back']);
 });
 
-test('dragging a row by its handle reorders it', async () => {
+test('dragging a row past the end of the list sends its layer to the back', async () => {
   await placeAndEdit(runtime, template);
-  const translations = [0, 0, 3, 3].map(rowCount => ({ translationX: 0, translationY: rowCount * SIZES.row * 1.2 }));
+  const translations = [0, 1000].map(translationY => ({ translationX: 0, translationY }));
   act(() => fireGestureHandler(getByGestureTestId('reorder:Front'), translations));
   expect(listRowTitles()).toEqual(['Box', 'Inner', 'Back', 'Front']);
 });

@@ -62,9 +62,10 @@ function resolveDrag(
   };
 }
 
-/** -1 or 1 while the row is dragged past an edge of the list; otherwise 0. */
-function getScrollDirection(top: number, { rowHeight, visibleHeight }: ListMetrics): number {
-  return top < 0 ? -1 : Number(top + rowHeight > visibleHeight);
+/** -1 or 1 while the row has been dragged towards an edge of the list and lies past it; otherwise 0. */
+function getScrollDirection(top: number, translationY: number, { rowHeight, visibleHeight }: ListMetrics): number {
+  const isPastEdge = translationY < 0 ? top < 0 : top + rowHeight > visibleHeight;
+  return isPastEdge ? Math.sign(translationY) : 0;
 }
 
 /** Drags a row to another position or level, and scrolls the list while the row is at its edge. */
@@ -84,7 +85,7 @@ export function useRowDrag(metrics: ListMetrics): RowDrag {
   }, []);
 
   const draggedRow = drag && resolveDrag(drag, metrics);
-  const scrollDirection = draggedRow ? getScrollDirection(draggedRow.top, metrics) : 0;
+  const scrollDirection = draggedRow ? getScrollDirection(draggedRow.top, drag.translation.y, metrics) : 0;
   useEffect(() => {
     if (scrollDirection === 0) return;
     const timer = setInterval(() => {
