@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { formatVariableReference } from '../../../engine/editing/fieldValues';
@@ -22,7 +22,7 @@ interface VariableFieldProps {
   isEditable: boolean;
 }
 
-export function VariableField({ ownerId, scope, context, isEditable }: VariableFieldProps): ReactElement {
+export const VariableField = memo(function VariableField({ ownerId, scope, context, isEditable }: VariableFieldProps) {
   const { updateTemplate, endUndoStep } = useDraftCommands();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { variable, parent } = scope;
@@ -76,4 +76,4 @@ export function VariableField({ ownerId, scope, context, isEditable }: VariableF
       )}
     </>
   );
-}
+});

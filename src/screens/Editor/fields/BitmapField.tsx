@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { LayerImage } from '../../../components/LayerImage';
 import { COLORS } from '../../../constants/theme';
 import { escapeText } from '../../../engine/editing/fieldValues';
 import { createLayer } from '../../../engine/template/createLayer';
 import { useBitmapImport } from '../../../hooks/useBitmapImport';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
-import { LayerImage } from './LayerImage';
 import { PickerButton } from './PickerButton';
 
 const THUMBNAIL_SIZE_DP = 48;

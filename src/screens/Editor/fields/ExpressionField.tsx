@@ -8,6 +8,7 @@ import { getCompletions } from '../../../engine/expression/editor/getCompletions
 import { insertSnippet } from '../../../engine/expression/editor/insertSnippet';
 import { isExpressionError, type SourceRange } from '../../../engine/expression/expressionError';
 import type { FieldEnvironment } from '../../../engine/template/fieldEnvironment';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { VariableBrowser } from '../variableBrowser/VariableBrowser';
 import { CompletionRow } from './CompletionRow';
 import type { ControlProps } from './controlProps';
@@ -64,6 +65,8 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
     replaceRange(range, text, cursorIndex);
   };
 
+  const handleKeyPress = useStableCallback((key: string) => typeText(selectedRange, key));
+
   const handleApplyFix = (range: SourceRange, replacement: string): void => {
     replaceRange(range, replacement);
     onChangeEnd?.();
@@ -119,7 +122,7 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
           onSelect={completion => typeText(completion, completion.replacement, completion.cursorIndex)}
         />
       )}
-      {isActive && <ExpressionKeyRow onKeyPress={key => typeText(selectedRange, key)} />}
+      {isActive && <ExpressionKeyRow onKeyPress={handleKeyPress} />}
       {isBrowserOpen && (
         <Modal
           transparent

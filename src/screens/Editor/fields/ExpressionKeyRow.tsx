@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { COLORS, RADII, SIZES } from '../../../constants/theme';
@@ -10,7 +10,8 @@ interface ExpressionKeyRowProps {
   onKeyPress: (key: string) => void;
 }
 
-export function ExpressionKeyRow({ onKeyPress }: ExpressionKeyRowProps): ReactElement {
+/** Memoised: its keys would otherwise be the largest part of a keystroke's render. */
+export const ExpressionKeyRow = memo(function ExpressionKeyRow({ onKeyPress }: ExpressionKeyRowProps) {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} style={styles.row}>
       {KEYS.map(key => (
@@ -32,7 +33,7 @@ export function ExpressionKeyRow({ onKeyPress }: ExpressionKeyRowProps): ReactEl
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -3, marginVertical: -4 },

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
+import { FontSample } from '../../../components/FontSample';
 import { Notice } from '../../../components/Notice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFonts } from '../../../hooks/useFonts';
 import type { ControlProps } from './controlProps';
-import { FontSample } from './FontSample';
 import { SelectControl } from './SelectControl';
 
 /** `value` is a font id. */

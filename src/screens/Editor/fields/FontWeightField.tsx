@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { FontSample } from '../../../components/FontSample';
 import { FONT_WEIGHT_NAMES } from '../../../constants/bundledFonts';
 import { useFonts } from '../../../hooks/useFonts';
 import type { ControlProps } from './controlProps';
-import { FontSample } from './FontSample';
 import { SelectControl } from './SelectControl';
 
 const ALL_WEIGHT_OPTIONS = Object.entries(FONT_WEIGHT_NAMES).map(([value, name]) => ({

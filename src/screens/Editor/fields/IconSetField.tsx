@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { IconSample } from '../../../components/IconSample';
 import { Notice } from '../../../components/Notice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIconSets } from '../../../hooks/useIconSets';
 import type { IconMode } from '../../../types/layer';
 import type { ControlProps } from './controlProps';
 import { fieldStyles } from './fieldStyles';
-import { IconSample } from './IconSample';
 import { SelectControl } from './SelectControl';
 
 /** A binding that shows the character of a set: a star, a few clouds, a battery at 70% and a waxing moon. */

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { IconPickerSheet } from '../../../components/IconPickerSheet';
+import { IconSample } from '../../../components/IconSample';
 import { DEFAULT_ICON_SET_IDS } from '../../../constants/defaultAssets';
 import { getIconLabel } from '../../../engine/icons/iconKeys';
 import { useIconSets } from '../../../hooks/useIconSets';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
-import { IconPickerSheet } from './IconPickerSheet';
-import { IconSample } from './IconSample';
 import { PickerButton } from './PickerButton';
 
 interface StaticIconFieldProps extends ControlProps<string> {

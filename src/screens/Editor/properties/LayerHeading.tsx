@@ -11,9 +11,10 @@ import type { Layer } from '../../../types/layer';
 
 interface LayerHeadingProps {
   layer: Layer;
+  onDone: () => void;
 }
 
-export function LayerHeading({ layer }: LayerHeadingProps): ReactElement {
+export function LayerHeading({ layer, onDone }: LayerHeadingProps): ReactElement {
   const { renameLayer, duplicateLayer, deleteLayer } = useLayerCommands();
   const [isRenaming, setIsRenaming] = useState(false);
   const title = getLayerTitle(layer);
@@ -44,6 +45,7 @@ export function LayerHeading({ layer }: LayerHeadingProps): ReactElement {
         color="textSecondary"
         onPress={() => deleteLayer(layer.id)}
       />
+      <IconButton icon="check" label="Done" color="accent" onPress={onDone} />
       {isRenaming && (
         <RenameSheet
           title="Rename layer"

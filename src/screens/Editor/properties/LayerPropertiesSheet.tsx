@@ -33,7 +33,7 @@ export function LayerPropertiesSheet({ layerId, onClose }: LayerPropertiesSheetP
   return (
     <SheetPanel height="100%" onClose={onClose}>
       <FieldScrollView key={layerId}>
-        <LayerHeading layer={layer} />
+        <LayerHeading layer={layer} onDone={onClose} />
         <SegmentedControl role="tab" label="Layer properties" options={tabOptions} value={tab} onChange={setTab} />
         {tab === 'tap' ? (
           <ActionField

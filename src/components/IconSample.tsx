@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { escapeText } from '../../../engine/editing/fieldValues';
-import { createLayer } from '../../../engine/template/createLayer';
-import type { IconMode } from '../../../types/layer';
+import { escapeText } from '../engine/editing/fieldValues';
+import { createLayer } from '../engine/template/createLayer';
+import type { IconMode } from '../types/layer';
 import { LayerImage } from './LayerImage';
 
 const SAMPLE_SIZE_DP = 30;

@@ -1,14 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, Pressable, StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState';
-import { SearchField } from '../../../components/SearchField';
-import { Sheet } from '../../../components/Sheet';
-import { COLORS, RADII } from '../../../constants/theme';
-import { getIconLabel } from '../../../engine/icons/iconKeys';
-import { useBottomPadding } from '../../../hooks/useBottomPadding';
-import type { IconSet } from '../../../types/assets';
-import { fieldStyles } from './fieldStyles';
+import { COLORS, RADII } from '../constants/theme';
+import { getIconLabel } from '../engine/icons/iconKeys';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import type { IconSet } from '../types/assets';
+import { EmptyState } from './EmptyState';
 import { IconSample } from './IconSample';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
 
 const COLUMN_COUNT = 6;
 
@@ -52,11 +51,7 @@ export function IconPickerSheet({ iconSet, value, onChange, onClose }: IconPicke
             aria-label={getIconLabel('static', iconKey)}
             aria-checked={iconKey === value}
             onPress={() => handleIconPress(iconKey)}
-            style={({ pressed }) => [
-              styles.cell,
-              iconKey === value && styles.selectedCell,
-              pressed && fieldStyles.pressed,
-            ]}
+            style={({ pressed }) => [styles.cell, iconKey === value && styles.selectedCell, pressed && styles.pressed]}
           >
             <IconSample iconSetId={iconSet.id} mode="static" binding={iconKey} />
           </Pressable>
@@ -74,5 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
+  pressed: { backgroundColor: COLORS.pressed },
   selectedCell: { borderWidth: 1, borderColor: COLORS.accent, backgroundColor: COLORS.accentTint },
 });

@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { Image, View } from 'react-native';
-import { createBlankTemplate } from '../../../engine/template/createBlankTemplate';
-import { useTemplateImage } from '../../../hooks/useTemplateImage';
-import type { Layer } from '../../../types/layer';
+import { createBlankTemplate } from '../engine/template/createBlankTemplate';
+import { useTemplateImage } from '../hooks/useTemplateImage';
+import type { Layer } from '../types/layer';
 
 interface LayerImageProps {
   /** Drawn again whenever its identity changes. */

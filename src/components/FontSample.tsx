@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { escapeText } from '../../../engine/editing/fieldValues';
-import { createLayer } from '../../../engine/template/createLayer';
+import { escapeText } from '../engine/editing/fieldValues';
+import { createLayer } from '../engine/template/createLayer';
 import { LayerImage } from './LayerImage';
 
 const SAMPLE_SIZE = { widthDp: 200, heightDp: 36 };
