@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,24 +8,27 @@ import { SPACING } from '../../../constants/theme';
 import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
 import { createPreviewContext } from '../../../engine/expression/evaluationContext';
 import type { Scope } from '../../../engine/expression/scope';
+import type { FieldType } from '../../../engine/expression/types';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useStoredData } from '../../../hooks/useStoredData';
 import type { WidgetSize } from '../../../types/geometry';
 import type { Snapshot } from '../../../types/snapshot';
 import { BrowserRow } from './BrowserRow';
+import { BrowserSectionFooter } from './BrowserSectionFooter';
 import { BrowserSectionHeader } from './BrowserSectionHeader';
 import { addExampleLocationData, filterSections, listBrowserSections, type BrowserGroup } from './browserSections';
 
 interface BrowserListProps {
   snapshot: Snapshot;
   scope: Scope;
+  fieldType: FieldType;
   widgetSize: WidgetSize;
   onInsert: (text: string, kind: SnippetKind) => void;
 }
 
 const ALL_GROUPS = 'All';
 
-export function BrowserList({ snapshot, scope, widgetSize, onInsert }: BrowserListProps): ReactElement {
+export function BrowserList({ snapshot, scope, fieldType, widgetSize, onInsert }: BrowserListProps): ReactElement {
   const { accounts } = useStoredData('mailAccounts');
   const paddingBottom = useBottomPadding();
   const [query, setQuery] = useState('');
@@ -61,18 +63,13 @@ export function BrowserList({ snapshot, scope, widgetSize, onInsert }: BrowserLi
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.content, { paddingBottom }]}
         renderSectionHeader={({ section }) => <BrowserSectionHeader section={section} />}
-        renderSectionFooter={({ section: { footer, data } }) =>
-          footer === undefined ? null : (
-            <AppText variant="caption" color="textHint" style={data.length > 0 && styles.footer}>
-              {footer}
-            </AppText>
-          )
-        }
+        renderSectionFooter={({ section: { footer } }) => (footer ? <BrowserSectionFooter footer={footer} /> : null)}
         renderItem={({ item, index, section }) => (
           <BrowserRow
             entry={item}
             scope={scope}
             context={context}
+            fieldType={fieldType}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
             onInsert={onInsert}
@@ -97,5 +94,4 @@ export function BrowserList({ snapshot, scope, widgetSize, onInsert }: BrowserLi
 const styles = StyleSheet.create({
   filters: { gap: 4, paddingHorizontal: SPACING.gutter },
   content: { paddingHorizontal: SPACING.gutter },
-  footer: { paddingTop: SPACING.smallGap },
 });

@@ -6,8 +6,9 @@ import { parseColor } from '../../../engine/expression/colors';
 import { compileField } from '../../../engine/expression/compileField';
 import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
 import { convertToDisplayText } from '../../../engine/expression/fieldResults';
+import { isFormulaField } from '../../../engine/expression/scanning';
 import type { Scope } from '../../../engine/expression/scope';
-import type { EvaluationContext } from '../../../engine/expression/types';
+import type { EvaluationContext, FieldType } from '../../../engine/expression/types';
 import { ColorSwatch } from '../fields/ColorSwatch';
 import type { BrowserEntry } from './browserEntries';
 
@@ -15,15 +16,20 @@ interface BrowserRowProps {
   entry: BrowserEntry;
   scope: Scope;
   context: EvaluationContext;
+  fieldType: FieldType;
   isFirst: boolean;
   isLast: boolean;
   onInsert: (text: string, kind: SnippetKind) => void;
 }
 
+/** Past this many characters, a reference and its value do not fit side by side on a small phone. */
+const MAX_SIDE_BY_SIDE_LENGTH = 38;
+
 export const BrowserRow = memo(function BrowserRow({
-  entry: { label, text, kind },
+  entry: { label, text, kind, unformattedText },
   scope,
   context,
+  fieldType,
   isFirst,
   isLast,
   onInsert,
@@ -34,28 +40,42 @@ export const BrowserRow = memo(function BrowserRow({
   );
   const valueText = convertToDisplayText(field.evaluate(context), context.snapshot);
   const color = parseColor(valueText);
+  const shownText = unformattedText ?? text;
+  const isStacked = shownText.length + valueText.length > MAX_SIDE_BY_SIDE_LENGTH;
+
+  const handlePress = (): void =>
+    unformattedText !== undefined && isFormulaField(fieldType)
+      ? onInsert(unformattedText, 'reference')
+      : onInsert(text, kind);
+
+  const code = (
+    <AppText variant="smallCode" color="textHint">
+      {shownText}
+    </AppText>
+  );
 
   return (
     <Pressable
       role="button"
       aria-label={`${label}: ${valueText}`}
       accessibilityHint="Inserts this value"
-      onPress={() => onInsert(text, kind)}
+      onPress={handlePress}
       style={({ pressed }) => [styles.row, isFirst && styles.first, isLast && styles.last, pressed && styles.pressed]}
     >
-      <View style={styles.texts}>
-        <AppText numberOfLines={2}>{label}</AppText>
-        <AppText variant="smallCode" color="textHint">
-          {text}
-        </AppText>
+      <View style={styles.line}>
+        <View style={styles.texts}>
+          <AppText numberOfLines={2}>{label}</AppText>
+          {!isStacked && code}
+        </View>
+        {color === null ? (
+          <AppText color="liveValue" numberOfLines={2} style={styles.value}>
+            {valueText}
+          </AppText>
+        ) : (
+          <ColorSwatch color={color} size={24} />
+        )}
       </View>
-      {color === null ? (
-        <AppText color="liveValue" numberOfLines={2} style={styles.value}>
-          {valueText}
-        </AppText>
-      ) : (
-        <ColorSwatch color={color} size={24} />
-      )}
+      {isStacked && code}
     </Pressable>
   );
 });
@@ -64,9 +84,7 @@ export const BrowserRow = memo(function BrowserRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.cardPadding,
     paddingVertical: SPACING.gap,
     borderWidth: 1,
@@ -77,6 +95,7 @@ const styles = StyleSheet.create({
   first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   pressed: { backgroundColor: COLORS.iconTile },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   texts: { flex: 1 },
-  value: { maxWidth: '42%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -6,14 +6,15 @@ import { createTestRuntime, type TestRuntime } from '../../../../test/support/cr
 import { createScope } from '../../../../test/support/expressions';
 import { changeDevice, OSLO } from '../../../../test/support/placedWidgets';
 import { renderComponent } from '../../../../test/support/renderComponent';
+import type { FieldType } from '../../../engine/expression/types';
 import { VariableBrowser } from './VariableBrowser';
 
-async function openBrowser(group: string, runtime: TestRuntime = createTestRuntime()) {
+async function openBrowser(group: string, runtime: TestRuntime = createTestRuntime(), fieldType: FieldType = 'text') {
   const callbacks = { onInsert: jest.fn(), onClose: jest.fn() };
   const scope = createScope({ greeting: ['text', 'Hello'] });
   await renderComponent(
     runtime,
-    <VariableBrowser scope={scope} widgetSize={{ widthDp: 360, heightDp: 180 }} {...callbacks} />,
+    <VariableBrowser scope={scope} fieldType={fieldType} widgetSize={{ widthDp: 360, heightDp: 180 }} {...callbacks} />,
   );
   fireEvent.press(await screen.findByRole('radio', { name: group }));
   await act(async () => {});
@@ -30,6 +31,15 @@ test('a tap on a function inserts its example call', async () => {
   const { onInsert } = await openBrowser('Functions');
   fireEvent.press(screen.getByRole('button', { name: 'Square root: 4' }));
   expect(onInsert).toHaveBeenCalledWith('sqrt(16)', 'function');
+});
+
+test.each([
+  ['text', ['formatBytes({traffic.mobile.today})', 'function']],
+  ['number', ['{traffic.mobile.today}', 'reference']],
+] as const)('a byte count goes into a %s field as %j', async (fieldType, expected) => {
+  const { onInsert } = await openBrowser('Traffic', createTestRuntime(), fieldType);
+  fireEvent.press(screen.getByRole('button', { name: 'Mobile data today: 84 MB' }));
+  expect(onInsert).toHaveBeenCalledWith(...expected);
 });
 
 test('values follow the device', async () => {

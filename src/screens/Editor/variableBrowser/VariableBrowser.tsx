@@ -5,6 +5,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
 import type { Scope } from '../../../engine/expression/scope';
+import type { FieldType } from '../../../engine/expression/types';
 import { ALL_SOURCE_DEPENDENCIES } from '../../../engine/variables/catalog';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
@@ -16,13 +17,21 @@ import { BrowserList } from './BrowserList';
 interface VariableBrowserProps {
   /** The template variables and series indices that the field can read. */
   scope: Scope;
+  /** The type of the field that receives the value. */
+  fieldType?: FieldType;
   widgetSize: WidgetSize;
   onInsert: (text: string, kind: SnippetKind) => void;
   onClose: () => void;
 }
 
 /** A full-screen overlay that lists every value with its current result. It reads stored weather and fetches none. */
-export function VariableBrowser({ scope, widgetSize, onInsert, onClose }: VariableBrowserProps): ReactElement {
+export function VariableBrowser({
+  scope,
+  fieldType = 'text',
+  widgetSize,
+  onInsert,
+  onClose,
+}: VariableBrowserProps): ReactElement {
   const navigation = useAppNavigation();
   const { locations } = useStoredData('locations');
   const dependencies = useMemo(
@@ -32,7 +41,7 @@ export function VariableBrowser({ scope, widgetSize, onInsert, onClose }: Variab
   const snapshot = useLiveSnapshot(dependencies);
 
   useHardwareBack(onClose);
-  // A permission chip can open a settings screen, which the overlay would cover.
+  // A chip can open a settings screen, which the overlay would cover.
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
@@ -42,7 +51,13 @@ export function VariableBrowser({ scope, widgetSize, onInsert, onClose }: Variab
         {snapshot === null ? (
           <LoadingState />
         ) : (
-          <BrowserList snapshot={snapshot} scope={scope} widgetSize={widgetSize} onInsert={onInsert} />
+          <BrowserList
+            snapshot={snapshot}
+            scope={scope}
+            fieldType={fieldType}
+            widgetSize={widgetSize}
+            onInsert={onInsert}
+          />
         )}
       </Screen>
     </View>

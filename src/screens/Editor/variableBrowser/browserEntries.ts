@@ -14,6 +14,8 @@ export interface BrowserEntry {
   /** What a tap inserts. */
   readonly text: string;
   readonly kind: SnippetKind;
+  /** The bare reference, if `text` wraps it in a format. A number or condition field takes this instead. */
+  readonly unformattedText?: string;
   /** A detail is left out of the unfiltered list, which would otherwise be several hundred rows long. */
   readonly isDetail?: boolean;
 }
@@ -29,9 +31,15 @@ function createReferenceEntry(label: string, content: string): BrowserEntry {
 function createVariableEntry(definition: VariableDefinition, pathArguments: Partial<PathArguments>): BrowserEntry {
   const label = formatLabel(definition, pathArguments.indices ?? []);
   const path = formatPath(definition, pathArguments);
-  return definition.type === 'bytes'
-    ? { label, text: `formatBytes({${path}})`, kind: 'function' }
-    : createReferenceEntry(label, definition.type === 'date' ? `${path}:${DATE_PATTERN}` : path);
+  const entry = createReferenceEntry(label, path);
+  switch (definition.type) {
+    case 'bytes':
+      return { label, text: `formatBytes(${entry.text})`, kind: 'function', unformattedText: entry.text };
+    case 'date':
+      return { ...createReferenceEntry(label, `${path}:${DATE_PATTERN}`), unformattedText: entry.text };
+    default:
+      return entry;
+  }
 }
 
 function isDetailedTraffic({ path, type }: VariableDefinition): boolean {
@@ -75,7 +83,7 @@ export function listCountdownEntries({ nowMs, timeZone }: Snapshot): BrowserEntr
   const { year } = toCalendarDate(getEpochDay(nowMs, timeZone));
   return [
     createReferenceEntry('Days until a date', `until:${year + 1}-01-01`),
-    createReferenceEntry('Time until a date and time', `until:${year}-12-31T23:59`),
+    createReferenceEntry('Time until a set time', `until:${year}-12-31T23:59`),
     createReferenceEntry('Days until a yearly date', 'until:12-25'),
     createReferenceEntry('Days until, as a number', 'until:12-25:days'),
     createReferenceEntry('Hours until, as a number', 'until:12-25:hours'),

@@ -25,6 +25,13 @@ import {
 
 export type BrowserGroup = Exclude<VariableGroup, 'Template'> | 'This design' | 'Date calc' | 'Formats' | 'Functions';
 
+/** Says how to get values for a section, and leads to the screen for it. */
+export interface SectionFooter {
+  readonly message: string;
+  readonly buttonLabel: string;
+  readonly route: 'Locations' | 'AutomationSettings';
+}
+
 export interface BrowserSection {
   readonly group: BrowserGroup;
   readonly title: string;
@@ -34,11 +41,20 @@ export interface BrowserSection {
   /** Shown beside the title. */
   readonly note?: string;
   /** Shown below the rows. */
-  readonly footer?: string;
+  readonly footer?: SectionFooter;
 }
 
 const EXAMPLE_NOTE = 'Example values';
-const NO_LOCATION_FOOTER = 'Add a place in Settings to see your own.';
+const NO_LOCATION_FOOTER: SectionFooter = {
+  message: 'These are examples until you save a place.',
+  buttonLabel: 'Add a place',
+  route: 'Locations',
+};
+const AUTOMATION_FOOTER: SectionFooter = {
+  message: 'Values sent by an automation app appear here.',
+  buttonLabel: 'Set up automation',
+  route: 'AutomationSettings',
+};
 
 /** The browser shows example values only for places and forecasts; a denied source shows `--` beside its chip. */
 export function addExampleLocationData(snapshot: Snapshot): Snapshot {
@@ -127,7 +143,7 @@ export function listBrowserSections(
     ...listLocationSections('Sun and moon', snapshot),
     {
       ...createCatalogSection('Automation', listAutomationEntries(snapshot)),
-      footer: 'Values sent by an automation app appear here. Set it up in Settings.',
+      footer: snapshot.automation?.size ? undefined : AUTOMATION_FOOTER,
     },
     createCatalogSection('Colours'),
     createSection('This design', [
