@@ -8,7 +8,7 @@ import { createFakeClock } from './createFakeClock';
 import { createFakeDeviceDataSource } from './createFakeDeviceDataSource';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeFileStore } from './createFakeFileStore';
-import { createFakeFontsFolder } from './createFakeFontsFolder';
+import { createFakeFontDirectory } from './createFakeFontDirectory';
 import { createFakeGeolocation } from './createFakeGeolocation';
 import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakePermissions } from './createFakePermissions';
@@ -41,7 +41,7 @@ export function createFakeServices(
     deviceData: createFakeDeviceDataSource(device),
     documentPicker: createFakeDocumentPicker(),
     fileStore: createFakeFileStore(),
-    fontsFolder: createFakeFontsFolder(),
+    fontDirectory: createFakeFontDirectory(),
     geolocation: createFakeGeolocation(device),
     imagePicker: createFakeImagePicker(),
     permissions: createFakePermissions(device),

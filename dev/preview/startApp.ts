@@ -7,6 +7,7 @@ import { createSkia } from '../fakes/createSkia';
 import { EXAMPLE_DEVICE_STATE } from '../fakes/deviceState';
 import { createObservableState } from '../fakes/observableState';
 import { createBrowserAssetStore, loadInterfaceFonts } from './browserAssets';
+import { connectFileInputs } from './connectFileInputs';
 import { installMissingNativeApis } from './missingNativeApis';
 import { persistStates } from './persistStates';
 import { PREVIEW_READY_EVENT } from './previewHandle';
@@ -18,6 +19,7 @@ await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitUrl }), loadInterfac
 const device = createObservableState(EXAMPLE_DEVICE_STATE);
 const services = createFakeServices(device, { skia: createSkia(CanvasKit), assetStore: createBrowserAssetStore() });
 await persistStates({ device: { state: device }, ...services });
+connectFileInputs(services);
 
 const runtime = registerApp(services);
 services.scheduler.setTaskHandler(runtime.widgetRefresher.refreshWidgets);

@@ -2,6 +2,7 @@ import type { SkImage, SkTypeface } from '@shopify/react-native-skia';
 import { MAX_BITMAP_SIDE_PX } from '../constants/limits';
 import type { AssetStore } from '../services/AssetStore';
 import type { FileStore } from '../services/FileStore';
+import { decodeImage, decodeTypeface } from './assetDecoding';
 import { BYTES_PER_PIXEL } from './pixels';
 import type { Skia } from './skiaTypes';
 
@@ -47,12 +48,8 @@ export function getAssetKey({ type, origin, path }: AssetFile): string {
 }
 
 function decodeAsset(skia: Skia, type: AssetFile['type'], bytes: Uint8Array, revision: string): Asset {
-  // On Android, fromBytes reads the array's whole buffer, ignoring the offset and length of a view.
-  const data = skia.Data.fromBytes(new Uint8Array(bytes));
-  const typeface = type === 'font' ? skia.Typeface.MakeFreeTypeFaceFromData(data) : null;
-  // Reads only the header; the pixels are decoded when the image is first drawn.
-  const image = type === 'image' ? skia.Image.MakeImageFromEncoded(data) : null;
-  data.dispose();
+  const typeface = type === 'font' ? decodeTypeface(skia, bytes) : null;
+  const image = type === 'image' ? decodeImage(skia, bytes) : null;
 
   if (typeface) {
     return { typeface, image: null, byteCount: bytes.length, revision };

@@ -5,6 +5,7 @@ export {
   ClipOp,
   ColorType,
   FilterMode,
+  ImageFormat,
   MipmapMode,
   PaintStyle,
   StrokeCap,

@@ -10,7 +10,7 @@ import type { Clock } from './Clock';
 import type { DeviceDataSource } from './DeviceDataSource';
 import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
-import type { FontsFolder } from './FontsFolder';
+import type { FontDirectory } from './FontDirectory';
 import type { Geolocation } from './Geolocation';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
@@ -30,7 +30,7 @@ export interface Services {
   readonly deviceData: DeviceDataSource;
   readonly documentPicker: DocumentPicker;
   readonly fileStore: FileStore;
-  readonly fontsFolder: FontsFolder;
+  readonly fontDirectory: FontDirectory;
   readonly geolocation: Geolocation;
   readonly imagePicker: ImagePicker;
   readonly permissions: Permissions;

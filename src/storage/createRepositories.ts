@@ -6,7 +6,7 @@ import { createVersionedFiles } from './createVersionedFiles';
 import { BATTERY_SAMPLES_DOCUMENT } from './definitions/batterySamples';
 import { DRAFT_COLLECTION } from './definitions/draft';
 import { ENTITLEMENT_DOCUMENT } from './definitions/entitlement';
-import { FONT_COLLECTION } from './definitions/fonts';
+import { FONT_COLLECTION, FONT_DIRECTORY_DOCUMENT } from './definitions/fonts';
 import { HOST_RECORDS_DOCUMENT } from './definitions/hostRecords';
 import { ICON_SET_COLLECTION } from './definitions/iconSets';
 import { INSTANCE_COLLECTION } from './definitions/instances';
@@ -31,6 +31,7 @@ export function createRepositories(fileStore: FileStore, clock: Clock) {
     batterySamples: createDocumentRepository(files, BATTERY_SAMPLES_DOCUMENT),
     drafts: createCollectionRepository(files, DRAFT_COLLECTION),
     entitlement: createDocumentRepository(files, ENTITLEMENT_DOCUMENT),
+    fontDirectory: createDocumentRepository(files, FONT_DIRECTORY_DOCUMENT),
     fonts: createCollectionRepository(files, FONT_COLLECTION),
     hostRecords: createDocumentRepository(files, HOST_RECORDS_DOCUMENT),
     iconSets: createCollectionRepository(files, ICON_SET_COLLECTION),

@@ -1,4 +1,5 @@
 import { z, type ZodType } from 'zod';
+import { DAMAGED_DIRECTORY } from '../constants/directories';
 import type { Clock } from '../services/Clock';
 import type { FileStore } from '../services/FileStore';
 import type { Unsubscribe } from '../types/subscription';
@@ -7,7 +8,6 @@ import { NewerVersionError } from './NewerVersionError';
 import { writeFileAtomically } from './writeFileAtomically';
 
 const STORAGE_FORMAT_VERSION = 1;
-const DAMAGED_DIRECTORY = 'damaged';
 
 const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 

@@ -10,7 +10,7 @@ import { createClipboard } from './createClipboard';
 import { createDeviceDataSource } from './createDeviceDataSource';
 import { createDocumentPicker } from './createDocumentPicker';
 import { createFileStore } from './createFileStore';
-import { createFontsFolder } from './createFontsFolder';
+import { createFontDirectory } from './createFontDirectory';
 import { createGeolocation } from './createGeolocation';
 import { createImagePicker } from './createImagePicker';
 import { createPermissions } from './createPermissions';
@@ -23,7 +23,7 @@ export function createDeviceServices(): Services {
 
   return {
     actionRunner: createActionRunner(),
-    adSlot: createAdSlot(),
+    adSlot: createAdSlot(deviceData.getBuildConfiguration().adUnitId),
     assetStore: createAssetStore(),
     automation: createAutomation(),
     billing: createBilling(),
@@ -32,7 +32,7 @@ export function createDeviceServices(): Services {
     deviceData,
     documentPicker: createDocumentPicker(),
     fileStore: createFileStore(),
-    fontsFolder: createFontsFolder(),
+    fontDirectory: createFontDirectory(),
     geolocation: createGeolocation(),
     imagePicker: createImagePicker(),
     permissions: createPermissions(),

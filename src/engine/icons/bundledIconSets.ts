@@ -52,12 +52,15 @@ function declareImageSet(mode: IconMode, name: string, images: readonly (readonl
   return { id: `${mode}-colour`, name, type: 'png', mode, origin: 'bundled', fontId: null, map };
 }
 
+/** Every glyph of `SYMBOL_FONT`, by name. */
+export const SYMBOL_ICON_SET = declareGlyphSet(
+  'static',
+  'Symbols',
+  STATIC_ICON_NAMES.map(name => [name, name]),
+);
+
 export const BUNDLED_ICON_SETS: readonly IconSet[] = [
-  declareGlyphSet(
-    'static',
-    'Symbols',
-    STATIC_ICON_NAMES.map(name => [name, name]),
-  ),
+  SYMBOL_ICON_SET,
   declareGlyphSet('weather', 'Outline weather', [
     ...WEATHER_ICONS.map(([key, symbol]) => [key, symbol] as const),
     [UNKNOWN_ICON_KEY, 'cloud-off-outline'],

@@ -130,3 +130,15 @@ function listCandidateKeys(iconSet: IconSet, binding: string, isNight: boolean):
 export function findIconKey(iconSet: IconSet, binding: string, isNight: boolean): string | null {
   return listCandidateKeys(iconSet, binding, isNight).find(key => typeof iconSet.map[key] === 'string') ?? null;
 }
+
+/** Returns the values of an icon layer that select `key`: the inverse of `findIconKey`. */
+export function getKeyBinding(mode: IconMode, key: string): { binding: string; isNight: boolean } {
+  const isNight = mode === 'weather' && key !== UNKNOWN_ICON_KEY && key.endsWith(NIGHT_SUFFIX);
+  return { binding: isNight ? key.slice(0, -NIGHT_SUFFIX.length) : key, isNight };
+}
+
+/** Returns the standard keys of the set's mode, then any others that it maps. A static set has only its own. */
+export function listIconKeys({ mode, map }: IconSet): IconKey[] {
+  const standardKeys = mode === 'static' ? [] : ICON_KEYS[mode].map(({ key }) => key);
+  return [...new Set([...standardKeys, ...Object.keys(map)])].map(key => ({ key, label: getIconLabel(mode, key) }));
+}
