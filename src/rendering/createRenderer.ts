@@ -10,7 +10,8 @@ import { createAssetCatalog } from './assetCatalog';
 import { areScenesEqual } from './compareScenes';
 import { drawCommand } from './drawCommand';
 import { createFrameEncoder } from './frameEncoder';
-import type { Renderer } from './Renderer';
+import { readBackdrops } from './readBackdrops';
+import type { Renderer, SceneOptions } from './Renderer';
 import { createSceneBuilder } from './sceneBuilder';
 import { ClipOp, type Skia } from './skiaTypes';
 
@@ -43,23 +44,28 @@ export function createRenderer({ skia, assetStore, fileStore, readFonts, readIco
     }
   }
 
-  function buildScene(template: Template, snapshot: Snapshot, size: WidgetSize): Scene {
-    const { scene } = sceneBuilder.buildScene(template, snapshot, size);
+  function buildScene(template: Template, snapshot: Snapshot, size: WidgetSize, options?: SceneOptions): Scene {
+    const { scene } = sceneBuilder.buildScene(template, snapshot, size, options);
     return catalogRevision === invalidationCount ? scene : { ...scene, hasUnloadedAssets: true };
   }
 
-  async function loadScene(template: Template, snapshot: Snapshot, size: WidgetSize): Promise<Scene> {
+  async function loadScene(
+    template: Template,
+    snapshot: Snapshot,
+    size: WidgetSize,
+    options?: SceneOptions,
+  ): Promise<Scene> {
     // Repeats, because assets can be released or invalidated while a file is being read.
     for (;;) {
       if (catalogRevision !== invalidationCount) {
         await updateCatalog();
       }
-      const { scene, filesToLoad } = sceneBuilder.buildScene(template, snapshot, size);
+      const { scene, filesToLoad } = sceneBuilder.buildScene(template, snapshot, size, options);
       if (filesToLoad.length === 0 && catalogRevision === invalidationCount) {
         return scene;
       }
       await Promise.all(filesToLoad.map(assetCache.loadAsset));
-      const loadedScene = buildScene(template, snapshot, size);
+      const loadedScene = buildScene(template, snapshot, size, options);
       if (!loadedScene.hasUnloadedAssets) {
         return loadedScene;
       }
@@ -72,6 +78,7 @@ export function createRenderer({ skia, assetStore, fileStore, readFonts, readIco
     areScenesEqual,
     encodeScene: frameEncoder.encodeScene,
     encodeFrameImage: frameEncoder.encodeFrameImage,
+    readBackdrops: (scene, pointsByCommand) => readBackdrops(sceneBuilder.getResources(), scene, pointsByCommand),
     drawScene(canvas, { size, commands }) {
       const resources = sceneBuilder.getResources();
       canvas.save();

@@ -8,13 +8,14 @@ import type { Template } from '../types/template';
 import type { AssetCache } from './assetCache';
 import type { AssetCatalog } from './assetCatalog';
 import type { DrawingResources } from './paints';
+import type { SceneOptions } from './Renderer';
 import { attachAssetState, type SceneWithFiles } from './sceneAssets';
 import type { Skia } from './skiaTypes';
 import { createTypesetter } from './typesetter';
 
 /** Builds scenes, each from the previous one of the same template id and size. */
 export interface SceneBuilder {
-  buildScene(template: Template, snapshot: Snapshot, size: WidgetSize): SceneWithFiles;
+  buildScene(template: Template, snapshot: Snapshot, size: WidgetSize, options?: SceneOptions): SceneWithFiles;
   getResources(): DrawingResources;
   /** Discards text measurements and layouts. Call after the catalog or the content of the asset cache changes. */
   resetLayouts(): void;
@@ -64,9 +65,9 @@ export function createSceneBuilder(skia: Skia, assetCache: AssetCache, getCatalo
   }
 
   return {
-    buildScene(template, snapshot, size) {
+    buildScene(template, snapshot, size, { isCached } = { isCached: true }) {
       const key = `${size.widthDp} ${size.heightDp} ${template.id}`;
-      const previous = builds.get(key);
+      const previous = isCached ? builds.get(key) : undefined;
       const resolved = evaluateTemplate(template, snapshot, size, previous?.resolved);
       const { northern, southern } = getLayoutState();
       const environment = (snapshot.locations[0]?.lat ?? 0) < 0 ? southern : northern;
@@ -77,7 +78,9 @@ export function createSceneBuilder(skia: Skia, assetCache: AssetCache, getCatalo
       const result = isUnchanged
         ? previous.result
         : attachAssetState(layoutLayers(resolved, size, environment), getCatalog(), assetCache);
-      storeBuild(key, { resolved, environment, result });
+      if (isCached) {
+        storeBuild(key, { resolved, environment, result });
+      }
       return result;
     },
     getResources: () => getLayoutState().resources,

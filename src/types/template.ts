@@ -12,7 +12,7 @@ export interface Template extends WidgetSize {
   readonly themeId: string | null;
   /** Groups templates in the picker; empty if there is none. */
   readonly category: string;
-  readonly scaleMode: 'fit' | 'responsive';
+  readonly scaleMode: 'fit' | 'adaptive' | 'responsive';
   readonly variables: readonly TemplateVariable[];
   readonly layers: readonly Layer[];
   /** Format version. */

@@ -8,12 +8,18 @@ export function parseColor(text: string): string | null {
   return match && `#${match[1] ?? 'FF'}${match[2]}`;
 }
 
-function readChannel(color: string, channelIndex: number): number {
+/** Returns 0 to 255. The channels are alpha, red, green and blue, from index 0. */
+export function readChannel(color: string, channelIndex: number): number {
   return parseInt(color.slice(1 + 2 * channelIndex, 3 + 2 * channelIndex), 16);
 }
 
 function formatChannel(value: number): string {
   return Math.round(value).toString(16).toUpperCase().padStart(2, '0');
+}
+
+/** Converts alpha, red, green and blue, each from 0 to 255, to `#AARRGGBB`. */
+export function formatChannels(channels: readonly number[]): string {
+  return `#${channels.map(formatChannel).join('')}`;
 }
 
 function clampFraction(value: number): number {
@@ -28,8 +34,7 @@ export function setAlpha(color: string, opacity: number): string {
 /** Interpolates each channel of two `#AARRGGBB` colours. `fraction` is clamped to the range 0 to 1. */
 export function mixColors(from: string, to: string, fraction: number): string {
   const weight = clampFraction(fraction);
-  const channels = CHANNEL_INDICES.map(index =>
-    formatChannel(readChannel(from, index) * (1 - weight) + readChannel(to, index) * weight),
+  return formatChannels(
+    CHANNEL_INDICES.map(index => readChannel(from, index) * (1 - weight) + readChannel(to, index) * weight),
   );
-  return `#${channels.join('')}`;
 }

@@ -1,3 +1,4 @@
+import { BUNDLED_BITMAP_PATHS } from '../../constants/bundledBitmaps';
 import { DEFAULT_ICON_SET_IDS, FALLBACK_FONT_ID } from '../../constants/defaultAssets';
 import { BITMAP_DIRECTORY } from '../../constants/directories';
 import type { IconSet } from '../../types/assets';
@@ -17,7 +18,9 @@ function getBitmapReference(fileName: string): ImageReference | null {
 }
 
 export function layoutBitmap({ file, width, height, fit, cornerRadius }: BitmapValues): LayerContent {
-  const image = getBitmapReference(file);
+  const image: ImageReference | null = BUNDLED_BITMAP_PATHS.includes(file)
+    ? { origin: 'bundled', path: file }
+    : getBitmapReference(file);
   return {
     width,
     height,

@@ -66,6 +66,12 @@ describe('position', () => {
     expect(getBounds(layout, 'a')).toEqual({ x: 0, y: 25, width: 100, height: 50 });
   });
 
+  test('adaptive scales the design uniformly and extends it to the placed size', () => {
+    const options = { size: { widthDp: 100, heightDp: 100 }, overrides: { scaleMode: 'adaptive' } };
+    const layout = layOut([createShape('a', '{widget.width}', 10, { anchor: 'bottom' })], options);
+    expect(getBounds(layout, 'a')).toEqual({ x: 0, y: 95, width: 100, height: 5 });
+  });
+
   test('responsive lays the design out at the placed size', () => {
     const options = { size: { widthDp: 300, heightDp: 40 }, overrides: { scaleMode: 'responsive' } };
     const layout = layOut([createShape('a', '{widget.width}', 10, { anchor: 'bottom' })], options);

@@ -12,7 +12,7 @@ interface FittedText {
 }
 
 /** Every font's baseline is placed as if its capitals had this height, centred in the line. */
-const CAP_HEIGHT_EM = 0.7;
+export const CAP_HEIGHT_EM = 0.7;
 /** How far a glyph may extend from the middle of its line. Drawing is clipped there. */
 const MAX_GLYPH_EXTENT_EM = 1.1;
 const MIN_OVERHANG_EM = 0.5;

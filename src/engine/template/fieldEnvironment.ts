@@ -15,6 +15,13 @@ export interface FieldEnvironment {
 
 /** The size at which the layers are laid out, and the value of `{widget.width}` and `{widget.height}`. */
 export function getDesignSize(template: Template, size: WidgetSize): WidgetSize {
+  if (template.scaleMode === 'adaptive') {
+    const aspectRatio = size.widthDp / size.heightDp;
+    return {
+      widthDp: Math.max(template.widthDp, template.heightDp * aspectRatio),
+      heightDp: Math.max(template.heightDp, template.widthDp / aspectRatio),
+    };
+  }
   const { widthDp, heightDp } = template.scaleMode === 'fit' ? template : size;
   return { widthDp, heightDp };
 }

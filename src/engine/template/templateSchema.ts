@@ -26,7 +26,7 @@ const structureSchema = z
     category: z.string().default(''),
     widthDp: sideSchema,
     heightDp: sideSchema,
-    scaleMode: z.enum(['fit', 'responsive']).default('fit'),
+    scaleMode: z.enum(['fit', 'adaptive', 'responsive']).default('fit'),
     variables: variablesSchema,
     layers: layersSchema,
     version: z.literal(TEMPLATE_FORMAT_VERSION).default(TEMPLATE_FORMAT_VERSION),
