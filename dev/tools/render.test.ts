@@ -31,6 +31,13 @@ test('draws the state at the given size and 3 pixels per dp', () => {
   expect(findPixels(decodePng(readFileSync(outputPath, 'base64')))).toMatchObject({ left: 0, right: 240 });
 });
 
+test('draws several templates side by side in a gallery', () => {
+  const secondPath = writeJson('second.json', { id: 'second', name: 'Second', widthDp: 170, heightDp: 75, layers: [] });
+  const { outputPath } = runRender('first', [], secondPath);
+  // Three cells by one, with a margin of 36 dp, at 1.5 pixels per dp.
+  expect(decodePng(readFileSync(outputPath, 'base64'))).toMatchObject({ width: 506, height: 221 });
+});
+
 test('prints a field error and still draws the frame', () => {
   const { status, stderr, outputPath } = runRender('error', [{ id: 'label', kind: 'text', props: { text: '$5/$' } }]);
   expect([status, stderr, existsSync(outputPath)]).toEqual([0, expect.stringContaining('label props.text'), true]);

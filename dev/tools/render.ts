@@ -1,16 +1,21 @@
 import { writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import type { Scene } from '../../src/engine/layout/scene';
+import { compileTemplate } from '../../src/engine/template/compileTemplate';
 import { MAX_TEMPLATE_SIDE_DP, parseTemplate } from '../../src/engine/template/templateSchema';
+import { applyExampleData } from '../../src/engine/variables/exampleData';
 import type { WidgetSize } from '../../src/types/geometry';
 import type { Template } from '../../src/types/template';
+import type { TemplateVariable } from '../../src/types/templateVariable';
 import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import { loadSkia } from '../fakes/loadSkia';
 import { createRuntimeFromState } from './createRuntimeFromState';
+import { drawGallery } from './drawGallery';
 import { readJsonFile } from './readJsonFile';
 
 const DENSITY = 3;
-const USAGE = 'Usage: npm run -s render -- TEMPLATE.json --output FRAME.png [--state STATE.json] [--size 360x180]';
+const USAGE =
+  'Usage: npm run -s render -- TEMPLATE.json... --output FRAME.png [--state STATE.json] [--size 360x180] [--examples]';
 
 async function readTemplate(path: string): Promise<Template> {
   const result = parseTemplate(await readJsonFile(path, 'Not a template file'));
@@ -41,32 +46,50 @@ function printDiagnostics({ diagnostics, missingAssets }: Scene): void {
   }
 }
 
-async function renderTemplateFile(): Promise<void> {
-  const { values: options, positionals } = parseArgs({
+/** A variable of `overrides` replaces the template's variable of the same name. */
+function overrideVariables(template: Template, overrides: readonly TemplateVariable[]): Template {
+  const overriddenNames = new Set(overrides.map(({ name }) => name.toLowerCase()));
+  const keptVariables = template.variables.filter(({ name }) => !overriddenNames.has(name.toLowerCase()));
+  return { ...template, variables: [...overrides, ...keptVariables] };
+}
+
+async function renderTemplateFiles(): Promise<void> {
+  const { values: options, positionals: templatePaths } = parseArgs({
     allowPositionals: true,
-    options: { output: { type: 'string' }, state: { type: 'string' }, size: { type: 'string' } },
+    options: {
+      output: { type: 'string' },
+      state: { type: 'string' },
+      size: { type: 'string' },
+      examples: { type: 'boolean' },
+    },
   });
-  const [templatePath] = positionals;
-  if (templatePath === undefined || positionals.length > 1 || options.output === undefined) {
+  if (templatePaths.length === 0 || options.output === undefined) {
     throw new Error(USAGE);
   }
 
-  const template = await readTemplate(templatePath);
-  const size = options.size === undefined ? template : parseSize(options.size);
+  const templates = await Promise.all(templatePaths.map(readTemplate));
+  const size = options.size === undefined ? null : parseSize(options.size);
   const state = options.state === undefined ? { nowUtc: new Date().toISOString() } : await readJsonFile(options.state);
-  const { runtime, snapshot, variables } = await createRuntimeFromState(state, await loadSkia());
+  const skia = await loadSkia();
+  const { runtime, snapshot, variables } = await createRuntimeFromState(state, skia);
 
-  // A variable of the state replaces the template's variable of the same name.
-  const findOverride = (name: string): (typeof variables)[number] | undefined =>
-    variables.find(variable => variable.name.toLowerCase() === name.toLowerCase());
-  const allVariables = [...variables, ...template.variables.filter(({ name }) => !findOverride(name))];
-
-  const scene = await runtime.renderer.loadScene({ ...template, variables: allVariables }, snapshot, size);
-  printDiagnostics(scene);
-  await writeFile(options.output, runtime.renderer.encodeScene(scene, DENSITY), 'base64');
+  const scenes = await Promise.all(
+    templates.map(original => {
+      const template = overrideVariables(original, variables);
+      const data = options.examples ? applyExampleData(snapshot, compileTemplate(template).dependencies) : { snapshot };
+      return runtime.renderer.loadScene(template, data.snapshot, size ?? template);
+    }),
+  );
+  scenes.forEach(printDiagnostics);
+  const [firstScene] = scenes;
+  const pngBase64 =
+    firstScene && scenes.length === 1
+      ? runtime.renderer.encodeScene(firstScene, DENSITY)
+      : drawGallery(skia, runtime.renderer, scenes);
+  await writeFile(options.output, pngBase64, 'base64');
 }
 
-renderTemplateFile().catch((error: unknown) => {
+renderTemplateFiles().catch((error: unknown) => {
   console.error(getErrorMessage(error));
   process.exitCode = 1;
 });
