@@ -5,6 +5,7 @@ import type { Template, TemplateSource } from '../types/template';
 import { useReportFailure } from './useReportFailure';
 import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';
+import { useThemes } from './useThemes';
 
 interface TemplateLibrary {
   /** User templates are newest first. */
@@ -18,6 +19,7 @@ export function useTemplateLibrary(): TemplateLibrary {
   const runtime = useRuntime();
   const reportFailure = useReportFailure();
   const storedTemplates = useStoredData('templates');
+  const themes = useThemes();
   const instances = useStoredData('instances');
   const [detachedTemplates, setDetachedTemplates] = useState<readonly Template[]>([]);
 
@@ -33,9 +35,9 @@ export function useTemplateLibrary(): TemplateLibrary {
       user: storedTemplates
         .filter(({ source }) => source === 'user')
         .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
-      theme: storedTemplates.filter(({ source }) => source === 'theme'),
+      theme: themes.flatMap(({ templates }) => templates),
     }),
-    [storedTemplates],
+    [storedTemplates, themes],
   );
 
   return { templatesBySource, detachedTemplates };

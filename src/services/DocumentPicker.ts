@@ -1,5 +1,6 @@
 export interface PickedDocument {
   readonly name: string;
+  /** Known before any content is read or copied. */
   readonly byteCount: number;
   /** Reads up to `length` bytes from `offset`, so that a large file need not be held in memory. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;

@@ -1,12 +1,11 @@
 import { createContext, useRef, useState } from 'react';
 import { editorActions, selectHasUnsavedChanges } from '../../store/editorSlice';
 import { saveDraft, type SaveScope } from '../../tasks/templates/saveDraft';
-import { pinTemplate } from '../../tasks/widgets/pinTemplate';
 import type { Template } from '../../types/template';
 import { createId } from '../../utils/createId';
 import { describeFailure } from '../describeFailure';
 import { usePaidGate } from '../usePaidGate';
-import { useReportFailure } from '../useReportFailure';
+import { usePinTemplate } from '../usePinTemplate';
 import { useRuntime } from '../useRuntime';
 import { useToast } from '../useToast';
 import { useEditorStore } from './useEditorState';
@@ -32,11 +31,11 @@ export function useDraftSaver(): DraftSaver {
   const runtime = useRuntime();
   const store = useEditorStore();
   const showToast = useToast();
-  const reportFailure = useReportFailure();
   const { runIfPaid } = usePaidGate();
   const [isSaving, setIsSaving] = useState(false);
   const [prompt, setPrompt] = useState<SavePrompt | null>(null);
   const copyIdRef = useRef<string | null>(null);
+  const requestPin = usePinTemplate(({ name }) => setPrompt({ type: 'manualPlacement', templateName: name }));
 
   async function runSave(onSaved: (template: Template) => void, scope?: SaveScope): Promise<void> {
     const { target, draft } = store.getState().editor;
@@ -76,12 +75,6 @@ export function useDraftSaver(): DraftSaver {
     const isThemeEdit = editor.draft.template.source === 'theme' && selectHasUnsavedChanges(editor);
     if (isThemeEdit) runIfPaid(() => void runSave(onSaved));
     else void runSave(onSaved);
-  }
-
-  function requestPin(template: Template): void {
-    pinTemplate(runtime, template).then(outcome => {
-      if (outcome === 'unsupported') setPrompt({ type: 'manualPlacement', templateName: template.name });
-    }, reportFailure);
   }
 
   function confirmSave(template: Template): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ManualPlacementSheet } from '../../components/ManualPlacementSheet';
 import { Notice } from '../../components/Notice';
-import { StepList } from '../../components/StepList';
 import type { SavePrompt } from '../../hooks/editor/useDraftSaver';
 import { useDraftInstance } from '../../hooks/editor/useEditorState';
 import { formatCount } from '../../utils/formatCount';
@@ -46,21 +46,6 @@ export function SavePromptSheet({ prompt, onClose }: SavePromptSheetProps): Reac
         </ConfirmSheet>
       );
     case 'manualPlacement':
-      return (
-        <ConfirmSheet
-          title="Add it from your home screen"
-          message="Your launcher doesn’t let apps add widgets for you."
-          cancelLabel="Done"
-          onClose={onClose}
-        >
-          <StepList
-            steps={[
-              'Touch and hold an empty spot on your home screen',
-              'Tap Widgets, then drag Inlay onto the screen',
-              `Choose “${prompt.templateName}”`,
-            ]}
-          />
-        </ConfirmSheet>
-      );
+      return <ManualPlacementSheet templateName={prompt.templateName} onClose={onClose} />;
   }
 }

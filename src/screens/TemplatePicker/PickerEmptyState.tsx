@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePaidGate } from '../../hooks/usePaidGate';
+import { useOpenThemes } from '../../hooks/useOpenThemes';
 import type { TemplateSource } from '../../types/template';
 
 interface PickerEmptyStateProps {
@@ -12,8 +11,7 @@ interface PickerEmptyStateProps {
 }
 
 export function PickerEmptyState({ source, query, onShowSamples }: PickerEmptyStateProps): ReactElement {
-  const navigation = useAppNavigation();
-  const { runIfPaid } = usePaidGate();
+  const openThemes = useOpenThemes();
 
   if (query !== '')
     return (
@@ -30,11 +28,7 @@ export function PickerEmptyState({ source, query, onShowSamples }: PickerEmptySt
         title="No themes yet"
         message="A theme is a set of designs, fonts and icons that someone has packaged for Inlay."
       >
-        <Button
-          label="Install a theme"
-          variant="secondary"
-          onPress={() => runIfPaid(() => navigation.navigate('ThemeBrowser'))}
-        />
+        <Button label="Install a theme" variant="secondary" onPress={openThemes} />
       </EmptyState>
     );
   }

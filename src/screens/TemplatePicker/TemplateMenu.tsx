@@ -1,20 +1,31 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ManualPlacementSheet } from '../../components/ManualPlacementSheet';
 import { MenuSheet } from '../../components/MenuSheet';
 import { RenameSheet } from '../../components/RenameSheet';
+import { RefusalSheet } from '../../components/transfer/RefusalSheet';
+import { useFileExport } from '../../hooks/transfer/useFileExport';
+import { usePinTemplate } from '../../hooks/usePinTemplate';
 import { useTemplateCommands } from '../../hooks/useTemplateCommands';
+import { useTemplateGate } from '../../hooks/useTemplateGate';
 import type { Template } from '../../types/template';
 
 interface TemplateMenuProps {
   /** The menu is open while this is not null. */
   template: Template | null;
+  /** False while the user is choosing for a widget that is already placed. */
+  canPin: boolean;
   onClose: () => void;
 }
 
-export function TemplateMenu({ template, onClose }: TemplateMenuProps): ReactElement {
+export function TemplateMenu({ template, canPin, onClose }: TemplateMenuProps): ReactElement {
   const { describeUsage, duplicate, rename, remove } = useTemplateCommands();
   const [renamedTemplate, setRenamedTemplate] = useState<Template | null>(null);
   const [deletedTemplate, setDeletedTemplate] = useState<Template | null>(null);
+  const [unpinnedTemplate, setUnpinnedTemplate] = useState<Template | null>(null);
+  const pin = usePinTemplate(setUnpinnedTemplate);
+  const runIfAllowed = useTemplateGate();
+  const { saveTemplate, refusal, dismissRefusal } = useFileExport();
   const usage = template && describeUsage(template);
 
   const handleDelete = (target: Template): void => {
@@ -29,7 +40,17 @@ export function TemplateMenu({ template, onClose }: TemplateMenuProps): ReactEle
           title={template.name}
           onClose={onClose}
           items={[
-            { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicate(template) },
+            canPin && {
+              label: 'Add to home screen',
+              icon: 'home-plus-outline',
+              onPress: () => runIfAllowed(template, () => pin(template)),
+            },
+            {
+              label: 'Duplicate',
+              icon: 'content-copy',
+              onPress: () => runIfAllowed(template, () => duplicate(template)),
+            },
+            { label: 'Export', icon: 'tray-arrow-up', onPress: () => saveTemplate(template) },
             template.source === 'user' && {
               label: 'Rename',
               icon: 'pencil-outline',
@@ -46,6 +67,10 @@ export function TemplateMenu({ template, onClose }: TemplateMenuProps): ReactEle
           ]}
         />
       )}
+      {unpinnedTemplate && (
+        <ManualPlacementSheet templateName={unpinnedTemplate.name} onClose={() => setUnpinnedTemplate(null)} />
+      )}
+      {refusal && <RefusalSheet refusal={refusal} onClose={dismissRefusal} />}
       {renamedTemplate && (
         <RenameSheet
           title="Rename design"

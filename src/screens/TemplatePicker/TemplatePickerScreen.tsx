@@ -15,12 +15,13 @@ import { SPACING } from '../../constants/theme';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useChooseTemplate } from '../../hooks/useChooseTemplate';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { usePaidGate } from '../../hooks/usePaidGate';
+import { useTemplateGate } from '../../hooks/useTemplateGate';
 import { useTemplateLibrary } from '../../hooks/useTemplateLibrary';
 import type { RootStackParamList } from '../../types/navigation';
 import type { Template, TemplateSource } from '../../types/template';
 import { arrangeTiles, type Tile } from './arrangeTiles';
-import { ALL_CATEGORIES, listCategoryOptions, searchTemplates } from './filterTemplates';
+import { ALL_CATEGORIES, listCategoryOptions, moveTemplateToStart, searchTemplates } from './filterTemplates';
+import { ImportButton } from './ImportButton';
 import { PickerEmptyState } from './PickerEmptyState';
 import { TemplateMenu } from './TemplateMenu';
 import { TileRow } from './TileRow';
@@ -36,17 +37,18 @@ type TemplatePickerScreenProps = NativeStackScreenProps<RootStackParamList, 'Tem
 export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerScreenProps): ReactElement {
   const { templatesBySource, detachedTemplates } = useTemplateLibrary();
   const { chooseTemplate, templateAwaitingLocation, resumeChoice, cancelChoice } = useChooseTemplate(params.hostId);
-  const { runIfPaid } = usePaidGate();
+  const runIfAllowed = useTemplateGate();
   const paddingBottom = useBottomPadding();
-  const [source, setSource] = useState<TemplateSource>(params.themeId ? 'theme' : 'sample');
+  const [source, setSource] = useState<TemplateSource>(params.source ?? (params.themeId ? 'theme' : 'sample'));
   const [category, setCategory] = useState(ALL_CATEGORIES);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const [menuTemplate, setMenuTemplate] = useState<Template | null>(null);
+  const [firstTemplateId, setFirstTemplateId] = useState(params.firstTemplateId);
   const isSearching = query !== null;
   useHardwareBack(() => setQuery(null), isSearching);
 
-  const sourceTemplates = templatesBySource[source].filter(
+  const sourceTemplates = moveTemplateToStart(templatesBySource[source], firstTemplateId).filter(
     ({ themeId }) => !params.themeId || !themeId || themeId === params.themeId,
   );
   const categoryOptions = listCategoryOptions(sourceTemplates);
@@ -60,8 +62,11 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
     setSource(nextSource);
     setCategory(ALL_CATEGORIES);
   };
-  const handleTilePress = (tile: Tile): void =>
-    tile?.source === 'theme' ? runIfPaid(() => chooseTemplate(tile)) : chooseTemplate(tile);
+  const handleImported = (templateId: string): void => {
+    setFirstTemplateId(templateId);
+    setCategory(ALL_CATEGORIES);
+  };
+  const handleTilePress = (tile: Tile): void => runIfAllowed(tile, () => chooseTemplate(tile));
   const renderRow = (tiles: Tile[], rowIndex: number): ReactElement => (
     <TileRow key={rowIndex} tiles={tiles} rowIndex={rowIndex} onPress={handleTilePress} onMenuPress={setMenuTemplate} />
   );
@@ -69,6 +74,7 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
   return (
     <Screen>
       <ScreenHeader title="Choose a design">
+        {source === 'user' && !isSearching && <ImportButton onImported={handleImported} />}
         <IconButton
           icon={isSearching ? 'close' : 'magnify'}
           label={isSearching ? 'Close search' : 'Search'}
@@ -113,7 +119,11 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
         }
       />
       <AdBanner />
-      <TemplateMenu template={menuTemplate} onClose={() => setMenuTemplate(null)} />
+      <TemplateMenu
+        template={menuTemplate}
+        canPin={params.hostId === undefined}
+        onClose={() => setMenuTemplate(null)}
+      />
       {templateAwaitingLocation && (
         <LocationPickerSheet title="Which place should it show?" onSelect={resumeChoice} onClose={cancelChoice} />
       )}

@@ -17,3 +17,7 @@ export function searchTemplates(templates: readonly Template[], query: string): 
     return words.every(word => searchedText.includes(word));
   });
 }
+
+export function moveTemplateToStart(templates: readonly Template[], templateId: string | undefined): Template[] {
+  return [...templates.filter(({ id }) => id === templateId), ...templates.filter(({ id }) => id !== templateId)];
+}

@@ -5,22 +5,18 @@ import { Toolbar } from '../../components/Toolbar';
 import { ToolbarButton } from '../../components/ToolbarButton';
 import { COLORS } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePaidGate } from '../../hooks/usePaidGate';
+import { useOpenThemes } from '../../hooks/useOpenThemes';
 
 export function WidgetListToolbar(): ReactElement {
   const navigation = useAppNavigation();
-  const { runIfPaid } = usePaidGate();
+  const openThemes = useOpenThemes();
 
   return (
     <Toolbar>
       <Button label="New widget" icon="plus" variant="filled" onPress={() => navigation.navigate('TemplatePicker')} />
       <View style={styles.divider} />
       <ToolbarButton icon="map-marker-outline" label="Places" onPress={() => navigation.navigate('Locations')} />
-      <ToolbarButton
-        icon="palette-outline"
-        label="Themes"
-        onPress={() => runIfPaid(() => navigation.navigate('ThemeBrowser'))}
-      />
+      <ToolbarButton icon="palette-outline" label="Themes" onPress={openThemes} />
       <ToolbarButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </Toolbar>
   );

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { usePaidGate } from '../../hooks/usePaidGate';
+import { Notice } from '../Notice';
+
+/** Renders nothing for a paid user. */
+export function LapsedThemesNotice(): ReactElement | null {
+  const { isPaid, runIfPaid } = usePaidGate();
+  if (isPaid) return null;
+
+  return (
+    <Notice
+      icon="star-four-points"
+      title="Themes are part of Inlay Pro"
+      message="Widgets you’ve placed keep working. Unlock Pro to add more or change them."
+      actions={[{ label: 'Unlock Pro', onPress: () => runIfPaid(() => {}) }]}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { exportTheme, type NewTheme } from '../../tasks/themes/exportTheme';
+import { exportTemplate } from '../../tasks/transfer/exportTemplate';
+import type { Template } from '../../types/template';
+import type { ExportResult, Refusal } from '../../types/transfer';
+import { describeFailure } from '../describeFailure';
+import { usePaidGate } from '../usePaidGate';
+import { useRuntime } from '../useRuntime';
+import { useToast } from '../useToast';
+
+/** Each command opens the paywall first for a free user. */
+interface FileExport {
+  isBusy: boolean;
+  /** Why the last export failed. */
+  refusal: Refusal | null;
+  saveTemplate: (template: Template) => void;
+  saveTheme: (theme: NewTheme, onSaved: () => void) => void;
+  dismissRefusal: () => void;
+}
+
+export function useFileExport(): FileExport {
+  const runtime = useRuntime();
+  const showToast = useToast();
+  const { runIfPaid } = usePaidGate();
+  const [isBusy, setIsBusy] = useState(false);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+
+  async function runExport(name: string, saveFile: () => Promise<ExportResult>, onSaved?: () => void): Promise<void> {
+    setIsBusy(true);
+    setRefusal(null);
+    try {
+      const result = await saveFile();
+      if (result.type === 'refused') setRefusal(result.refusal);
+      if (result.type !== 'saved') return;
+      showToast(`Exported “${name}”`);
+      onSaved?.();
+    } catch (error) {
+      setRefusal({ title: 'Couldn’t save the file', message: describeFailure(error) });
+    } finally {
+      setIsBusy(false);
+    }
+  }
+
+  return {
+    isBusy,
+    refusal,
+    saveTemplate: template => runIfPaid(() => runExport(template.name, () => exportTemplate(runtime, template))),
+    saveTheme: (theme, onSaved) => runIfPaid(() => runExport(theme.name, () => exportTheme(runtime, theme), onSaved)),
+    dismissRefusal: () => setRefusal(null),
+  };
+}
