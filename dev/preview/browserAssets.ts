@@ -3,7 +3,7 @@ import { FONT_FAMILIES } from '../../src/constants/theme';
 import type { AssetStore } from '../../src/services/AssetStore';
 
 const ASSET_PREFIX = '../../src/assets/';
-const ASSET_URLS = import.meta.glob<string>('../../src/assets/**/*.{ttf,png,txt,json}', {
+const ASSET_URLS = import.meta.glob<string>('../../src/assets/**/*.{ttf,png,jpg,txt,json}', {
   query: '?url',
   import: 'default',
 });

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Dependencies } from '../types/dependencies';
 import type { Snapshot } from '../types/snapshot';
 import { useIsAppActive } from './useIsAppActive';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { useReportFailure } from './useReportFailure';
 import { useRuntime } from './useRuntime';
 
@@ -25,7 +25,7 @@ export function useLiveSnapshot(dependencies: Dependencies): Snapshot | null {
   const { services, snapshotReader, widgetRefresher } = useRuntime();
   const reportFailure = useReportFailure();
   const stableDependencies = useStableDependencies(dependencies);
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const isAppActive = useIsAppActive();
   const [snapshot, setSnapshot] = useState<Snapshot | null>(null);
 
