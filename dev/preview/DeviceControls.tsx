@@ -4,6 +4,7 @@ import { PERMISSION_IDS, type PermissionId } from '../../src/types/permission';
 import type { DeviceState } from '../fakes/deviceState';
 import { Checkbox, Select } from './inputs';
 import type { PreviewHandle } from './previewHandle';
+import { StoreControls } from './StoreControls';
 import { useObservableState } from './useObservableState';
 
 const TIME_STEPS_MS = { '+1 min': 60_000, '+1 h': 3_600_000, '+1 day': 86_400_000 };
@@ -107,6 +108,7 @@ export function DeviceControls({ preview: { device, services } }: DeviceControls
           onChange={permissionAnswer => device.update({ permissionAnswer })}
         />
       </fieldset>
+      <StoreControls services={services} />
       <button onClick={resetDevice}>Reset to a fresh install</button>
     </aside>
   );

@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { PaywallContext, type ShowPaywall } from '../hooks/usePaidGate';
+import { useToast } from '../hooks/useToast';
 import { PaywallSheet } from './PaywallSheet';
 
 interface PaywallProviderProps {
@@ -7,13 +8,15 @@ interface PaywallProviderProps {
 }
 
 export function PaywallProvider({ children }: PaywallProviderProps): ReactElement {
-  const [request, setRequest] = useState<{ onUnlocked: () => void } | null>(null);
+  const showToast = useToast();
+  const [request, setRequest] = useState<{ onUnlocked?: () => void } | null>(null);
   const showPaywall = useCallback<ShowPaywall>(onUnlocked => setRequest({ onUnlocked }), []);
 
-  const handleUnlocked = (): void => {
+  const handleUnlocked = useCallback(() => {
     setRequest(null);
-    request?.onUnlocked();
-  };
+    showToast('Inlay Pro is unlocked. Thank you.');
+    request?.onUnlocked?.();
+  }, [request, showToast]);
 
   return (
     <PaywallContext value={showPaywall}>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { verifyEntitlement } from '../tasks/billing/entitlement';
 import { refreshCurrentLocationIfStale } from '../tasks/locations/refreshCurrentLocationIfStale';
 import { useIsAppActive } from './useIsAppActive';
 import { useReportFailure } from './useReportFailure';
@@ -19,5 +20,12 @@ export function useAppLifecycle(): void {
     runtime.widgetRefresher.refreshAfterChange();
     refreshLocation();
     return runtime.services.deviceData.subscribe(refreshLocation);
+  }, [isAppActive, runtime, reportFailure]);
+
+  useEffect(() => {
+    if (!isAppActive) return;
+    const checkPurchase = (): void => void verifyEntitlement(runtime).catch(reportFailure);
+    checkPurchase();
+    return runtime.services.billing.subscribe(checkPurchase);
   }, [isAppActive, runtime, reportFailure]);
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { WidgetInstance } from '../types/widgetInstance';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -5,9 +6,12 @@ import { useAppNavigation } from './useAppNavigation';
 export function useOpenWidget(): (instance: WidgetInstance, screen: 'Editor' | 'TemplatePicker') => void {
   const navigation = useAppNavigation();
 
-  return ({ hostId, templateId, locked }, screen) => {
-    if (locked) navigation.popTo('WidgetList', { hostId });
-    else if (screen === 'Editor') navigation.navigate('Editor', { hostId, templateId });
-    else navigation.navigate('TemplatePicker', { hostId });
-  };
+  return useCallback(
+    ({ hostId, templateId, locked }, screen) => {
+      if (locked) navigation.popTo('WidgetList', { hostId });
+      else if (screen === 'Editor') navigation.navigate('Editor', { hostId, templateId });
+      else navigation.navigate('TemplatePicker', { hostId });
+    },
+    [navigation],
+  );
 }

@@ -3,7 +3,7 @@ import { useRequiredContext } from './useRequiredContext';
 import { useStoredData } from './useStoredData';
 
 /** Opens the paywall. `onUnlocked` runs after a purchase or restore. */
-export type ShowPaywall = (onUnlocked: () => void) => void;
+export type ShowPaywall = (onUnlocked?: () => void) => void;
 
 export const PaywallContext = createContext<ShowPaywall | null>(null);
 
@@ -11,6 +11,7 @@ interface PaidGate {
   isPaid: boolean;
   /** Runs `command` at once for a paid user. Otherwise opens the paywall, and runs it once Pro is unlocked. */
   runIfPaid: (command: () => void) => void;
+  showPaywall: ShowPaywall;
 }
 
 /** The one place that decides whether a paid feature may be used. */
@@ -21,5 +22,5 @@ export function usePaidGate(): PaidGate {
     (command: () => void) => (isPaid ? command() : showPaywall(command)),
     [isPaid, showPaywall],
   );
-  return { isPaid, runIfPaid };
+  return { isPaid, runIfPaid, showPaywall };
 }

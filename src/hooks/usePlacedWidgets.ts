@@ -17,7 +17,8 @@ interface PlacedWidgets {
   assignedWidgets: readonly AssignedWidget[];
   /** Widgets that show "Tap to choose a design". Null until the host has answered. */
   unassignedWidgets: readonly HostWidget[] | null;
-  setLocked: (instance: WidgetInstance, locked: boolean) => Promise<void>;
+  /** Resolves to the stored instance, or to null after showing why the write failed. */
+  setLocked: (instance: WidgetInstance, locked: boolean) => Promise<WidgetInstance | null>;
 }
 
 export function usePlacedWidgets(): PlacedWidgets {
@@ -56,7 +57,14 @@ export function usePlacedWidgets(): PlacedWidgets {
     assignedWidgets,
     unassignedWidgets:
       hostWidgets?.filter(({ hostId }) => !assignedWidgets.some(({ instance }) => instance.hostId === hostId)) ?? null,
-    setLocked: ({ id }, locked) =>
-      repositories.instances.update(id, instance => ({ ...instance, locked })).catch(reportFailure),
+    async setLocked(instance, locked) {
+      try {
+        await repositories.instances.update(instance.id, stored => ({ ...stored, locked }));
+        return { ...instance, locked };
+      } catch (error) {
+        reportFailure(error);
+        return null;
+      }
+    },
   };
 }

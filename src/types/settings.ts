@@ -19,6 +19,6 @@ export interface Settings {
 
 export interface Entitlement {
   readonly paid: boolean;
-  /** ISO 8601, UTC; null until the store has answered once. */
+  /** ISO 8601, UTC; when the store last confirmed or revoked the purchase. Null if it never has. */
   readonly verifiedAt: string | null;
 }

@@ -3,6 +3,7 @@ import { createNodeAssetStore } from '../../dev/fakes/createNodeAssetStore';
 import { createSkia } from '../../dev/fakes/createSkia';
 import { EXAMPLE_DEVICE_STATE, type DeviceState } from '../../dev/fakes/deviceState';
 import { createObservableState, type ObservableState } from '../../dev/fakes/observableState';
+import { verifyEntitlement } from '../../src/tasks/billing/entitlement';
 import { createRuntime, type Runtime } from '../../src/tasks/runtime';
 
 export interface TestRuntime extends Runtime {
@@ -37,6 +38,13 @@ export async function waitForRefresh({ services, widgetRefresher }: TestRuntime)
 }
 
 /** Makes the user a paid user, in the store and in the stored entitlement. */
-export async function unlockPro({ repositories, device }: TestRuntime) {
-  await repositories.entitlement.update(() => ({ paid: true, verifiedAt: device.get().nowUtc }));
+export async function unlockPro(runtime: TestRuntime) {
+  runtime.services.billing.state.update({ ownership: 'paid' });
+  await verifyEntitlement(runtime);
+}
+
+/** Refunds the purchase that `unlockPro` made. */
+export async function lapsePro(runtime: TestRuntime) {
+  runtime.services.billing.state.update({ ownership: 'notOwned' });
+  await verifyEntitlement(runtime);
 }

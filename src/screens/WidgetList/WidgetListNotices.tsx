@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { SURFACE_LABELS } from '../../constants/surfaceLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenWidget } from '../../hooks/useOpenWidget';
 import { useStorageFaults } from '../../hooks/useStorageFaults';
+import { useStoredData } from '../../hooks/useStoredData';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import type { HostWidget } from '../../services/WidgetHost';
 import { formatCount } from '../../utils/formatCount';
@@ -15,6 +17,11 @@ export function WidgetListNotices({ unassignedWidgets }: WidgetListNoticesProps)
   const navigation = useAppNavigation();
   const { damagedFileCount, hasNewerData, dismissDamagedFiles } = useStorageFaults();
   const { storedDraft, resumeStoredDraft, discardStoredDraft } = useStoredDraft();
+  const openWidget = useOpenWidget();
+  const draftInstance = useStoredData('instances').find(({ hostId }) => hostId === storedDraft?.hostId);
+
+  // The widget may have been locked since the draft was stored.
+  const handleResume = (): void => (draftInstance?.locked ? openWidget(draftInstance, 'Editor') : resumeStoredDraft());
 
   return (
     <>
@@ -24,7 +31,7 @@ export function WidgetListNotices({ unassignedWidgets }: WidgetListNoticesProps)
           title="Pick up where you left off"
           message={`Your changes to “${storedDraft.draft.template.name}” aren’t saved yet.`}
           actions={[
-            { label: 'Continue editing', onPress: resumeStoredDraft },
+            { label: 'Continue editing', onPress: handleResume },
             { label: 'Discard changes', onPress: discardStoredDraft },
           ]}
         />

@@ -1,10 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime, restartRuntime, unlockPro, waitForRefresh } from '../../../test/support/createTestRuntime';
+import { placeText } from '../../../test/support/placedWidgets';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import { renderApp } from '../../../test/support/renderApp';
+import { getDraftId } from '../../tasks/drafts/storedDrafts';
 import { getSampleTemplate } from '../../storage/sampleTemplates';
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async name => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function placeBatteryRing({ locked = false } = {}) {
   const runtime = createTestRuntime();
@@ -56,7 +58,49 @@ test('a widget without a template leads to the picker', async () => {
   expect(await screen.findByRole('button', { name: 'Blank' })).toBeOnTheScreen();
 });
 
+describe('subtitle', () => {
+  test('gives the age of the latest update', async () => {
+    const runtime = createTestRuntime();
+    await placeText(runtime, 'Hello');
+    runtime.services.clock.advanceTime(12 * 60_000);
+    await renderApp(runtime);
+    expect(await screen.findByText('1 placed · updated 12 min ago')).toBeOnTheScreen();
+  });
+
+  test('leads to Widget status when a widget has a problem', async () => {
+    const runtime = createTestRuntime();
+    await placeText(runtime, '$5/$');
+    await renderApp(runtime);
+    await pressButton(/1 placed · 1 widget needs attention/);
+    expect(await screen.findByRole('heading', { name: 'Widget status' })).toBeOnTheScreen();
+  });
+});
+
 describe('configuration lock', () => {
+  test('a widget stays closed if its unlock cannot be stored', async () => {
+    const { runtime } = await placeBatteryRing({ locked: true });
+    await renderApp(runtime);
+    await pressButton(/^Battery ring,/);
+    runtime.services.fileStore.state.update({ isDiskFull: true });
+    await pressButton('Unlock and edit');
+    expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('resuming a draft of a locked widget prompts to unlock it', async () => {
+    const { runtime, hostId } = await placeBatteryRing({ locked: true });
+    const target = { hostId, templateId: 'battery-ring' };
+    await runtime.repositories.drafts.write({
+      ...target,
+      id: getDraftId(target),
+      updatedAtMs: 0,
+      draft: { template: getSampleTemplate('battery-ring'), tapAction: null, locked: false },
+    });
+    await renderApp(runtime);
+    await pressButton('Continue editing');
+    expect(await screen.findByText('This widget is locked')).toBeOnTheScreen();
+  });
+
   test('pressing a locked widget prompts instead of opening the Editor', async () => {
     const { runtime } = await placeBatteryRing({ locked: true });
     await renderApp(runtime);

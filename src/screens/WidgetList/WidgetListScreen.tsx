@@ -2,17 +2,18 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AdBanner } from '../../components/AdBanner';
-import { AppText } from '../../components/AppText';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../constants/theme';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useOpenWidget } from '../../hooks/useOpenWidget';
 import { usePaidGate } from '../../hooks/usePaidGate';
 import { usePlacedWidgets, type AssignedWidget } from '../../hooks/usePlacedWidgets';
 import type { RootStackParamList } from '../../types/navigation';
 import { Welcome } from './Welcome';
 import { WidgetCard } from './WidgetCard';
+import { WidgetListHeading } from './WidgetListHeading';
 import { WidgetListNotices } from './WidgetListNotices';
 import { WidgetListToolbar } from './WidgetListToolbar';
 
@@ -20,27 +21,19 @@ type WidgetListScreenProps = NativeStackScreenProps<RootStackParamList, 'WidgetL
 
 export function WidgetListScreen({ navigation, route }: WidgetListScreenProps): ReactElement {
   const { assignedWidgets, unassignedWidgets, setLocked } = usePlacedWidgets();
-  const { runIfPaid } = usePaidGate();
+  const { isPaid, runIfPaid } = usePaidGate();
+  const openWidget = useOpenWidget();
   const paddingBottom = useBottomPadding({ hasToolbar: true });
   const [menuWidget, setMenuWidget] = useState<AssignedWidget | null>(null);
   const lockedWidget = assignedWidgets.find(({ instance }) => instance.hostId === route.params?.hostId);
   const widgetCount = assignedWidgets.length + (unassignedWidgets?.length ?? 0);
 
-  const openEditor = useCallback(
-    ({ instance }: AssignedWidget) =>
-      navigation.navigate('Editor', { templateId: instance.templateId, hostId: instance.hostId }),
-    [navigation],
-  );
-  const handleWidgetPress = useCallback(
-    (widget: AssignedWidget) =>
-      widget.instance.locked ? navigation.setParams({ hostId: widget.instance.hostId }) : openEditor(widget),
-    [navigation, openEditor],
-  );
+  const handleWidgetPress = useCallback(({ instance }: AssignedWidget) => openWidget(instance, 'Editor'), [openWidget]);
   const closeUnlockPrompt = (): void => navigation.setParams({ hostId: undefined });
   const handleUnlock = async (widget: AssignedWidget): Promise<void> => {
     closeUnlockPrompt();
-    await setLocked(widget.instance, false);
-    openEditor(widget);
+    const unlockedInstance = await setLocked(widget.instance, false);
+    if (unlockedInstance) openWidget(unlockedInstance, 'Editor');
   };
 
   return (
@@ -49,35 +42,28 @@ export function WidgetListScreen({ navigation, route }: WidgetListScreenProps): 
         data={assignedWidgets}
         keyExtractor={({ instance }) => instance.id}
         renderItem={({ item, index }) => (
-          <WidgetCard
-            widget={item}
-            backdropName={index % 2 === 0 ? 'forest' : 'dusk'}
-            onPress={handleWidgetPress}
-            onMenuPress={setMenuWidget}
-          />
+          <View style={styles.item}>
+            <WidgetCard
+              widget={item}
+              backdropName={index % 2 === 0 ? 'forest' : 'dusk'}
+              onPress={handleWidgetPress}
+              onMenuPress={setMenuWidget}
+            />
+          </View>
         )}
         initialNumToRender={4}
         windowSize={3}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListHeaderComponent={
           <View style={styles.header}>
-            {widgetCount > 0 && (
-              <View>
-                <AppText role="heading" variant="heading">
-                  Your widgets
-                </AppText>
-                <AppText variant="caption" color="textHint">
-                  {widgetCount} placed
-                </AppText>
-              </View>
-            )}
+            {widgetCount > 0 && <WidgetListHeading widgetCount={widgetCount} />}
             <WidgetListNotices unassignedWidgets={unassignedWidgets ?? []} />
             {widgetCount === 0 && unassignedWidgets && (
               <Welcome onBrowse={() => navigation.navigate('TemplatePicker')} />
             )}
           </View>
         }
-        ListFooterComponent={widgetCount > 0 ? <AdBanner /> : null}
+        ListFooterComponent={widgetCount > 0 ? <AdBanner placement="inline" /> : null}
       />
       <WidgetListToolbar />
       {menuWidget && (
@@ -89,7 +75,7 @@ export function WidgetListScreen({ navigation, route }: WidgetListScreenProps): 
             !menuWidget.instance.locked && {
               label: 'Change design',
               icon: 'swap-horizontal',
-              onPress: () => navigation.navigate('TemplatePicker', { hostId: menuWidget.instance.hostId }),
+              onPress: () => openWidget(menuWidget.instance, 'TemplatePicker'),
             },
             menuWidget.instance.locked
               ? { label: 'Unlock', icon: 'lock-open-outline', onPress: () => setLocked(menuWidget.instance, false) }
@@ -106,7 +92,7 @@ export function WidgetListScreen({ navigation, route }: WidgetListScreenProps): 
       {lockedWidget && (
         <ConfirmSheet
           title="This widget is locked"
-          message={`Unlock “${lockedWidget.template.name}” to change it. Tapping it on your home screen will then open the editor again.`}
+          message={`Unlock “${lockedWidget.template.name}” to change it. Tapping it on your home screen will then open the editor again.${isPaid ? '' : ' Locking it again needs Inlay Pro.'}`}
           choices={[{ label: 'Unlock and edit', onPress: () => handleUnlock(lockedWidget) }]}
           cancelLabel="Keep locked"
           onClose={closeUnlockPrompt}
@@ -117,6 +103,7 @@ export function WidgetListScreen({ navigation, route }: WidgetListScreenProps): 
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.cardPadding, paddingTop: SPACING.cardPadding, paddingHorizontal: SPACING.gutter },
+  list: { paddingTop: SPACING.cardPadding, paddingHorizontal: SPACING.gutter },
   header: { gap: SPACING.cardPadding },
+  item: { paddingTop: SPACING.cardPadding },
 });
