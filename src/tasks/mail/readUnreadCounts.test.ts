@@ -1,5 +1,6 @@
 import { createTestRuntime } from '../../../test/support/createTestRuntime';
 import type { MailAccount } from '../../types/mail';
+import { SOURCE_TIMEOUT_MS } from '../snapshot/createSnapshotReader';
 import { readUnreadCounts } from './readUnreadCounts';
 
 const ACCOUNTS: MailAccount[] = [
@@ -14,6 +15,8 @@ const ACCOUNTS: MailAccount[] = [
   },
   { type: 'app', id: 'account2', packageName: 'com.microsoft.office.outlook', name: 'Outlook' },
 ];
+
+afterEach(() => jest.useRealTimers());
 
 test('counts the selected labels and the notifications of other apps', async () => {
   const { services } = createTestRuntime();
@@ -33,6 +36,16 @@ test('a Gmail failure leaves the other accounts intact', async () => {
   const { services } = createTestRuntime();
   jest.spyOn(services.deviceData, 'listGmailLabels').mockRejectedValue(new Error('Provider died'));
   expect(await readUnreadCounts(services, ACCOUNTS)).toEqual({ account1: { label1: null }, account2: { label1: 4 } });
+});
+
+test('a Gmail provider that hangs leaves the other accounts intact within the timeout of the source', async () => {
+  jest.useFakeTimers();
+  const { services } = createTestRuntime();
+  jest.spyOn(services.deviceData, 'listGmailLabels').mockReturnValue(new Promise(() => {}));
+  const onCounts = jest.fn();
+  readUnreadCounts(services, ACCOUNTS).then(onCounts);
+  await jest.advanceTimersByTimeAsync(SOURCE_TIMEOUT_MS - 1);
+  expect(onCounts).toHaveBeenCalledWith({ account1: { label1: null }, account2: { label1: 4 } });
 });
 
 test('a label that was deleted in Gmail is null', async () => {
