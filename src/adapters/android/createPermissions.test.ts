@@ -10,11 +10,13 @@ jest.mock('./specs/NativeDeviceAccess', () => ({
 }));
 jest.mock('./specs/NativeDeviceData', () => ({ getBuildConfiguration: jest.fn() }));
 
+jest.useFakeTimers();
+
 const nativeAccess = jest.mocked(NativeDeviceAccess);
 const permissions = createPermissions();
 
 /** Returns the mock of the prompt, and the set of granted Android permissions and special accesses. */
-function setUpAndroid({ apiLevel = 36, hasCallLogAccess = true, answer = 'granted' as PermissionStatus } = {}) {
+function setUpAndroid({ apiLevel = 36, hasCallLogAccess = true, answer = 'granted' as PermissionStatus, answerDelayMs = 0 } = {}) {
   const grants = new Set<string>();
   jest.resetAllMocks();
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
@@ -24,6 +26,7 @@ function setUpAndroid({ apiLevel = 36, hasCallLogAccess = true, answer = 'grante
   nativeAccess.hasSpecialAccess.mockImplementation(async access => grants.has(access));
   jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async name => grants.has(name));
   const prompt = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async names => {
+    jest.advanceTimersByTime(answerDelayMs);
     if (answer === 'granted') names.forEach(name => grants.add(name));
     return Object.fromEntries(names.map(name => [name, answer])) as Record<Permission, PermissionStatus>;
   });
@@ -45,6 +48,12 @@ test('a granted permission shows no prompt', async () => {
 
 test('a first refusal opens no system screen', async () => {
   setUpAndroid({ answer: 'denied' });
+  expect(await permissions.requestPermission('calendar')).toBe(false);
+  expect(nativeAccess.openSystemScreen).not.toHaveBeenCalled();
+});
+
+test('a dismissed first prompt opens no system screen', async () => {
+  setUpAndroid({ answer: 'never_ask_again', answerDelayMs: 1500 });
   expect(await permissions.requestPermission('calendar')).toBe(false);
   expect(nativeAccess.openSystemScreen).not.toHaveBeenCalled();
 });

@@ -14,6 +14,8 @@ interface Requirement {
 
 const ANDROID_10_API_LEVEL = 29;
 const ANDROID_13_API_LEVEL = 33;
+/** Android refuses a blocked permission sooner than a user can dismiss a prompt. */
+const MAX_AUTOMATIC_REFUSAL_MS = 700;
 // React Native's type lists only Android's own permissions.
 const READ_GMAIL_LABELS = 'com.google.android.gm.permission.READ_CONTENT_PROVIDER' as Permission;
 
@@ -63,11 +65,14 @@ async function areAllGranted(runtimePermissions: readonly Permission[]): Promise
 async function requestRuntimePermissions(runtimePermissions: readonly Permission[]): Promise<boolean> {
   if (await areAllGranted(runtimePermissions)) return true;
 
-  // `never_ask_again` is also the result of a second refusal in the prompt. That answer is respected; the app's
-  // system screen opens only if Android showed no prompt, which a rationale before the request rules out.
   const rationales = await Promise.all(runtimePermissions.map(name => NativeDeviceAccess.shouldShowRationale(name)));
+  const requestedAtMs = Date.now();
   const results = await PermissionsAndroid.requestMultiple([...runtimePermissions]);
-  const isBlocked = runtimePermissions.some((name, index) => results[name] === 'never_ask_again' && !rationales[index]);
+  // The app's system screen opens only if Android showed no prompt. `never_ask_again` is also the result of a second
+  // refusal, which had a rationale, and of a dismissed first prompt, which differs only in its duration.
+  const isBlocked =
+    Date.now() - requestedAtMs <= MAX_AUTOMATIC_REFUSAL_MS &&
+    runtimePermissions.some((name, index) => results[name] === 'never_ask_again' && !rationales[index]);
   if (isBlocked) await NativeDeviceAccess.openSystemScreen('appDetails');
   return areAllGranted(runtimePermissions);
 }
