@@ -67,6 +67,11 @@ test('every component states whether it is exported', () => {
   expect(components.filter(component => !component.hasAttribute('android:exported')).map(getName)).toEqual([]);
 });
 
+test('a removed service is exempt from the lint check that would fail a release build', () => {
+  const removedServices = listElements(manifest, 'service').filter(isRemoved);
+  expect(removedServices.map(service => service.getAttribute('tools:ignore'))).toEqual(['Instantiatable']);
+});
+
 test('only the components that other apps start are exported', () => {
   expect(listComponentNames('android:exported', 'true')).toEqual([
     '.MainActivity',
@@ -107,6 +112,11 @@ test('every package that Kotlin looks up by name is visible', () => {
   const packageNames = findAll(declarations, /"([\w.]+)"/g);
   expect(packageNames).not.toEqual([]);
   expect(listElements(manifest, 'package').map(getName)).toEqual(expect.arrayContaining(packageNames));
+});
+
+test('the manifest has the query that getDefaultSmsPackage requires', () => {
+  const [queries] = listElements(manifest, 'queries');
+  expect(listElements(queries, 'action').map(getName)).toContain('android.provider.Telephony.SMS_DELIVER');
 });
 
 test('every permission that the sources name is declared', () => {

@@ -73,6 +73,11 @@ describe.each(xmlPaths.filter(xmlPath => xmlPath.includes('/xml/widget_')))('%s'
     expect(KOTLIN_CLASSES.map(kotlinClass => kotlinClass.qualifiedName)).toContain(getAttribute('configure'));
   });
 
+  test('has a preview layout that shows its preview image', () => {
+    const layout = parseXml(`${RESOURCE_DIRECTORY}/${getAttribute('previewLayout')!.slice(1)}.xml`);
+    expect(layout.getAttribute('android:src')).toBe(getAttribute('previewImage'));
+  });
+
   test('has no periodic update, which would wake the device', () => {
     expect(getAttribute('updatePeriodMillis')).toBe('0');
   });

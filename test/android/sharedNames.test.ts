@@ -63,3 +63,9 @@ test("every import of the app's own Kotlin names a declaration of that package",
   const imports = findAll(KOTLIN_CODE, /^import (app\.inlay\.widgets\.(?!specs\.|R$|BuildConfig$).+)/gm);
   expect(imports.filter(name => !declarations.includes(name))).toEqual([]);
 });
+
+test('R8 keeps the Java package of the installed React Native Skia', () => {
+  const libraryBuildScript = readText('node_modules/@shopify/react-native-skia/android/build.gradle');
+  const [packageName] = findAll(libraryBuildScript, /namespace "(.+)"/g);
+  expect(readText('android/app/proguard-rules.pro')).toContain(`-keep class ${packageName}.** { *; }`);
+});

@@ -61,8 +61,7 @@
             <data android:scheme="mailto" />
         </intent>
         <intent>
-            <action android:name="android.intent.action.SENDTO" />
-            <data android:scheme="smsto" />
+            <action android:name="android.provider.Telephony.SMS_DELIVER" />
         </intent>
     </queries>
 
@@ -253,6 +252,7 @@
         <!-- react-native-send-intent exports a class that is not a service, and adds a provider that is not used. -->
         <service
             android:name="com.burnweb.rnsendintent.RNSendIntentModule"
+            tools:ignore="Instantiatable"
             tools:node="remove" />
         <provider
             android:name="com.burnweb.rnsendintent.FileProvider"

@@ -8,6 +8,7 @@
     android:minResizeWidth="40dp"
     android:minResizeHeight="40dp"
     android:previewImage="@drawable/widget_preview_square"
+    android:previewLayout="@layout/widget_preview_square"
     android:resizeMode="horizontal|vertical"
     android:targetCellWidth="2"
     android:targetCellHeight="2"
