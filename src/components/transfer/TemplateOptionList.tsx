@@ -52,7 +52,7 @@ export function TemplateOptionList({ templates, checkedIds, header, onPress }: T
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -SPACING.cardPadding },
+  list: { flex: 1, marginLeft: -SPACING.cardPadding, marginRight: -SPACING.gap },
   backdrop: { width: 92, height: 60, padding: 6, borderRadius: RADII.control },
   thumbnail: { flex: 1 },
 });

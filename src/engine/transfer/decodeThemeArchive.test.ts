@@ -76,6 +76,10 @@ test.each([
   ['paths that start with ./', () => zipWithPaths(path => `./${path}`)],
   ['stored entries', () => zipSync(EXAMPLE_THEME_FILES, { level: 0 })],
   ['data descriptors', zipAsStream],
+  [
+    'a quoted version',
+    () => zipExampleTheme({ 'theme.json': toJsonBytes({ ...MANIFEST, name: 'Sunset Drive', version: '1.0' }) }),
+  ],
 ])('a package with %s is read whole', async (_, createZip) => {
   expect(await summarizeArchive(createZip())).toEqual({
     name: 'Sunset Drive',

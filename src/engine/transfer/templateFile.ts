@@ -63,7 +63,7 @@ function validateTemplateFile(json: unknown, refusal: Refusal): TemplateFile {
   const template = validateTemplate(json, refusal);
   const { fonts, bitmaps, iconSets } = validateJson(json, embeddedAssetsSchema, refusal).assets;
   return {
-    template,
+    template: template.name.trim() === '' ? { ...template, name: 'Untitled' } : template,
     assets: {
       fonts: fonts.map(({ id, name, data }) => ({ ...createEmbeddedFile(id, data), name })),
       bitmaps: bitmaps.map(({ file, data }) => createEmbeddedFile(file, data)),

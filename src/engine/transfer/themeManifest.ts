@@ -6,16 +6,16 @@ import { RefusalError, REFUSALS } from './refusals';
 export const THEME_FORMAT_VERSION = 1;
 export const MAX_THEME_TEXT_LENGTH = 80;
 
+const VERSION_MESSAGE = `must be ${THEME_FORMAT_VERSION}, the version of the package format`;
+
 const textSchema = z.string().trim().max(MAX_THEME_TEXT_LENGTH);
-const newerManifestSchema = z.object({ version: z.number().gt(THEME_FORMAT_VERSION) });
+const newerManifestSchema = z.object({ version: z.coerce.number().gt(THEME_FORMAT_VERSION) });
 
 const manifestSchema = z.object({
   id: textSchema.regex(/^\w[\w. -]*$/, 'must consist of the letters A to Z, digits, spaces, ".", "_" and "-"'),
   name: textSchema.min(1),
   author: textSchema.nullish().transform(author => author ?? ''),
-  version: z
-    .literal(THEME_FORMAT_VERSION, `must be the number ${THEME_FORMAT_VERSION}, the format's version`)
-    .optional(),
+  version: z.coerce.number(VERSION_MESSAGE).pipe(z.literal(THEME_FORMAT_VERSION, VERSION_MESSAGE)).optional(),
 });
 
 /** Throws a `RefusalError`. */

@@ -1,4 +1,5 @@
 import { createContext, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
 import { editorActions, selectHasUnsavedChanges } from '../../store/editorSlice';
 import { saveDraft, type SaveScope } from '../../tasks/templates/saveDraft';
 import type { Template } from '../../types/template';
@@ -43,7 +44,13 @@ export function useDraftSaver(): DraftSaver {
     setPrompt(null);
     setIsSaving(true);
     try {
-      const result = await saveDraft(runtime, { target, draft, scope, copyId: copyIdRef.current });
+      const result = await saveDraft(runtime, {
+        target,
+        draft,
+        scope,
+        copyId: copyIdRef.current,
+        screenDensity: PixelRatio.get(),
+      });
       if (result.type === 'scopeRequired') {
         const saveWithScope = (chosenScope: SaveScope): void => void runSave(onSaved, chosenScope);
         setPrompt({ type: 'scope', otherWidgetCount: result.otherWidgetCount, saveWithScope });

@@ -80,6 +80,14 @@ test('after a launcher restore, the previous template is offered first', async (
 });
 
 describe('template menu', () => {
+  test('"Add to home screen" asks the launcher to place the template', async () => {
+    const runtime = await openUserTemplates();
+    const requestPin = jest.spyOn(runtime.services.widgetHost, 'requestPin');
+    await pressButton('More for Kitchen');
+    await pressButton(/^Add to home screen/);
+    await waitFor(() => expect(requestPin).toHaveBeenCalledWith('kitchen', expect.anything(), expect.anything()));
+  });
+
   test('a sample cannot be renamed or deleted', async () => {
     await renderApp(createTestRuntime(), 'TemplatePicker');
     await pressButton('More for Battery ring');

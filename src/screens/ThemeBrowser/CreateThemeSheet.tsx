@@ -19,6 +19,12 @@ interface CreateThemeSheetProps {
   onClose: () => void;
 }
 
+/** The form may have scrolled out of view, so the button says what is missing. */
+function getSaveLabel(templateCount: number, isNameMissing: boolean): string {
+  if (templateCount === 0) return 'Choose designs to save';
+  return isNameMissing ? 'Name the theme to save' : `Save with ${formatCount(templateCount, 'design')}`;
+}
+
 export function CreateThemeSheet({ templates, onClose }: CreateThemeSheetProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const { isBusy, refusal, saveTheme } = useFileExport();
@@ -28,6 +34,7 @@ export function CreateThemeSheet({ templates, onClose }: CreateThemeSheetProps):
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
   const hasName = name.trim() !== '';
+  const isNameMissing = hasSubmitted && !hasName;
 
   const handleToggle = ({ id }: Template): void => {
     const nextIds = new Set(checkedIds);
@@ -47,7 +54,7 @@ export function CreateThemeSheet({ templates, onClose }: CreateThemeSheetProps):
         label="Theme name"
         value={name}
         maxLength={MAX_THEME_TEXT_LENGTH}
-        error={hasSubmitted && !hasName ? 'Give the theme a name.' : null}
+        error={isNameMissing ? 'Give the theme a name.' : null}
         onChangeText={setName}
       />
       <TextField
@@ -67,9 +74,7 @@ export function CreateThemeSheet({ templates, onClose }: CreateThemeSheetProps):
       {refusal && <Notice tone="error" title={refusal.title} message={refusal.message} />}
       <View style={{ paddingBottom }}>
         <Button
-          label={
-            checkedIds.size === 0 ? 'Choose designs to save' : `Save with ${formatCount(checkedIds.size, 'design')}`
-          }
+          label={getSaveLabel(checkedIds.size, isNameMissing)}
           isBusy={isBusy}
           isDisabled={checkedIds.size === 0}
           onPress={handleSave}
@@ -89,5 +94,5 @@ export function CreateThemeSheet({ templates, onClose }: CreateThemeSheetProps):
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.cardPadding, paddingHorizontal: SPACING.cardPadding },
+  form: { gap: SPACING.cardPadding, paddingLeft: SPACING.cardPadding, paddingRight: SPACING.gap },
 });

@@ -114,7 +114,7 @@ test('any template is identical after a round trip, apart from its id', () =>
   fc.assert(
     fc.asyncProperty(textArbitrary, fc.array(layerArbitrary, { maxLength: 4 }), async (name, layers) => {
       const runtime = createTestRuntime();
-      const template = createTemplate(assignIds(layers, 'layer'), { name });
+      const template = createTemplate(assignIds(layers, 'layer'), { name: `Design ${name}` });
       const { template: imported } = await importFile(runtime, await exportFile(runtime, template));
       expect(imported).toEqual({ ...template, id: imported.id });
     }),

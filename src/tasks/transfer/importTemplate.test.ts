@@ -108,6 +108,11 @@ test.each([
   expect(template).toEqual({ ...PLAIN_TEMPLATE, id: template.id });
 });
 
+test('a template without a name is imported as Untitled', async () => {
+  const { template } = await importFile(createTestRuntime(), toJsonBytes({ ...PLAIN_TEMPLATE, name: ' ' }));
+  expect(template.name).toBe('Untitled');
+});
+
 describe('refusals', () => {
   test.each([
     ['an empty file', new Uint8Array()],
