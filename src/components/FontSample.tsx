@@ -3,15 +3,26 @@ import { escapeText } from '../engine/editing/fieldValues';
 import { createLayer } from '../engine/template/createLayer';
 import { LayerImage } from './LayerImage';
 
-const SAMPLE_SIZE = { widthDp: 200, heightDp: 36 };
+/** Leaves room for the ascenders and descenders of a script font. */
+const HEIGHT_PER_FONT_SIZE = 2;
 
 interface FontSampleProps {
   text: string;
   fontId: string;
   weight?: number;
+  fontSize?: number;
+  widthDp?: number;
+  alignment?: 'left' | 'center';
 }
 
-export function FontSample({ text, fontId, weight = 400 }: FontSampleProps): ReactElement {
+export function FontSample({
+  text,
+  fontId,
+  weight = 400,
+  fontSize = 18,
+  widthDp = 200,
+  alignment = 'left',
+}: FontSampleProps): ReactElement {
   const layer = useMemo(
     () =>
       createLayer('text', 'font-sample', {
@@ -20,12 +31,13 @@ export function FontSample({ text, fontId, weight = 400 }: FontSampleProps): Rea
           text: escapeText(text),
           font: escapeText(fontId),
           weight,
-          size: 18,
-          width: SAMPLE_SIZE.widthDp,
+          size: fontSize,
+          width: widthDp,
+          alignment,
           maxLines: 1,
         },
       }),
-    [text, fontId, weight],
+    [text, fontId, weight, fontSize, widthDp, alignment],
   );
-  return <LayerImage layer={layer} {...SAMPLE_SIZE} />;
+  return <LayerImage layer={layer} widthDp={widthDp} heightDp={fontSize * HEIGHT_PER_FONT_SIZE} />;
 }

@@ -1,15 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, Pressable, StyleSheet } from 'react-native';
-import { COLORS, RADII } from '../constants/theme';
 import { getIconLabel } from '../engine/icons/iconKeys';
-import { useBottomPadding } from '../hooks/useBottomPadding';
 import type { IconSet } from '../types/assets';
 import { EmptyState } from './EmptyState';
 import { IconSample } from './IconSample';
+import { OptionGrid } from './OptionGrid';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-
-const COLUMN_COUNT = 6;
 
 interface IconPickerSheetProps {
   iconSet: IconSet;
@@ -20,7 +16,6 @@ interface IconPickerSheetProps {
 }
 
 export function IconPickerSheet({ iconSet, value, onChange, onClose }: IconPickerSheetProps): ReactElement {
-  const paddingBottom = useBottomPadding();
   const [query, setQuery] = useState('');
   const iconKeys = useMemo(() => {
     const words = query.toLowerCase().split(/\s+/);
@@ -35,40 +30,16 @@ export function IconPickerSheet({ iconSet, value, onChange, onClose }: IconPicke
   return (
     <Sheet title="Choose an icon" layout="list" onClose={onClose}>
       <SearchField label="Search icons" value={query} onChange={setQuery} />
-      <FlatList
-        data={iconKeys}
-        numColumns={COLUMN_COUNT}
-        keyExtractor={iconKey => iconKey}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
-        ListEmptyComponent={
+      <OptionGrid
+        options={iconKeys}
+        value={value}
+        getLabel={iconKey => getIconLabel('static', iconKey)}
+        renderOption={iconKey => <IconSample iconSetId={iconSet.id} mode="static" binding={iconKey} />}
+        emptyState={
           <EmptyState icon="magnify" title="No icons found" message="Try a shorter word, such as heart or clock." />
         }
-        renderItem={({ item: iconKey }) => (
-          <Pressable
-            role="radio"
-            aria-label={getIconLabel('static', iconKey)}
-            aria-checked={iconKey === value}
-            onPress={() => handleIconPress(iconKey)}
-            style={({ pressed }) => [styles.cell, iconKey === value && styles.selectedCell, pressed && styles.pressed]}
-          >
-            <IconSample iconSetId={iconSet.id} mode="static" binding={iconKey} />
-          </Pressable>
-        )}
+        onChange={handleIconPress}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: {
-    width: `${100 / COLUMN_COUNT}%`,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.control,
-  },
-  pressed: { backgroundColor: COLORS.pressed },
-  selectedCell: { borderWidth: 1, borderColor: COLORS.accent, backgroundColor: COLORS.accentTint },
-});

@@ -4,21 +4,21 @@ import { createLayer } from '../engine/template/createLayer';
 import type { IconMode } from '../types/layer';
 import { LayerImage } from './LayerImage';
 
-const SAMPLE_SIZE_DP = 30;
-
 interface IconSampleProps {
   iconSetId: string;
   mode: IconMode;
   binding: string;
+  isNight?: boolean;
+  sizeDp?: number;
 }
 
-export function IconSample({ iconSetId, mode, binding }: IconSampleProps): ReactElement {
+export function IconSample({ iconSetId, mode, binding, isNight = false, sizeDp = 30 }: IconSampleProps): ReactElement {
   const layer = useMemo(
     () =>
       createLayer('icon', 'icon-sample', {
-        props: { set: escapeText(iconSetId), mode, binding: escapeText(binding), size: SAMPLE_SIZE_DP },
+        props: { set: escapeText(iconSetId), mode, binding: escapeText(binding), isNight, size: sizeDp },
       }),
-    [iconSetId, mode, binding],
+    [iconSetId, mode, binding, isNight, sizeDp],
   );
-  return <LayerImage layer={layer} widthDp={SAMPLE_SIZE_DP} heightDp={SAMPLE_SIZE_DP} />;
+  return <LayerImage layer={layer} widthDp={sizeDp} heightDp={sizeDp} />;
 }

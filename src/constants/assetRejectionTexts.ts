@@ -1,4 +1,4 @@
-import type { BitmapRejection } from '../tasks/assets/storeBitmap';
+import type { BitmapRejection } from '../types/bitmapRejection';
 import type { ScannedFontFile } from '../types/fontDirectory';
 import { MAX_ASSET_FILE_MEGABYTES } from './assetLimits';
 import { MAX_BITMAP_SIDE_PX } from './limits';

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { useAssetCleanup } from '../hooks/useAssetCleanup';
 import { useLaunchRequests } from '../hooks/useLaunchRequests';
 import type { RootStackParamList } from '../types/navigation';
 import { AutomationSettingsScreen } from './AutomationSettings/AutomationSettingsScreen';
@@ -25,6 +26,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
   useAppLifecycle();
+  useAssetCleanup();
   useLaunchRequests();
 
   return (

@@ -1,5 +1,6 @@
+import type { BitmapRejection } from '../../types/bitmapRejection';
 import type { Runtime } from '../runtime';
-import { checkBitmapPrefix, type BitmapRejection } from './storeBitmap';
+import { checkBitmapPrefix } from './storeBitmap';
 
 /** Reaches the dimensions of a camera's JPEG, which follow its EXIF block and colour profile. */
 const PREFIX_BYTE_COUNT = 256 * 1024;

@@ -4,6 +4,7 @@ import { MAX_BITMAP_SIDE_PX } from '../../constants/limits';
 import { detectImageExtension, readImageHeader, type ImageExtension } from '../../engine/assets/imageHeader';
 import { decodeImage } from '../../rendering/assetDecoding';
 import { writeFileAtomically } from '../../storage/writeFileAtomically';
+import type { BitmapRejection } from '../../types/bitmapRejection';
 import { hashBytes } from '../../utils/hashBytes';
 import type { Runtime } from '../runtime';
 
@@ -14,10 +15,6 @@ export interface Bitmap {
   readonly widthPx: number;
   readonly heightPx: number;
 }
-
-export type BitmapRejection =
-  | { readonly type: 'rejected'; readonly reason: 'unsupportedFormat' | 'corrupt' | 'fileTooLarge' }
-  | { readonly type: 'rejected'; readonly reason: 'tooManyPixels'; readonly longSidePx: number };
 
 export type BitmapResult = { readonly type: 'accepted'; readonly bitmap: Bitmap } | BitmapRejection;
 

@@ -1,7 +1,10 @@
+import { addBitmap, createImageFile, readBitmapPixels } from '../../../test/support/assetFiles';
 import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { createRectangle, createTemplateWith } from '../../../test/support/editingFixtures';
 import { placeTemplate } from '../../../test/support/placeTemplate';
+import { createTemplate } from '../../../test/support/templates';
 import { getSampleTemplate } from '../../storage/sampleTemplates';
+import type { BitmapLayer } from '../../types/layer';
 import type { Template } from '../../types/template';
 import { saveDraft, type SaveRequest } from './saveDraft';
 
@@ -15,7 +18,13 @@ beforeEach(() => {
 
 function saveWithoutLayers(template: Template, hostId: number | null, changes: Partial<SaveRequest> = {}) {
   const draft = { template: { ...template, layers: [] }, tapAction: null, locked: false };
-  return saveDraft(runtime, { target: { templateId: template.id, hostId }, draft, copyId: 'copy', ...changes });
+  return saveDraft(runtime, {
+    target: { templateId: template.id, hostId },
+    draft,
+    copyId: 'copy',
+    screenDensity: 3,
+    ...changes,
+  });
 }
 
 async function listAssignedTemplateIds() {
@@ -77,4 +86,13 @@ describe('a user template that two widgets use', () => {
     expect(await runtime.repositories.templates.readAll()).toMatchObject([{ layers: [] }]);
     expect(await listAssignedTemplateIds()).toEqual([userTemplate.id, userTemplate.id]);
   });
+});
+
+test("a bitmap is downscaled to the widget's size at the screen's density", async () => {
+  const hostId = runtime.services.widgetHost.placeWidget([{ widthDp: 300, heightDp: 150 }]);
+  const file = await addBitmap(runtime, createImageFile('JPEG', 1800, 1200));
+  const template = createTemplate([{ id: 'picture', kind: 'bitmap', props: { file } }]);
+  await saveWithoutLayers(template, hostId, { draft: { template, tapAction: null, locked: false } });
+  const layer = (await runtime.repositories.templates.read('copy'))!.layers[0] as BitmapLayer;
+  expect(await readBitmapPixels(runtime, layer.props.file)).toMatchObject({ width: 900, height: 600 });
 });

@@ -1,6 +1,8 @@
 import type { Draft, EditorTarget } from '../../types/draft';
 import type { Template } from '../../types/template';
 import { isDeepEqual } from '../../utils/isDeepEqual';
+import { runWithAssetLock } from '../assets/assetLock';
+import { downscaleBitmaps, readDisplayTarget } from '../assets/downscaleBitmaps';
 import type { Runtime } from '../runtime';
 import { storeAssignment } from '../widgets/storeAssignment';
 import { readTemplate } from './readTemplate';
@@ -13,6 +15,8 @@ export interface SaveRequest {
   readonly draft: Draft;
   /** The id of the copy, if one is made. Pass the same id after a failure, so that a retry makes no second copy. */
   readonly copyId: string;
+  /** Pixels per dp, to which bitmaps are downscaled. */
+  readonly screenDensity: number;
   readonly scope?: SaveScope;
 }
 
@@ -35,7 +39,8 @@ async function createUserCopy({ repositories }: Runtime, template: Template, id:
   return { ...template, id, name };
 }
 
-async function writeTemplate(runtime: Runtime, { target, draft, copyId, scope }: SaveRequest): Promise<SaveResult> {
+async function writeTemplate(runtime: Runtime, request: SaveRequest): Promise<SaveResult> {
+  const { target, draft, copyId, scope, screenDensity } = request;
   const { repositories, services } = runtime;
   const original = target.templateId === null ? null : await readTemplate(repositories, target.templateId);
   if (original && hasSameContent(original, draft.template)) {
@@ -51,8 +56,9 @@ async function writeTemplate(runtime: Runtime, { target, draft, copyId, scope }:
     if (otherInstances.length > 0) return { type: 'scopeRequired', otherWidgetCount: otherInstances.length };
   }
 
+  const displayTarget = await readDisplayTarget(runtime, target, screenDensity);
   const editedTemplate: Template = {
-    ...draft.template,
+    ...(await downscaleBitmaps(runtime, draft.template, displayTarget)),
     name: draft.template.name.trim() || 'Untitled',
     source: 'user',
     themeId: null,
@@ -79,7 +85,7 @@ async function writeInstance(runtime: Runtime, hostId: number, templateId: strin
  * template becomes a user copy. Rejects if a write fails.
  */
 export async function saveDraft(runtime: Runtime, request: SaveRequest): Promise<SaveResult> {
-  const result = await writeTemplate(runtime, request);
+  const result = await runWithAssetLock(runtime, () => writeTemplate(runtime, request));
   if (result.type !== 'saved') return result;
   if (request.target.hostId !== null)
     await writeInstance(runtime, request.target.hostId, result.template.id, request.draft);

@@ -1,0 +1,3 @@
+export type BitmapRejection =
+  | { readonly type: 'rejected'; readonly reason: 'unsupportedFormat' | 'corrupt' | 'fileTooLarge' }
+  | { readonly type: 'rejected'; readonly reason: 'tooManyPixels'; readonly longSidePx: number };
