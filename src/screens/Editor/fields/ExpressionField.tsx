@@ -133,6 +133,7 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
         >
           <GestureHandlerRootView>
             <VariableBrowser
+              fieldType={fieldType}
               scope={scope}
               widgetSize={context.widgetSize}
               onInsert={handleInsert}

@@ -5,19 +5,17 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { RenameSheet } from '../../../components/RenameSheet';
 import { SIZES, SPACING } from '../../../constants/theme';
-import { getLayerTitle } from '../../../engine/editing/layerTitle';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
-import type { Layer } from '../../../types/layer';
 
 interface LayerHeadingProps {
-  layer: Layer;
+  layerId: string;
+  title: string;
   onDone: () => void;
 }
 
-export function LayerHeading({ layer, onDone }: LayerHeadingProps): ReactElement {
+export function LayerHeading({ layerId, title, onDone }: LayerHeadingProps): ReactElement {
   const { renameLayer, duplicateLayer, deleteLayer } = useLayerCommands();
   const [isRenaming, setIsRenaming] = useState(false);
-  const title = getLayerTitle(layer);
 
   return (
     <View style={styles.heading}>
@@ -37,20 +35,20 @@ export function LayerHeading({ layer, onDone }: LayerHeadingProps): ReactElement
         label="Duplicate layer"
         size={21}
         color="textSecondary"
-        onPress={() => duplicateLayer(layer.id)}
+        onPress={() => duplicateLayer(layerId)}
       />
       <IconButton
         icon="trash-can-outline"
         label="Delete layer"
         color="textSecondary"
-        onPress={() => deleteLayer(layer.id)}
+        onPress={() => deleteLayer(layerId)}
       />
       <IconButton icon="check" label="Done" color="accent" onPress={onDone} />
       {isRenaming && (
         <RenameSheet
           title="Rename layer"
           initialName={title}
-          onRename={name => renameLayer(layer.id, name)}
+          onRename={name => renameLayer(layerId, name)}
           onClose={() => setIsRenaming(false)}
         />
       )}

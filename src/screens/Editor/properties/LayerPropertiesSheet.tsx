@@ -1,11 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { ActionField } from '../../../components/ActionField';
+import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SheetPanel } from '../../../components/SheetPanel';
+import { getLayerTitle } from '../../../engine/editing/layerTitle';
 import { LAYER_KIND_LABELS } from '../../../engine/template/layerProperties';
+import { findLayer } from '../../../engine/template/layerTree';
 import type { PropertySection } from '../../../engine/template/propertyDefinition';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
-import { useDraftLayer } from '../../../hooks/editor/useEditorState';
+import { useEditorSelector } from '../../../hooks/editor/useEditorState';
 import { FieldScrollView } from '../fields/FieldScrollView';
 import { LayerHeading } from './LayerHeading';
 import { SectionFields } from './SectionFields';
@@ -18,7 +22,11 @@ interface LayerPropertiesSheetProps {
 
 /** Fills its parent, which covers the area between the canvas and the keyboard. */
 export function LayerPropertiesSheet({ layerId, onClose }: LayerPropertiesSheetProps): ReactElement | null {
-  const layer = useDraftLayer(layerId);
+  // Only what the frame of the sheet shows, so that editing a field does not render it again.
+  const layer = useEditorSelector(({ draft }) => {
+    const draftLayer = findLayer(draft.template.layers, layerId);
+    return draftLayer && { kind: draftLayer.kind, title: getLayerTitle(draftLayer), tapAction: draftLayer.tapAction };
+  }, shallowEqual);
   const { updateLayer } = useDraftCommands();
   const [tab, setTab] = useState<PropertySection | 'tap'>('content');
   if (!layer) return null;
@@ -33,16 +41,21 @@ export function LayerPropertiesSheet({ layerId, onClose }: LayerPropertiesSheetP
   return (
     <SheetPanel height="100%" onClose={onClose}>
       <FieldScrollView key={layerId}>
-        <LayerHeading layer={layer} onDone={onClose} />
+        <LayerHeading layerId={layerId} title={layer.title} onDone={onClose} />
         <SegmentedControl role="tab" label="Layer properties" options={tabOptions} value={tab} onChange={setTab} />
         {tab === 'tap' ? (
-          <ActionField
-            label="Tap action"
-            action={layer.tapAction}
-            onChange={tapAction => updateLayer(layerId, current => ({ ...current, tapAction }))}
-          />
+          <>
+            <ActionField
+              label="Tap action"
+              action={layer.tapAction}
+              onChange={tapAction => updateLayer(layerId, current => ({ ...current, tapAction }))}
+            />
+            <AppText variant="caption" color="textHint">
+              Runs when this layer is tapped on the home screen, whether or not the widget is locked.
+            </AppText>
+          </>
         ) : (
-          <SectionFields key={tab} layer={layer} section={tab} />
+          <SectionFields key={tab} layerId={layerId} section={tab} />
         )}
       </FieldScrollView>
     </SheetPanel>

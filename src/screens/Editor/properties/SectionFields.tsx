@@ -5,7 +5,7 @@ import type { PropertyDefinition, PropertySection } from '../../../engine/templa
 import { setGradientEnabled, setShadowEnabled } from '../../../engine/editing/fieldEffects';
 import { labelIconBinding } from '../../../engine/editing/fieldIconModes';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
-import type { Layer } from '../../../types/layer';
+import { useDraftLayer } from '../../../hooks/editor/useEditorState';
 import { ChoiceControl } from '../fields/ChoiceControl';
 import { ToggleControl } from '../fields/ToggleControl';
 import { useFieldEnvironment } from '../fields/useFieldEnvironment';
@@ -18,7 +18,7 @@ const FILL_OPTIONS = [
 ];
 
 interface SectionFieldsProps {
-  layer: Layer;
+  layerId: string;
   section: PropertySection;
 }
 
@@ -27,15 +27,18 @@ function isFillProperty(property: PropertyDefinition): boolean {
 }
 
 /** The fields of one tab, in the order of their declarations. */
-export function SectionFields({ layer, section }: SectionFieldsProps): ReactElement {
-  const environment = useFieldEnvironment(layer.id);
+export function SectionFields({ layerId, section }: SectionFieldsProps): ReactElement | null {
+  const layer = useDraftLayer(layerId);
+  const environment = useFieldEnvironment(layerId);
   const { updateLayer } = useDraftCommands();
+  if (!layer) return null;
+
   const properties = getApplicableProperties(layer).filter(property => property.section === section);
 
   const renderField = (property: PropertyDefinition): ReactElement => (
     <PropertyField
       key={property.path}
-      layerId={layer.id}
+      layerId={layerId}
       property={labelIconBinding(layer, property)}
       value={getPropertyValue(layer, property)}
       environment={environment}
@@ -49,14 +52,14 @@ export function SectionFields({ layer, section }: SectionFieldsProps): ReactElem
           label="Fill"
           options={FILL_OPTIONS}
           value={layer.gradient ? 'gradient' : 'solid'}
-          onChange={fill => updateLayer(layer.id, () => setGradientEnabled(layer, fill === 'gradient'))}
+          onChange={fill => updateLayer(layerId, () => setGradientEnabled(layer, fill === 'gradient'))}
         />
         {properties.filter(isFillProperty).map(renderField)}
         {properties.filter(property => !isFillProperty(property) && property.owner !== 'shadow').map(renderField)}
         <ToggleControl
           label="Shadow"
           value={layer.shadow !== null}
-          onChange={isEnabled => updateLayer(layer.id, () => setShadowEnabled(layer, isEnabled))}
+          onChange={isEnabled => updateLayer(layerId, () => setShadowEnabled(layer, isEnabled))}
         />
         {properties.filter(property => property.owner === 'shadow').map(renderField)}
       </>

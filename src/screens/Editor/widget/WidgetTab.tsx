@@ -14,12 +14,14 @@ import { InstanceFields } from './InstanceFields';
 const MAX_NAME_LENGTH = 80;
 
 const SCALE_MODE_OPTIONS = [
-  { value: 'fit', label: 'Scale to fit' },
-  { value: 'responsive', label: 'Fill the space' },
+  { value: 'fit', label: 'Fit' },
+  { value: 'adaptive', label: 'Scale and fill' },
+  { value: 'responsive', label: 'Stretch' },
 ] as const;
 
 const SCALE_MODE_HINTS: Readonly<Record<Template['scaleMode'], string>> = {
   fit: 'The whole design grows or shrinks, and keeps its shape.',
+  adaptive: 'The design grows or shrinks, then its layers follow their anchors to the widget’s edges.',
   responsive: 'Layers keep their size and follow their anchors to the widget’s edges.',
 };
 
