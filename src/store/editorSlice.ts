@@ -139,3 +139,7 @@ export const editorReducer = editorSlice.reducer;
 export function selectHasUnsavedChanges(state: EditorState): boolean {
   return state.draft !== state.savedDraft;
 }
+
+export function selectIsEditorOpen(state: EditorState): boolean {
+  return state.savedDraft !== CLOSED_STATE.savedDraft;
+}

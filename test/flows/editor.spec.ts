@@ -75,11 +75,11 @@ test('a week strip built from Blank survives undo to Blank and redo', async ({ p
   await getButton(page, 'Add series').tap();
   await getButton(page, /^Days of the week/).tap();
   await closeProperties(page);
-  await dragOnCanvas(page, [0, 0], [0, 30]);
+  await dragOnCanvas(page, [0, 0], [0, 18]);
 
   expect(await saveAndReadLayers(page)).toMatchObject([
     { name: 'Background' },
-    { kind: 'series', x: 0, y: 30, props: { count: 7 } },
+    { kind: 'series', x: 0, y: 18, props: { count: 7 } },
   ]);
   await expectUndoAndRedoToRoundTrip(page, 2);
 });

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Toolbar } from '../../../components/Toolbar';
 import { ToolbarButton } from '../../../components/ToolbarButton';
 import { SeriesPresetSheet } from './SeriesPresetSheet';
 import { useAddLayerItems } from './useAddLayerItems';
 
-export function AddLayerToolbar(): ReactElement {
+export const AddLayerToolbar = memo(function AddLayerToolbar(): ReactElement {
   const [isChoosingSeries, setIsChoosingSeries] = useState(false);
   const items = useAddLayerItems(null, () => setIsChoosingSeries(true));
 
@@ -24,4 +24,4 @@ export function AddLayerToolbar(): ReactElement {
       {isChoosingSeries && <SeriesPresetSheet parentId={null} onClose={() => setIsChoosingSeries(false)} />}
     </>
   );
-}
+});

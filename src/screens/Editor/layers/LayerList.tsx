@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -9,10 +9,10 @@ import {
 } from 'react-native';
 import { SIZES, SPACING } from '../../../constants/theme';
 import { listLayerRows } from '../../../engine/editing/layerRows';
-import { useEditorPreview } from '../../../hooks/editor/useEditorPreview';
-import { useEditorSelector, useSelectedLayerId } from '../../../hooks/editor/useEditorState';
+import type { Scene } from '../../../engine/layout/scene';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
+import type { Layer } from '../../../types/layer';
 import { describeLayerRows, type RowDescription } from './describeLayerRows';
 import { DraggedRowPreview } from './DraggedRowPreview';
 import { LayerListFooter } from './LayerListFooter';
@@ -26,6 +26,9 @@ const ROW_PADDING_DP = 12;
 const WINDOW_SIZES = { normal: 5, scrollingDrag: 201 };
 
 interface LayerListProps {
+  layers: readonly Layer[];
+  scene: Scene;
+  selectedLayerId: string | null;
   /** Must keep its identity. */
   onOpenMenu: (layerId: string) => void;
 }
@@ -36,10 +39,12 @@ function toggleMember(members: ReadonlySet<string>, member: string): Set<string>
   return result;
 }
 
-export function LayerList({ onOpenMenu }: LayerListProps): ReactElement {
-  const layers = useEditorSelector(state => state.draft.template.layers);
-  const selectedLayerId = useSelectedLayerId();
-  const { scene } = useEditorPreview();
+export const LayerList = memo(function LayerList({
+  layers,
+  scene,
+  selectedLayerId,
+  onOpenMenu,
+}: LayerListProps): ReactElement {
   const { openProperties, toggleHidden } = useLayerCommands();
   const paddingBottom = useBottomPadding({ hasToolbar: true });
   const rowHeight = Math.max(
@@ -111,7 +116,7 @@ export function LayerList({ onOpenMenu }: LayerListProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
