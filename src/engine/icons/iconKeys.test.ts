@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { BUNDLED_ICON_SETS } from './bundledIconSets';
-import { findIconKey, ICON_KEYS, UNKNOWN_ICON_KEY } from './iconKeys';
+import { findIconKey, getKeyBinding, ICON_KEYS, UNKNOWN_ICON_KEY } from './iconKeys';
 
 function getSet(id: string) {
   return BUNDLED_ICON_SETS.find(iconSet => iconSet.id === id)!;
@@ -36,4 +36,10 @@ test.each(BUNDLED_ICON_SETS)('$id maps every key of its mode', ({ mode, map }) =
 test('every bundled image exists', () => {
   const paths = BUNDLED_ICON_SETS.flatMap(({ type, map }) => (type === 'png' ? Object.values(map) : []));
   expect(paths.filter(path => !existsSync(`${__dirname}/../../assets/${path}`))).toEqual([]);
+});
+
+test.each(BUNDLED_ICON_SETS)('getKeyBinding selects each key of $id', iconSet => {
+  const keys = Object.keys(iconSet.map);
+  const bindings = keys.map(key => getKeyBinding(iconSet.mode, key));
+  expect(bindings.map(({ binding, isNight }) => findIconKey(iconSet, binding, isNight))).toEqual(keys);
 });

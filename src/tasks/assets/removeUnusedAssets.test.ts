@@ -96,3 +96,12 @@ test("a template's assets include the font and images of its icon sets, but no b
   const assets = await listTemplateAssets(runtime, iconTemplate);
   expect(assets).toEqual({ fonts: [font], iconSets: [iconSet], bitmapFiles: [file] });
 });
+
+test("an installed theme's font and icon set stay, even if no template uses them", async () => {
+  const font = await addFont(runtime, readFontFile('Doto-Regular'), 'theme');
+  await runtime.repositories.iconSets.write(createIconSet({ origin: 'theme' }));
+  const theme = { id: 'theme', name: 'Theme', author: '', templates: [], locationIds: {} };
+  await runtime.repositories.themePackages.write({ ...theme, fontIds: [font.id], iconSetIds: ['set'] });
+  expect(await listRemainingBitmaps()).toEqual([file]);
+  expect(await runtime.repositories.fonts.readAll()).toEqual([font]);
+});
