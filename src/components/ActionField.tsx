@@ -48,7 +48,7 @@ export function ActionField({ label, action, onChange }: ActionFieldProps): Reac
       {action && isMissing && <Notice tone="warning" message={ACTION_TYPE_DETAILS[action.type].missingTargetMessage} />}
       {action && !isPaid && (
         <AppText variant="caption" color="textHint">
-          This action keeps working. Changing it needs Inlay Pro.
+          This action stays as it is. Changing it needs Inlay Pro.
         </AppText>
       )}
       {isPickerOpen && (

@@ -1,5 +1,6 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { PaywallContext, type ShowPaywall } from '../hooks/usePaidGate';
+import { useRuntime } from '../hooks/useRuntime';
 import { useToast } from '../hooks/useToast';
 import { PaywallSheet } from './PaywallSheet';
 
@@ -8,9 +9,13 @@ interface PaywallProviderProps {
 }
 
 export function PaywallProvider({ children }: PaywallProviderProps): ReactElement {
+  const { widgetHost } = useRuntime().services;
   const showToast = useToast();
   const [request, setRequest] = useState<{ onUnlocked?: () => void } | null>(null);
   const showPaywall = useCallback<ShowPaywall>(onUnlocked => setRequest({ onUnlocked }), []);
+
+  // A launch request replaces the screen that asked for the paywall.
+  useEffect(() => widgetHost.subscribeToLaunchRequests(() => setRequest(null)), [widgetHost]);
 
   const handleUnlocked = useCallback(() => {
     setRequest(null);

@@ -76,6 +76,12 @@ test('a payment that completes after the sheet was closed unlocks without runnin
   expect(command).not.toHaveBeenCalled();
 });
 
+test('placing a widget closes the sheet', async () => {
+  const { runtime } = await openPaywall();
+  await act(async () => runtime.services.widgetHost.placeWidget());
+  expect(screen.queryByText('Inlay Pro')).toBeNull();
+});
+
 test('an unreachable store can be asked again', async () => {
   const { store } = await openPaywall({ isReachable: false });
   expect(screen.getByText('Google Play isn’t answering')).toBeOnTheScreen();

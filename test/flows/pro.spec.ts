@@ -11,7 +11,7 @@ test('a free user buys Pro from the Tap action row, and the locked widget opens 
   await page.getByRole('button', { name: 'Lock', exact: true }).tap();
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
   await expect(page.getByText('Saved. Your widget is up to date.')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
 
   const executedActions = await page.evaluate(tappedHostId => {
     const { widgetHost } = window.preview.services;

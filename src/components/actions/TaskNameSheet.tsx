@@ -35,7 +35,6 @@ export function TaskNameSheet({ initialName, onSubmit, onClose }: TaskNameSheetP
         maxLength={MAX_TASK_NAME_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
       />
     </ConfirmSheet>
   );

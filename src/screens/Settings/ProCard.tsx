@@ -18,7 +18,7 @@ export function ProCard(): ReactElement {
         <ListRow
           icon="star-four-points"
           title="Inlay Pro"
-          subtitle="Yours for good. Thank you."
+          subtitle="Yours for good"
           trailing={<Chip icon="check" iconColor="accent" label="Active" />}
         />
       ) : (
