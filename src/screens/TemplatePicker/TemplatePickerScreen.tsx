@@ -118,7 +118,7 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
           />
         }
       />
-      <AdBanner />
+      {!isSearching && <AdBanner />}
       <TemplateMenu
         template={menuTemplate}
         canPin={params.hostId === undefined}

@@ -1,11 +1,14 @@
 import type { Option } from '../../components/option';
+import { SAMPLE_CATEGORIES } from '../../storage/sampleTemplates';
 import type { Template } from '../../types/template';
 
 export const ALL_CATEGORIES = '';
 
-/** `All`, then each category in the order of its first template. */
+/** `All`, then the categories that have a template: the samples' in their order, then the others. */
 export function listCategoryOptions(templates: readonly Template[]): Option<string>[] {
-  const categories = new Set([ALL_CATEGORIES, ...templates.map(({ category }) => category)]);
+  const usedCategories = templates.map(({ category }) => category);
+  const sampleCategories = SAMPLE_CATEGORIES.filter(category => usedCategories.includes(category));
+  const categories = new Set([ALL_CATEGORIES, ...sampleCategories, ...usedCategories]);
   return [...categories].map(value => ({ value, label: value === ALL_CATEGORIES ? 'All' : value }));
 }
 

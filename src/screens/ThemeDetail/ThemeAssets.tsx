@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FontSample } from '../../components/FontSample';
-import { IconSample } from '../../components/IconSample';
+import { IconKeySample } from '../../components/IconKeySample';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SPACING } from '../../constants/theme';
@@ -36,17 +36,17 @@ export function ThemeAssets({ theme: { fonts, iconSets } }: ThemeAssetsProps): R
       {iconSets.length > 0 && (
         <Section title="Icon sets">
           <Card>
-            {iconSets.map(({ id, name, mode, map }) => (
+            {iconSets.map(iconSet => (
               <ListRow
-                key={id}
-                title={name}
-                subtitle={formatCount(Object.keys(map).length, 'icon')}
+                key={iconSet.id}
+                title={iconSet.name}
+                subtitle={formatCount(Object.keys(iconSet.map).length, 'icon')}
                 trailing={
                   <View style={styles.icons}>
-                    {Object.keys(map)
+                    {Object.keys(iconSet.map)
                       .slice(0, MAX_ICON_SAMPLE_COUNT)
                       .map(key => (
-                        <IconSample key={key} iconSetId={id} mode={mode} binding={key} />
+                        <IconKeySample key={key} iconSet={iconSet} iconKey={key} sizeDp={30} />
                       ))}
                   </View>
                 }

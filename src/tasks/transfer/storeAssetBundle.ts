@@ -3,11 +3,12 @@ import { replaceAssetNames } from '../../engine/assets/assetReferences';
 import { BUNDLED_ICON_SETS } from '../../engine/icons/bundledIconSets';
 import { RefusalError, REFUSALS } from '../../engine/transfer/refusals';
 import type { IconSet } from '../../types/assets';
+import type { BitmapRejection } from '../../types/bitmapRejection';
 import type { Template } from '../../types/template';
 import type { AssetBundle, BundleIconSet, Refusal } from '../../types/transfer';
 import { createId } from '../../utils/createId';
 import { isDeepEqual } from '../../utils/isDeepEqual';
-import { storeBitmap, type BitmapRejection } from '../assets/storeBitmap';
+import { storeBitmap } from '../assets/storeBitmap';
 import { storeFont } from '../assets/storeFont';
 import type { Runtime } from '../runtime';
 
