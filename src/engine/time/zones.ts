@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { createMemo } from '../../utils/createMemo';
+import { createSearchKey } from '../locations/createSearchKey';
 import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 
 // A wall time (`wallMs`) is an instant plus its zone's offset, so that its UTC fields are the local date and time.
@@ -17,6 +18,19 @@ export function isKnownTimeZone(timeZone: string): boolean {
 
 export function listTimeZones(): string[] {
   return moment.tz.names();
+}
+
+const zoneNameMemo = createMemo<string | null>(8);
+
+function searchZoneNames(query: string): string | null {
+  const suffix = `/${createSearchKey(query)}`;
+  return listTimeZones().find(timeZone => timeZone.toLowerCase().replace(/[_-]/g, ' ').endsWith(suffix)) ?? null;
+}
+
+/** `query` is a zone's name or the city in it: `Asia/Tokyo`, `new york`, `São Paulo`. Returns null for other text. */
+export function findTimeZone(query: string): string | null {
+  const name = query.trim();
+  return isKnownTimeZone(name) ? name : zoneNameMemo(name, searchZoneNames);
 }
 
 /** Positive east of UTC. An unknown zone is read as UTC. */

@@ -9,10 +9,10 @@ import {
 } from '../../time/calendarArithmetic';
 import type { TimeUnit } from '../../time/timeUnits';
 import { getWeekRule } from '../../time/weekRule';
-import { getDayStartMs, getEpochDay } from '../../time/zones';
+import { findTimeZone, getDayStartMs, getEpochDay } from '../../time/zones';
 import { createDate, createDateTime, type DateTimeValue, type Value } from '../values';
 import { defineFunction, type TypedFunction } from './functionDeclaration';
-import { DATE_TIME, NUMBER, parseTimeUnit, TIME_UNIT, TIME_ZONE } from './parameters';
+import { DATE_TIME, NUMBER, parseTimeUnit, TEXT, TIME_UNIT, TIME_ZONE } from './parameters';
 
 const MIN_EPOCH_MS = Date.parse('0001-01-01T00:00:00Z');
 const MAX_EPOCH_MS = Date.parse('9999-12-31T23:59:59Z');
@@ -97,5 +97,14 @@ export const DATE_FUNCTIONS: readonly TypedFunction[] = [
     example: 'convertTimeZone({time.now}, "Asia/Tokyo")',
     parameterTypes: [DATE_TIME, TIME_ZONE],
     compute: ([date, timeZone]) => createDateTime(date.epochMs, timeZone),
+  }),
+  defineFunction<[string]>({
+    name: 'findTimeZone',
+    group: 'Date',
+    parameterNames: ['city'],
+    description: 'The time zone named after a city',
+    example: 'findTimeZone("New York")',
+    parameterTypes: [TEXT],
+    compute: ([city]) => findTimeZone(city),
   }),
 ];
