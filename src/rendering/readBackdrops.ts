@@ -1,17 +1,31 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { formatChannels } from '../engine/expression/colors';
 import type { DrawCommand } from '../engine/layout/drawCommand';
+import { uniteRectangles } from '../engine/layout/rectangles';
 import type { Scene } from '../engine/layout/scene';
 import type { Point } from '../types/geometry';
 import { drawCommand } from './drawCommand';
 import type { DrawingResources } from './paints';
+import { BYTES_PER_PIXEL } from './pixels';
 import { AlphaType, ColorType } from './skiaTypes';
 
-const PIXEL_INFO = { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-
-function readColor(canvas: SkCanvas, { x, y }: Point): string {
-  const [red = 0, green = 0, blue = 0, alpha = 0] = canvas.readPixels(Math.floor(x), Math.floor(y), PIXEL_INFO) ?? [];
-  return formatChannels([alpha, red, green, blue]);
+/** Reads the points' bounding rectangle in one call, which costs far less than one call for each point. */
+function readColors(canvas: SkCanvas, points: readonly Point[]): string[] {
+  if (points.length === 0) {
+    return [];
+  }
+  const pixels = points.map(({ x, y }) => ({ x: Math.floor(x), y: Math.floor(y), width: 1, height: 1 }));
+  const { x: left, y: top, width, height } = pixels.reduce(uniteRectangles);
+  const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const bytes = canvas.readPixels(left, top, imageInfo);
+  if (!bytes) {
+    throw new Error(`readPixels failed for ${width} × ${height} px at ${left}, ${top}`);
+  }
+  return pixels.map(({ x, y }) => {
+    const offset = ((y - top) * width + x - left) * BYTES_PER_PIXEL;
+    const [red = 0, green = 0, blue = 0, alpha = 0] = bytes.subarray(offset, offset + BYTES_PER_PIXEL);
+    return formatChannels([alpha, red, green, blue]);
+  });
 }
 
 /** Draws at one pixel per dp, and skips the commands of `pointsByCommand`. Points outside the widget are left out. */
@@ -37,8 +51,7 @@ export function readBackdrops(
       }
       const points = pointsByCommand.get(command)?.filter(({ x, y }) => x >= 0 && y >= 0 && x < width && y < height);
       if (points) {
-        const colors = points.map(point => readColor(canvas, point));
-        colorsByCommand.set(command, colors);
+        colorsByCommand.set(command, readColors(canvas, points));
       } else {
         drawCommand(resources, canvas, command);
       }

@@ -72,8 +72,11 @@ describe.each(SAMPLE_IDS)('%s', id => {
     expect(await checkTemplate({ renderer }, template, createExampleSnapshot(template, overrides))).toEqual([]);
   });
 
-  test('passes the template check in a narrower, taller cell', async () => {
-    const size = { widthDp: template.widthDp * 0.9, heightDp: template.heightDp * 1.2 };
+  test.each([
+    ['taller', 0.9, 1.2],
+    ['wider', 1.1, 0.75],
+  ])('passes the template check in a %s cell', async (_, widthScale, heightScale) => {
+    const size = { widthDp: template.widthDp * widthScale, heightDp: template.heightDp * heightScale };
     expect(await checkTemplate({ renderer }, template, createExampleSnapshot(template), { size })).toEqual([]);
   });
 
@@ -147,6 +150,15 @@ describe('settings', () => {
     expect(boxes.find(box => box.layerId === 'today-marker')?.seriesIndexes).toEqual(expectedIndexes);
   });
 
+  test.each([
+    ['en-GB', 'Sunday, 10 January'],
+    ['en-US', 'Sunday, January 10'],
+    ['de-DE', 'Sonntag, 10. Januar'],
+    ['es-ES', 'domingo, 10 de enero'],
+  ])('glance writes the date of %s as "%s"', async (locale, expectedText) => {
+    expect(await readText('glance', { locale })).toContain(expectedText);
+  });
+
   test('morning follows dark mode', async () => {
     const [light, dark] = await Promise.all([false, true].map(isDarkMode => loadSample('morning', { isDarkMode })));
     expect(dark?.commands[0]?.figures).not.toEqual(light?.commands[0]?.figures);
@@ -170,6 +182,19 @@ describe('content', () => {
 
   test('world-clock shows differences of half an hour', async () => {
     expect(await readText('world-clock', { timeZone: 'Asia/Kolkata' })).toMatch(/−10.5 h.*\+3.5 h/);
+  });
+
+  test.each([
+    ['são paulo ', '06:41, são paulo, −3 h'],
+    ['Europe/Paris', '10:41, Europe/Paris, +1 h'],
+    ['Atlantis', 'Not found, Atlantis, Try a larger city'],
+  ])('world-clock shows the typed city "%s" as "%s"', async (value, expectedText) => {
+    const sample = getSampleTemplate('world-clock')!;
+    const variables = sample.variables.map(variable =>
+      variable.name === 'leftCity' ? { ...variable, value } : variable,
+    );
+    const scene = await renderer.loadScene({ ...sample, variables }, createSnapshot(), sample);
+    expect(scene.description).toContain(expectedText);
   });
 
   test('year-dots has 366 dots in a leap year', async () => {
