@@ -1,5 +1,7 @@
 import { createTestRenderer } from '../../test/support/createTestRenderer';
+import { createTestRuntime } from '../../test/support/createTestRuntime';
 import { createSnapshot, LISBON_WEATHER } from '../../test/support/templates';
+import { exportFile, findTemplate, importFile } from '../../test/support/transfer';
 import { applyPreviewState } from '../engine/check/previewState';
 import { compileTemplate } from '../engine/template/compileTemplate';
 import { visitFieldSources } from '../engine/template/fieldSources';
@@ -220,4 +222,12 @@ describe('content', () => {
     const { boxes } = await renderer.loadScene(template, snapshot, template);
     expect(boxes.find(box => box.layerId === 'icon')?.summary).toMatch(/night/i);
   });
+});
+
+test('postcard keeps its bundled picture after an export and an import on another phone', async () => {
+  const runtime = createTestRuntime();
+  await importFile(runtime, await exportFile(createTestRuntime(), getSampleTemplate('postcard')!));
+  const template = await findTemplate(runtime, 'Postcard');
+  const { missingAssets, assetRevisions } = await runtime.renderer.loadScene(template, createSnapshot(), template);
+  expect([missingAssets, Object.keys(assetRevisions).join()]).toEqual([[], expect.stringContaining('mountains.jpg')]);
 });
