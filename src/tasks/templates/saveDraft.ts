@@ -72,14 +72,6 @@ async function writeTemplate(runtime: Runtime, request: SaveRequest): Promise<Sa
   return { type: 'saved', template };
 }
 
-async function writeInstance(runtime: Runtime, hostId: number, templateId: string, draft: Draft): Promise<void> {
-  await storeAssignment(runtime, hostId, templateId);
-  const { instances } = runtime.repositories;
-  const instance = (await instances.readAll()).find(candidate => candidate.hostId === hostId);
-  if (instance)
-    await instances.update(instance.id, stored => ({ ...stored, tapAction: draft.tapAction, locked: draft.locked }));
-}
-
 /**
  * Writes the template, assigns it to the target's widget and refreshes the widgets. A changed sample or theme
  * template becomes a user copy. Rejects if a write fails.
@@ -87,8 +79,9 @@ async function writeInstance(runtime: Runtime, hostId: number, templateId: strin
 export async function saveDraft(runtime: Runtime, request: SaveRequest): Promise<SaveResult> {
   const result = await runWithAssetLock(runtime, () => writeTemplate(runtime, request));
   if (result.type !== 'saved') return result;
-  if (request.target.hostId !== null)
-    await writeInstance(runtime, request.target.hostId, result.template.id, request.draft);
+  const { hostId } = request.target;
+  const { tapAction, locked } = request.draft;
+  if (hostId !== null) await storeAssignment(runtime, hostId, result.template.id, { tapAction, locked });
   await runtime.widgetRefresher.refreshAfterChange();
   return result;
 }

@@ -1,16 +1,19 @@
+import type { InstanceSettings } from '../../types/draft';
 import { createId } from '../../utils/createId';
 import type { Runtime } from '../runtime';
 import { readTemplate } from '../templates/readTemplate';
 import { listDetachedWidgetInstances, removeDetachedInstance } from './detachedInstances';
 
 /**
- * Creates or updates the instance of `hostId`. A new instance inherits the lock and tap action of a detached instance
- * of the same template, and replaces it. Does nothing if the widget or the template no longer exists.
+ * Creates or updates the instance of `hostId`, in one write. A new instance replaces a detached instance of the same
+ * template, and without `settings` inherits its lock and tap action. Does nothing if the widget or the template no
+ * longer exists.
  */
 export async function storeAssignment(
   { services, repositories }: Pick<Runtime, 'services' | 'repositories'>,
   hostId: number,
   templateId: string,
+  settings?: InstanceSettings,
 ): Promise<void> {
   const hostWidget = (await services.widgetHost.listWidgets()).find(widget => widget.hostId === hostId);
   const template = await readTemplate(repositories, templateId);
@@ -18,7 +21,7 @@ export async function storeAssignment(
 
   const instance = (await repositories.instances.readAll()).find(candidate => candidate.hostId === hostId);
   if (instance) {
-    await repositories.instances.update(instance.id, stored => ({ ...stored, templateId }));
+    await repositories.instances.update(instance.id, stored => ({ ...stored, templateId, ...settings }));
     return;
   }
 
@@ -34,6 +37,7 @@ export async function storeAssignment(
     surface: hostWidget.surface,
     locked: predecessor?.locked ?? false,
     tapAction: predecessor?.tapAction ?? null,
+    ...settings,
     createdAt: new Date(services.clock.getNowMs()).toISOString(),
   });
   if (predecessor) await removeDetachedInstance(repositories, predecessor.id);
