@@ -4,7 +4,7 @@ import type { DocumentDefinition } from '../repository';
 import { INSTANCE_COLLECTION } from './instances';
 
 export const HOST_RECORDS_DOCUMENT: DocumentDefinition<HostRecords> = {
-  path: 'hostRecords.json',
+  path: 'host-records.json',
   schema: z.object({
     detachedInstances: z.array(INSTANCE_COLLECTION.schema),
     restoreJournal: z

@@ -12,7 +12,7 @@ const activitySchema = z.object({
 });
 
 export const WIDGET_STATUS_DOCUMENT: DocumentDefinition<StoredWidgetStatus> = {
-  path: 'widgetStatus.json',
+  path: 'widget-status.json',
   schema: z.object({ savedAtMs: z.number(), activitiesByInstanceId: z.record(z.string(), activitySchema) }),
   defaultValue: { savedAtMs: 0, activitiesByInstanceId: {} },
 };
