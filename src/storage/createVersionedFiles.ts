@@ -4,6 +4,7 @@ import type { Clock } from '../services/Clock';
 import type { FileStore } from '../services/FileStore';
 import type { Unsubscribe } from '../types/subscription';
 import { createEmitter } from '../utils/createEmitter';
+import { createSerialQueue } from '../utils/createSerialQueue';
 import { NewerVersionError } from './NewerVersionError';
 import { writeFileAtomically } from './writeFileAtomically';
 
@@ -46,20 +47,27 @@ export function createVersionedFiles(fileStore: FileStore, clock: Clock): Versio
   let faults: readonly StorageFault[] = [];
   // A file archived by a write remains a fault until the user has seen the report.
   const archivedPaths = new Set<string>();
+  // `archiveDamagedFiles` runs outside the repositories' queues, so it can overlap a write of the same path.
+  const enqueueArchiving = createSerialQueue();
 
   function setFaults(nextFaults: readonly StorageFault[]): void {
     faults = nextFaults;
     faultEmitter.emit();
   }
 
+  function archiveFile(path: string): Promise<void> {
+    return enqueueArchiving(async () => {
+      if (archivedPaths.has(path)) return;
+      await fileStore.moveFile(path, `${DAMAGED_DIRECTORY}/${clock.getNowMs()}-${path.replaceAll('/', '-')}`);
+      archivedPaths.add(path);
+    });
+  }
+
   /** Ensures that writing or deleting `path` destroys no data that this release could not read. */
   async function protectUnusableFile(path: string): Promise<void> {
     const fault = faults.find(candidate => candidate.path === path);
     if (fault?.cause === 'newerVersion') throw new NewerVersionError(path);
-    if (fault?.cause === 'damaged' && !archivedPaths.has(path)) {
-      await fileStore.moveFile(path, `${DAMAGED_DIRECTORY}/${clock.getNowMs()}-${path.replaceAll('/', '-')}`);
-      archivedPaths.add(path);
-    }
+    if (fault?.cause === 'damaged') await archiveFile(path);
   }
 
   return {
@@ -83,9 +91,9 @@ export function createVersionedFiles(fileStore: FileStore, clock: Clock): Versio
     listFaults: () => faults,
     async archiveDamagedFiles() {
       for (const { path, cause } of faults) {
-        if (cause === 'damaged') await protectUnusableFile(path);
+        if (cause === 'damaged') await archiveFile(path);
       }
-      setFaults(faults.filter(fault => fault.cause !== 'damaged'));
+      setFaults(faults.filter(fault => !archivedPaths.has(fault.path)));
     },
     subscribeToFaults: faultEmitter.subscribe,
   };

@@ -16,6 +16,8 @@ export interface Runtime {
   readonly widgetRefresher: WidgetRefresher;
 }
 
+export type StorageRuntime = Pick<Runtime, 'services' | 'repositories'>;
+
 export function createRuntime(services: Services): Runtime {
   const repositories = createRepositories(services.fileStore, services.clock);
   const renderer = createRenderer({

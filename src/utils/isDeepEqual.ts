@@ -14,7 +14,8 @@ export function isDeepEqual(first: unknown, second: unknown): boolean {
     return false;
   }
   for (const key of keys) {
-    if (!isDeepEqual((first as Record<string, unknown>)[key], (second as Record<string, unknown>)[key])) {
+    const value = (first as Record<string, unknown>)[key];
+    if (!isDeepEqual(value, (second as Record<string, unknown>)[key]) || (value === undefined && !(key in second))) {
       return false;
     }
   }

@@ -20,6 +20,13 @@ test('follows a chain of variables, in any letter case', () => {
   expect(collectAssetNames(template, 'bitmap')).toContain('day.png');
 });
 
+test('follows a computed reference to each variable that it can name', () => {
+  const variables = ['photo1', 'photo2', 'caption'].map(name => createVariable(name, 'text', `${name}.png`));
+  const template = createTemplate([createBitmap('{var.photo{i}}')], { variables });
+  const files = [...collectAssetNames(template, 'bitmap')].filter(name => name.endsWith('.png'));
+  expect(files).toEqual(['photo1.png', 'photo2.png']);
+});
+
 test('finds the font of a font variable that no layer reads yet', () => {
   const template = createTemplate([], { variables: [createVariable('face', 'font', 'user-lobster')] });
   expect(collectAssetNames(template, 'font')).toContain('user-lobster');

@@ -8,7 +8,8 @@ export type AssetType = (typeof ASSET_TYPES)[number];
 
 /** A run of the characters that a font id, icon set id or bitmap file name can hold. */
 const NAME_PATTERN = /[^\s"'$(){}[\]?:,;=<>!&|+*/\\]+/g;
-const VARIABLE_REFERENCE_PATTERN = /\bvar\.(\w+)/gi;
+/** Captures a variable's name, or the fixed start of a computed name with the brace that ends it. */
+const VARIABLE_REFERENCE_PATTERN = /\bvar\.(\w*\{?)/gi;
 
 type SourceTransform = (source: string) => string;
 
@@ -20,6 +21,11 @@ function listReferencedVariableNames(source: string): string[] {
   return [...source.matchAll(VARIABLE_REFERENCE_PATTERN)].map(([, name = '']) => name.toLowerCase());
 }
 
+function canNameVariable(referencedName: string, variable: TemplateVariable): boolean {
+  const name = variable.name.toLowerCase();
+  return referencedName.endsWith('{') ? name.startsWith(referencedName.slice(0, -1)) : name === referencedName;
+}
+
 /** Returns the variables that `sources` read, directly or through other variables, and those of type `type`. */
 function collectVariables(template: Template, type: AssetType, sources: readonly string[]): Set<TemplateVariable> {
   const containers = flattenLayers(template.layers).filter(isContainerLayer);
@@ -28,7 +34,7 @@ function collectVariables(template: Template, type: AssetType, sources: readonly
   // A Set's iterator also visits the names that are added during the loop.
   const names = new Set(sources.flatMap(listReferencedVariableNames));
   for (const name of names) {
-    for (const variable of variables.filter(candidate => candidate.name.toLowerCase() === name)) {
+    for (const variable of variables.filter(candidate => canNameVariable(name, candidate))) {
       result.add(variable);
       listReferencedVariableNames(String(variable.value)).forEach(referencedName => names.add(referencedName));
     }

@@ -17,6 +17,14 @@ test.each(['2027-12-24', '2027-12-24T18:05', '12-24', '02-29'])(
   },
 );
 
+test.each([
+  ['2027-1-5', '2027-01-05'],
+  ['2027-12-24 18:05', '2027-12-24T18:05'],
+  [' 12-24 ', '12-24'],
+])('the target %j, which a countdown accepts, is read as %s', (target, expected) => {
+  expect(formatDateTarget(parseChoice(target))).toBe(expected);
+});
+
 test.each(['', '2027-02-29', '13-01', 'tomorrow'])('%j is not a date', target => {
   expect(parseDateChoice(target, 2027)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { LEAP_YEAR, parseDateTarget } from '../time/dateTargets';
 import { toWallMs } from '../time/zones';
 
 /** A `date` variable as the date picker edits it. */
@@ -14,10 +15,6 @@ export interface DateChoice {
 }
 
 const DATE_PATTERN = 'YYYY-MM-DD';
-const DATE_TIME_PATTERN = 'YYYY-MM-DD[T]HH:mm';
-const YEARLY_TARGET = /^\d\d-\d\d$/;
-/** Yearly dates are handled in a leap year, so that 29 February exists. */
-const LEAP_YEAR = 2000;
 const TIME_INPUT = /^(\d{1,2})(?:[:.,]?(\d\d))?\s*([ap])?\.?m?\.?$/i;
 
 function createDate({ year, month, day, isYearly }: DateChoice): moment.Moment {
@@ -29,13 +26,13 @@ export function createDateChoice(epochMs: number, timeZone: string): DateChoice 
   return { year: date.year(), month: date.month() + 1, day: date.date(), isYearly: false, time: null };
 }
 
-/** Returns null if `target` is not a countdown target. A yearly date is given `currentYear`. */
-export function parseDateChoice(target: string, currentYear: number): DateChoice | null {
-  const isYearly = YEARLY_TARGET.test(target);
-  const date = moment.utc(isYearly ? `${LEAP_YEAR}-${target}` : target, [DATE_PATTERN, DATE_TIME_PATTERN], 'en', true);
-  if (!date.isValid()) return null;
-  const time = target.includes('T') ? date.format('HH:mm') : null;
-  return { year: isYearly ? currentYear : date.year(), month: date.month() + 1, day: date.date(), isYearly, time };
+/** Returns null if `text` is not a countdown target. A yearly date is given `currentYear`. */
+export function parseDateChoice(text: string, currentYear: number): DateChoice | null {
+  const target = parseDateTarget(text);
+  if (target === null) return null;
+  const { year, month, day, timeOfDayMs } = target;
+  const time = year === null || timeOfDayMs === null ? null : moment.utc(timeOfDayMs).format('HH:mm');
+  return { year: year ?? currentYear, month, day, isYearly: year === null, time };
 }
 
 export function formatDateTarget(choice: DateChoice): string {
@@ -48,7 +45,7 @@ export function describeDateChoice(choice: DateChoice): string {
   return createDate(choice).format('D MMMM YYYY') + (choice.time === null ? '' : `, ${choice.time}`);
 }
 
-export function getDayCount(choice: DateChoice): number {
+function getDayCount(choice: DateChoice): number {
   return createDate({ ...choice, day: 1 }).daysInMonth();
 }
 

@@ -1,4 +1,5 @@
 import type { TemplateVariable } from '../../types/templateVariable';
+import { createUniqueName } from '../../utils/createUniqueName';
 import { IDENTIFIER_PATTERN } from '../template/propertyDefinition';
 import { hasName } from './variableLists';
 
@@ -29,7 +30,5 @@ export function createVariableName(label: string, otherVariables: readonly Templ
     words.map((word, index) => (index === 0 ? word : word.charAt(0).toUpperCase() + word.slice(1))).join('') ||
     FALLBACK_NAME;
 
-  let name = baseName;
-  for (let suffix = 2; otherVariables.some(variable => hasName(variable, name)); suffix++) name = baseName + suffix;
-  return name;
+  return createUniqueName(baseName, name => otherVariables.some(variable => hasName(variable, name)), '');
 }

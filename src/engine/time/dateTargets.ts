@@ -1,5 +1,5 @@
 import { getDaysInMonth, toCalendarDate, toEpochDay } from './calendarDates';
-import { MS_PER_DAY } from './timeUnits';
+import { MS_PER_DAY, MS_PER_SECOND } from './timeUnits';
 import { getEpochDay, toEpochMs } from './zones';
 
 /** `2025-12-24`, `2025-12-24T18:00` or the yearly `12-24`. */
@@ -16,7 +16,8 @@ export interface DateTarget {
 export type TargetDirection = 'next' | 'latest';
 
 const TARGET_PREFIX_PATTERN = /^(?:(\d{4})-)?(\d\d?)-(\d\d?)(?:[Tt ](\d\d?):(\d\d)(?::(\d\d))?)?/;
-const LEAP_YEAR = 2000;
+/** Stands in for the year of a yearly target, so that 29 February exists. */
+export const LEAP_YEAR = 2000;
 
 function isExistingDate(year: number, month: number, day: number): boolean {
   return month >= 1 && month <= 12 && day >= 1 && day <= getDaysInMonth(year, month);
@@ -45,7 +46,12 @@ export function parseDateTarget(text: string): DateTarget | null {
   if (!isExistingDate(year ?? LEAP_YEAR, month, day) || hour > 23 || minute > 59 || second > 59) {
     return null;
   }
-  return { year, month, day, timeOfDayMs: hourText === undefined ? null : ((hour * 60 + minute) * 60 + second) * 1000 };
+  return {
+    year,
+    month,
+    day,
+    timeOfDayMs: hourText === undefined ? null : ((hour * 60 + minute) * 60 + second) * MS_PER_SECOND,
+  };
 }
 
 function findYearlyOccurrence({ month, day }: DateTarget, today: number, direction: TargetDirection): number {

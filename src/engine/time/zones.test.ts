@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { MS_PER_MINUTE } from './timeUnits';
-import { getOffsetMs, toEpochMs } from './zones';
+import { findTimeZone, getOffsetMs, toEpochMs } from './zones';
 
 test('a wall time near a clock change is the instant that moment-timezone reads', () => {
   const property = fc.property(
@@ -21,4 +21,14 @@ test('a wall time near a clock change is the instant that moment-timezone reads'
 
 test('an unknown zone is read as UTC', () => {
   expect(getOffsetMs(0, 'Mars/Olympus')).toBe(0);
+});
+
+test.each([
+  ['new york', 'America/New_York'],
+  ['São Paulo', 'America/Sao_Paulo'],
+  ['St John’s', 'America/St_Johns'],
+  ['York', null],
+  ['', null],
+])('findTimeZone(%j) is %j', (query, expected) => {
+  expect(findTimeZone(query)).toBe(expected);
 });

@@ -23,8 +23,12 @@ export function listTimeZones(): string[] {
 const zoneNameMemo = createMemo<string | null>(8);
 
 function searchZoneNames(query: string): string | null {
-  const suffix = `/${createSearchKey(query)}`;
-  return listTimeZones().find(timeZone => timeZone.toLowerCase().replace(/[_-]/g, ' ').endsWith(suffix)) ?? null;
+  const queryKey = createSearchKey(query);
+  return (
+    listTimeZones().find(
+      timeZone => timeZone.includes('/') && createSearchKey(timeZone.slice(timeZone.lastIndexOf('/'))) === queryKey,
+    ) ?? null
+  );
 }
 
 /** `query` is a zone's name or the city in it: `Asia/Tokyo`, `new york`, `São Paulo`. Returns null for other text. */

@@ -1,6 +1,7 @@
 import { SYMBOL_FONT } from '../../constants/bundledFonts';
 import type { IconSet } from '../../types/assets';
 import { createId } from '../../utils/createId';
+import { createUniqueName } from '../../utils/createUniqueName';
 import type { Runtime } from '../runtime';
 import { runWithAssetLock } from './assetLock';
 import { downscaleImage } from './downscaleBitmaps';
@@ -21,8 +22,7 @@ export function duplicateIconSet(runtime: Runtime, iconSet: IconSet): Promise<Ic
   const { iconSets } = runtime.repositories;
   return runWithAssetLock(runtime, async () => {
     const usedNames = new Set((await iconSets.readAll()).map(other => other.name));
-    let name = `${iconSet.name} copy`;
-    for (let suffix = 2; usedNames.has(name); suffix += 1) name = `${iconSet.name} copy ${suffix}`;
+    const name = createUniqueName(`${iconSet.name} copy`, candidate => usedNames.has(candidate));
     const copy: IconSet = { ...iconSet, id: createId(), name, origin: 'user' };
     await iconSets.write(copy);
     return copy;

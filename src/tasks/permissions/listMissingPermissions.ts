@@ -1,14 +1,14 @@
 import { PERMISSION_IDS, type PermissionId } from '../../types/permission';
 import { getEffectivePermission } from '../../utils/getEffectivePermission';
 import { getAccountPermission } from '../mail/readUnreadCounts';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 
 /**
  * What the user has yet to grant for `permissions`, without duplicates. `mail` stands for the permissions of the
  * chosen mail accounts.
  */
 export async function listMissingPermissions(
-  { services, repositories }: Pick<Runtime, 'services' | 'repositories'>,
+  { services, repositories }: StorageRuntime,
   permissions: Iterable<PermissionId>,
 ): Promise<PermissionId[]> {
   const { flavor } = services.deviceData.getBuildConfiguration();

@@ -1,10 +1,9 @@
 import type { HostChange } from '../../services/WidgetHost';
 import type { RestoreJournal } from '../../types/hostRecords';
 import type { WidgetInstance } from '../../types/widgetInstance';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 import { storeAssignment } from '../widgets/storeAssignment';
 
-type StorageRuntime = Pick<Runtime, 'services' | 'repositories'>;
 type RestoredChange = Extract<HostChange, { type: 'restored' }>;
 
 /** Android's `INVALID_APPWIDGET_ID`. No widget has it, so an instance that is given it becomes detached. */

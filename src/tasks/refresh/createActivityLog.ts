@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import { getEpochDay } from '../../engine/time/zones';
 import type { Snapshot } from '../../types/snapshot';
 import type { WidgetActivity } from '../../types/widgetStatus';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 
 export const SAVE_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
@@ -25,7 +25,7 @@ export interface ActivityLog {
   save(instanceIds: readonly string[], isProcessKeptAlive: boolean): Promise<void>;
 }
 
-export function createActivityLog({ services, repositories }: Pick<Runtime, 'services' | 'repositories'>): ActivityLog {
+export function createActivityLog({ services, repositories }: StorageRuntime): ActivityLog {
   let activities = new Map<string, WidgetActivity>();
   let savedAtMs: number | null = null;
   let hasUnsavedChanges = false;

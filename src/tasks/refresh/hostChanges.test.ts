@@ -38,6 +38,14 @@ describe('placing', () => {
     expect(getShownText(runtime, 1)).toBe('Second');
   });
 
+  test('concurrent assignments to a new widget create one instance', async () => {
+    const runtime = await placeTwoWidgets();
+    const hostId = runtime.services.widgetHost.placeWidget();
+    await Promise.all([assignTemplate(runtime, hostId, 'first'), assignTemplate(runtime, hostId, 'second')]);
+    const instances = await runtime.repositories.instances.readAll();
+    expect(instances.filter(instance => instance.hostId === hostId)).toMatchObject([{ templateId: 'second' }]);
+  });
+
   test('assigning to a widget that has been removed creates no instance', async () => {
     const runtime = await placeTwoWidgets();
     await assignTemplate(runtime, 99, 'first');

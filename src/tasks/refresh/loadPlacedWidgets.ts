@@ -1,13 +1,11 @@
 import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
 import { compileTemplate } from '../../engine/template/compileTemplate';
 import type { HostWidget } from '../../services/WidgetHost';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 import { readTemplate } from '../templates/readTemplate';
 import { applyHostChanges } from './applyHostChanges';
 import type { PlacedWidget } from './placedWidget';
 import { reconcileInstances } from './reconcileInstances';
-
-type StorageRuntime = Pick<Runtime, 'services' | 'repositories'>;
 
 export interface PlacedWidgetsResult {
   /** All are due. Clocks come first, so that drawing the others does not delay them. */

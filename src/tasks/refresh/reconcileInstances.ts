@@ -1,9 +1,8 @@
 import type { HostWidget } from '../../services/WidgetHost';
+import type { Repositories } from '../../storage/createRepositories';
 import type { WidgetInstance } from '../../types/widgetInstance';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 import { removeDetachedInstance } from '../widgets/detachedInstances';
-
-type Repositories = Runtime['repositories'];
 
 // Both moves write the destination first, so that an interruption cannot lose the record.
 async function detachInstance(repositories: Repositories, instance: WidgetInstance): Promise<void> {
@@ -31,10 +30,7 @@ function applyHostGeometry(instance: WidgetInstance, { surface, sizes }: HostWid
 }
 
 /** Makes the stored instances match the host's widgets: their presence, surface and size. */
-export async function reconcileInstances({
-  services,
-  repositories,
-}: Pick<Runtime, 'services' | 'repositories'>): Promise<void> {
+export async function reconcileInstances({ services, repositories }: StorageRuntime): Promise<void> {
   // In the other order, a widget that is placed and assigned between the two reads would be detached.
   const instances = await repositories.instances.readAll();
   const hostWidgets = await services.widgetHost.listWidgets();

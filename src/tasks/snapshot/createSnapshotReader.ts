@@ -5,7 +5,7 @@ import type { PermissionId } from '../../types/permission';
 import type { DataSource, Readings, Snapshot } from '../../types/snapshot';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 import { type ReadContext, SOURCE_DEFINITIONS, type SourceDefinition } from './sourceDefinitions';
 
 export type SourceProblem =
@@ -72,10 +72,7 @@ function createProblemResult(nowMs: number, problem: SourceProblem): SourceResul
   return { value: null, status: { readAtMs: nowMs, expiresAtMs: null, problem } };
 }
 
-export function createSnapshotReader({
-  services,
-  repositories,
-}: Pick<Runtime, 'services' | 'repositories'>): SnapshotReader {
+export function createSnapshotReader({ services, repositories }: StorageRuntime): SnapshotReader {
   const cache = new Map<DataSource, CacheEntry>();
   const statuses = new Map<DataSource, SourceStatus>();
   let invalidationCount = 0;

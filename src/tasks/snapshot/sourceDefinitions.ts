@@ -5,11 +5,11 @@ import type { PermissionId } from '../../types/permission';
 import type { Settings } from '../../types/settings';
 import type { DataSource, DeviceEnvironment, Readings } from '../../types/snapshot';
 import { readUnreadCounts } from '../mail/readUnreadCounts';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 import { readWeatherCaches } from '../weather/readWeatherCaches';
 import { addBatterySample, estimateRemainingMs } from './batteryEstimate';
 
-export interface ReadContext extends Pick<Runtime, 'services' | 'repositories'> {
+export interface ReadContext extends StorageRuntime {
   readonly nowMs: number;
   readonly environment: DeviceEnvironment;
   readonly settings: Settings;

@@ -5,6 +5,7 @@ import { runWithAssetLock } from '../assets/assetLock';
 import { downscaleBitmaps, readDisplayTarget } from '../assets/downscaleBitmaps';
 import type { Runtime } from '../runtime';
 import { storeAssignment } from '../widgets/storeAssignment';
+import { createUserTemplateName } from './createUserTemplateName';
 import { readTemplate } from './readTemplate';
 
 /** What happens to a user template that other widgets show: `copy` leaves them as they are. */
@@ -32,11 +33,7 @@ function hasSameContent(original: Template, edited: Template): boolean {
 }
 
 async function createUserCopy({ repositories }: Runtime, template: Template, id: string): Promise<Template> {
-  const userTemplates = (await repositories.templates.readAll()).filter(other => other.source === 'user');
-  const usedNames = new Set(userTemplates.filter(other => other.id !== id).map(other => other.name));
-  let name = template.name;
-  for (let suffix = 2; usedNames.has(name); suffix += 1) name = `${template.name} ${suffix}`;
-  return { ...template, id, name };
+  return { ...template, id, name: await createUserTemplateName(repositories, id, template.name) };
 }
 
 async function writeTemplate(runtime: Runtime, request: SaveRequest): Promise<SaveResult> {

@@ -1,6 +1,7 @@
 import type { Template } from '../../types/template';
 import { createId } from '../../utils/createId';
 import type { Runtime } from '../runtime';
+import { createUserTemplateName } from './createUserTemplateName';
 
 export type DeleteTemplateResult =
   { readonly type: 'deleted' } | { readonly type: 'inUse'; readonly widgetCount: number };
@@ -11,10 +12,11 @@ function getTimestamp({ services }: Runtime): string {
 
 /** Stores a user copy of a template from any source. */
 export async function duplicateTemplate(runtime: Runtime, template: Template): Promise<void> {
+  const id = createId();
   await runtime.repositories.templates.write({
     ...template,
-    id: createId(),
-    name: `${template.name} copy`,
+    id,
+    name: await createUserTemplateName(runtime.repositories, id, `${template.name} copy`),
     source: 'user',
     themeId: null,
     updatedAt: getTimestamp(runtime),

@@ -1,6 +1,6 @@
 import type { Location } from '../../types/location';
 import type { WeatherRecord, WeatherStatus } from '../../types/weatherRequest';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 import {
   createRequestState,
   findMatchingRequest,
@@ -38,10 +38,7 @@ interface PendingUpdate {
   readonly outcome: Promise<UpdateOutcome>;
 }
 
-export function createWeatherUpdater({
-  services,
-  repositories,
-}: Pick<Runtime, 'services' | 'repositories'>): WeatherUpdater {
+export function createWeatherUpdater({ services, repositories }: StorageRuntime): WeatherUpdater {
   const pendingUpdates = new Map<string, PendingUpdate>();
   /** Records that could not be written. Without them, a full disk would cause a request at every refresh. */
   const unsavedRecords = new Map<string, WeatherRecord>();

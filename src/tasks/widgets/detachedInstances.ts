@@ -1,7 +1,5 @@
+import type { Repositories } from '../../storage/createRepositories';
 import type { WidgetInstance } from '../../types/widgetInstance';
-import type { Runtime } from '../runtime';
-
-type Repositories = Runtime['repositories'];
 
 /** Leaves out the instances of reserved host ids, which are detached only while their surface is switched off. */
 export async function listDetachedWidgetInstances(repositories: Repositories): Promise<WidgetInstance[]> {

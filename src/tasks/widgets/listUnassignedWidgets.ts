@@ -1,11 +1,8 @@
 import type { HostWidget } from '../../services/WidgetHost';
-import type { Runtime } from '../runtime';
+import type { StorageRuntime } from '../runtime';
 
 /** The widgets that have no instance, and so show "Tap to choose a design". */
-export async function listUnassignedWidgets({
-  services,
-  repositories,
-}: Pick<Runtime, 'services' | 'repositories'>): Promise<HostWidget[]> {
+export async function listUnassignedWidgets({ services, repositories }: StorageRuntime): Promise<HostWidget[]> {
   const [hostWidgets, instances] = await Promise.all([
     services.widgetHost.listWidgets(),
     repositories.instances.readAll(),

@@ -1,16 +1,16 @@
+import type { Repositories } from '../../storage/createRepositories';
 import type { InstanceSettings } from '../../types/draft';
 import { createId } from '../../utils/createId';
-import type { Runtime } from '../runtime';
+import { createSerialQueue, type EnqueueOperation } from '../../utils/createSerialQueue';
+import type { StorageRuntime } from '../runtime';
 import { readTemplate } from '../templates/readTemplate';
 import { listDetachedWidgetInstances, removeDetachedInstance } from './detachedInstances';
 
-/**
- * Creates or updates the instance of `hostId`, in one write. A new instance replaces a detached instance of the same
- * template, and without `settings` inherits its lock and tap action. Does nothing if the widget or the template no
- * longer exists.
- */
-export async function storeAssignment(
-  { services, repositories }: Pick<Runtime, 'services' | 'repositories'>,
+// Two overlapping assignments to a new widget would each create an instance.
+const queuesByRepositories = new WeakMap<Repositories, EnqueueOperation>();
+
+async function writeAssignment(
+  { services, repositories }: StorageRuntime,
   hostId: number,
   templateId: string,
   settings?: InstanceSettings,
@@ -41,4 +41,20 @@ export async function storeAssignment(
     createdAt: new Date(services.clock.getNowMs()).toISOString(),
   });
   if (predecessor) await removeDetachedInstance(repositories, predecessor.id);
+}
+
+/**
+ * Creates or updates the instance of `hostId`, in one write. A new instance replaces a detached instance of the same
+ * template, and without `settings` inherits its lock and tap action. Does nothing if the widget or the template no
+ * longer exists.
+ */
+export function storeAssignment(
+  runtime: StorageRuntime,
+  hostId: number,
+  templateId: string,
+  settings?: InstanceSettings,
+): Promise<void> {
+  const enqueue = queuesByRepositories.get(runtime.repositories) ?? createSerialQueue();
+  queuesByRepositories.set(runtime.repositories, enqueue);
+  return enqueue(() => writeAssignment(runtime, hostId, templateId, settings));
 }
