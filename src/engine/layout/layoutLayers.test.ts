@@ -145,6 +145,14 @@ describe('text', () => {
     expect(commands[0]?.figures).toMatchObject([{ fontSize: 5 }]);
   });
 
+  test.each([
+    ['one\ntwo\nthree', 'one\ntwo…'],
+    ['one\ntwo\n', 'one\ntwo\n'],
+  ])('two lines of %j are drawn as %j', (text, expectedText) => {
+    const { commands } = layOut([createText('a', text, { maxLines: 2 })]);
+    expect(commands[0]?.figures).toMatchObject([{ block: { text: expectedText } }]);
+  });
+
   test('shrink uses the lines that maxLines allows', () => {
     const { commands } = layOut([createText('a', 'x'.repeat(25), { width: 50, maxLines: 2, overflow: 'shrink' })]);
     expect(commands[0]?.figures).toMatchObject([{ fontSize: expect.closeTo(8, 0) }]);

@@ -88,13 +88,28 @@ function fitText(values: TextSpecification, text: string, measureText: MeasureTe
     : wrapText(block, values.width, values.size, measureText);
 }
 
+/** Skia adds no ellipsis if the last visible line ends at a line break. Returns null in every other case. */
+function truncateAtLineBreak(block: TextBlock, measureText: MeasureText): string | null {
+  const paragraphs = block.text.trimEnd().split('\n');
+  let lineCount = 0;
+  for (let index = 0; index < paragraphs.length - 1 && lineCount < block.maxLines; index++) {
+    lineCount += measureText({ ...block, text: paragraphs[index] ?? '' }).lineCount;
+    if (lineCount === block.maxLines) {
+      return `${paragraphs.slice(0, index + 1).join('\n')}…`;
+    }
+  }
+  return null;
+}
+
 export function layoutText(values: TextSpecification, fill: Fill, measureText: MeasureText): LayerContent {
   const text = applyTextCase(values.text, values.textCase);
   if (text === '' || values.size < 1) {
     return { width: values.width, height: values.size * values.lineHeight, figures: [], summary: text };
   }
 
-  const { block, metrics, fontSize } = fitText(values, text, measureText);
+  const fitted = fitText(values, text, measureText);
+  const truncatedText = truncateAtLineBreak(fitted.block, measureText);
+  const { block, metrics, fontSize } = truncatedText === null ? fitted : fitText(values, truncatedText, measureText);
   const lineCount = Math.min(metrics.lineCount, block.maxLines || Infinity);
   const width = values.width || metrics.widthEm * fontSize;
   const paragraphWidthEm = block.maxWidthEm || metrics.widthEm + WRAP_TOLERANCE_EM;
@@ -108,6 +123,6 @@ export function layoutText(values: TextSpecification, fill: Fill, measureText: M
     summary: text,
     baseline: baselineEm * fontSize,
     overhang: Math.max(MIN_OVERHANG_EM, MAX_GLYPH_EXTENT_EM - block.lineHeight / 2) * fontSize,
-    isTextClipped: lineCount < metrics.lineCount,
+    isTextClipped: truncatedText !== null || lineCount < metrics.lineCount,
   };
 }
