@@ -83,10 +83,14 @@ test('a forecast follows the interval and the day', () => {
 });
 
 test('only a location whose weather is read needs a forecast', () => {
-  expect(getDependencies('{wx.{var.place}.max.d{i}} {wx.temp} {sun.loc9.rise} {wx.loc5.name}')).toMatchObject({
+  expect(getDependencies('{wx.{var.place}.max.d{i}} {wx.temp} {sun.loc9.rise} {clock.loc5.name}')).toMatchObject({
     locationReferences: ['', 'loc4', 'loc5', 'loc9'],
     weatherLocationReferences: ['', 'loc4'],
   });
+});
+
+test.each(['{wx.loc5.name}', '{wx.loc5.date.d1}'])('%s ages with the forecast of its location', source => {
+  expect(getDependencies(source).weatherLocationReferences).toEqual(['loc5']);
 });
 
 test('the current location needs the location permission', () => {

@@ -111,10 +111,10 @@ describe('weather', () => {
   });
 
   test.each([
-    ['2027-03-18T11:59:00Z', '10 Tokyo'],
-    ['2027-03-18T12:00:00Z', '-- Tokyo'],
+    ['2027-03-18T11:59:00Z', '10 Tokyo 19'],
+    ['2027-03-18T12:00:00Z', '-- -- --'],
   ])('at %s a cache from the previous noon gives %s', (now, expected) => {
-    expect(displaySource('{wx.temp} {wx.name}', { ...environment, now })).toBe(expected);
+    expect(displaySource('{wx.temp} {wx.name} {wx.date.d1:D}', { ...environment, now })).toBe(expected);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import type { Location } from '../../../types/location';
 import type { Snapshot } from '../../../types/snapshot';
 import type { DailyForecast, WeatherCache } from '../../../types/weather';
 import { createDate, createDateTime } from '../../expression/values';
@@ -27,8 +28,15 @@ function selectCache(snapshot: Snapshot, pathArguments: PathArguments): WeatherC
   return cache === null || isWeatherExpired(cache, snapshot.nowMs) ? null : cache;
 }
 
-function selectForecastDay(snapshot: Snapshot, pathArguments: PathArguments): ForecastDay | null {
+/** A location's name and dates are known before its first forecast, and expire with each forecast. */
+function selectUnexpiredLocation(snapshot: Snapshot, pathArguments: PathArguments): Location | null {
   const location = selectLocation(snapshot, pathArguments);
+  const cache = location && findWeatherCache(snapshot, location.id);
+  return cache !== null && isWeatherExpired(cache, snapshot.nowMs) ? null : location;
+}
+
+function selectForecastDay(snapshot: Snapshot, pathArguments: PathArguments): ForecastDay | null {
+  const location = selectUnexpiredLocation(snapshot, pathArguments);
   const [dayIndex = 0] = pathArguments.indices;
   return location && { epochDay: getEpochDay(snapshot.nowMs, location.tz) + dayIndex, timeZone: location.tz };
 }
@@ -48,14 +56,8 @@ const FETCHED = { group: 'Weather', hasLocation: true, source: 'weather', trigge
 
 const defineCurrentVariable = createVariableFactory(FETCHED, selectCache);
 const defineForecastVariable = createVariableFactory({ ...FETCHED, indexRanges: [FORECAST_DAY_RANGE] }, selectForecast);
-const defineDayVariable = createVariableFactory(
-  { group: 'Weather', hasLocation: true, triggers: ['day'], indexRanges: [FORECAST_DAY_RANGE] },
-  selectForecastDay,
-);
-const defineLocationVariable = createVariableFactory(
-  { group: 'Weather', hasLocation: true, triggers: [] },
-  selectLocation,
-);
+const defineDayVariable = createVariableFactory({ ...FETCHED, indexRanges: [FORECAST_DAY_RANGE] }, selectForecastDay);
+const defineLocationVariable = createVariableFactory(FETCHED, selectUnexpiredLocation);
 const defineUnitVariable = createVariableFactory({ group: 'Weather', triggers: [] }, selectSnapshot);
 
 export const WEATHER_VARIABLES: readonly VariableDefinition[] = [
