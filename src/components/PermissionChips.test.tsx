@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import type { DeviceState } from '../../dev/fakes/deviceState';
 import { createTestRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
 import { renderComponent } from '../../test/support/renderComponent';
-import { appendMailApp } from '../tasks/mail/mailAccountEdits';
+import { appendMailApp } from '../engine/mail/mailAccountEdits';
 import type { PermissionId } from '../types/permission';
 import { PermissionChips } from './PermissionChips';
 

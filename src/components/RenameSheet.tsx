@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { MAX_NAME_LENGTH } from '../constants/limits';
 import { ConfirmSheet } from './ConfirmSheet';
 import { TextField } from './TextField';
-
-const MAX_NAME_LENGTH = 80;
 
 interface RenameSheetProps {
   title: string;

@@ -29,7 +29,10 @@ export interface Shadow {
   readonly y: NumberField;
 }
 
-/** Lengths are in design dp; angles are in degrees clockwise from 12 o'clock. */
+/**
+ * Lengths are in design dp: the template's own coordinates, before it is scaled to a widget. Angles are in degrees
+ * clockwise from 12 o'clock.
+ */
 interface LayerBase<Kind extends string, Props> {
   /** Unique within the template. */
   readonly id: string;

@@ -9,7 +9,7 @@ export interface Settings {
   readonly minIntervalMin: number;
   /** Day of the month, 1 to 31, on which the traffic billing cycle starts. */
   readonly billingDay: number;
-  /** Whether a design is shown as a lock-screen notification. */
+  /** Whether a template is shown as a lock-screen notification. */
   readonly lockScreen: boolean;
   /** Whether calendar titles and caller names are resolved on the lock surface. */
   readonly isPrivateDataOnLockScreen: boolean;

@@ -31,7 +31,7 @@ export type WidgetProblem =
   | { readonly type: 'sourceFailed'; readonly source: DataSource }
   | {
       readonly type:
-        | 'noDesign'
+        | 'noTemplate'
         | 'noLocation'
         | 'locationOff'
         | 'noMailAccount'
@@ -47,7 +47,7 @@ export type SchedulerProblem = 'backgroundRestricted' | 'serviceStopped' | 'inex
 export interface WidgetStatus {
   readonly hostId: number;
   readonly surface: WidgetSurface;
-  /** Null if the widget has no design. */
+  /** Null if the widget has no template. */
   readonly details: {
     readonly instance: WidgetInstance;
     readonly template: Template;

@@ -1,3 +1,4 @@
+import { EMPTY_READINGS } from '../../src/constants/emptyReadings';
 import { templateSchema } from '../../src/engine/template/templateSchema';
 import type { Snapshot } from '../../src/types/snapshot';
 
@@ -23,17 +24,7 @@ export function createSnapshot(overrides: Partial<Snapshot> = {}): Snapshot {
     units: 'metric',
     billingDay: 1,
     locations: [],
-    battery: null,
-    system: null,
-    network: null,
-    traffic: null,
-    calendar: null,
-    calls: null,
-    messages: null,
-    mail: null,
-    automation: null,
-    palette: null,
-    weather: null,
+    ...EMPTY_READINGS,
     ...overrides,
   };
 }

@@ -2,22 +2,12 @@ import { CachesDirectoryPath, read, stat, unlink, writeFile } from '@dr.pogodin/
 import { Base64 } from 'js-base64';
 import type { DocumentPicker, PickedDocument } from '../../services/DocumentPicker';
 import { createId } from '../../utils/createId';
+import { convertCancellationToNull, loadDocumentPicker } from './documentPickerLibrary';
 
-// The library looks up its native module when it is imported, which the refresh task does not need.
-function loadPicker(): typeof import('@react-native-documents/picker') {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('@react-native-documents/picker');
-}
-
-function convertCancellationToNull(error: unknown): null {
-  const { errorCodes, isErrorWithCode } = loadPicker();
-  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
-  throw error;
-}
 
 /** A provider's stream may not support seeking, so reads use a copy. Resolves to the copy's path. */
 async function copyToCache(uri: string): Promise<string> {
-  const [copy] = await loadPicker().keepLocalCopy({
+  const [copy] = await loadDocumentPicker().keepLocalCopy({
     files: [{ uri, fileName: 'document' }],
     destination: 'cachesDirectory',
   });
@@ -54,7 +44,7 @@ export function createDocumentPicker(): DocumentPicker {
   return {
     async pickDocument() {
       // No type filter: mail and chat apps save JSON and ZIP files under many MIME types.
-      const [file] = (await loadPicker().pick().catch(convertCancellationToNull)) ?? [];
+      const [file] = (await loadDocumentPicker().pick().catch(convertCancellationToNull)) ?? [];
       return file ? openDocument(file.uri, file.name ?? '', file.size) : null;
     },
     async saveDocument(fileName, mimeType, bytes) {
@@ -62,7 +52,7 @@ export function createDocumentPicker(): DocumentPicker {
       await writeFile(path, Base64.fromUint8Array(bytes), 'base64');
       try {
         const options = { sourceUris: [`file://${path}`], fileName, mimeType };
-        const [file] = (await loadPicker().saveDocuments(options).catch(convertCancellationToNull)) ?? [];
+        const [file] = (await loadDocumentPicker().saveDocuments(options).catch(convertCancellationToNull)) ?? [];
         // The library resolves, with `error`, when the destination cannot be opened.
         if (file?.error) throw new Error(`write failed for fileName "${fileName}": ${file.error}`);
         return file !== undefined;

@@ -1,5 +1,5 @@
 import { pickDirectory, releaseLongTermAccess } from '@react-native-documents/picker';
-import { MAX_ASSET_FILE_BYTES } from '../../constants/assetLimits';
+import { MAX_ASSET_FILE_BYTES } from '../../constants/limits';
 import { createFontDirectory } from './createFontDirectory';
 import NativeFontDirectory from './specs/NativeFontDirectory';
 

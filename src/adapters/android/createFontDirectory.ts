@@ -1,37 +1,30 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Widget refreshes use neither native module. */
 import { Base64 } from 'js-base64';
-import { MAX_ASSET_FILE_BYTES } from '../../constants/assetLimits';
+import { MAX_ASSET_FILE_BYTES } from '../../constants/limits';
 import type { FontDirectory } from '../../services/FontDirectory';
 import type { GrantedDirectory } from '../../types/fontDirectory';
+import { convertCancellationToNull, loadDocumentPicker } from './documentPickerLibrary';
 import type { Spec } from './specs/NativeFontDirectory';
 
-function loadPicker(): typeof import('@react-native-documents/picker') {
-  return require('@react-native-documents/picker');
-}
-
+/** Loaded on first use, so that a widget refresh does not load it. */
 function loadNativeModule(): Spec {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('./specs/NativeFontDirectory').default;
 }
 
 async function pickDirectory(): Promise<GrantedDirectory | null> {
-  const picker = loadPicker();
-  try {
-    const response = await picker.pickDirectory({ requestLongTermAccess: true });
-    if (response.bookmarkStatus === 'error') {
-      throw new Error(`The grant for uri "${response.uri}" could not be persisted: ${response.bookmarkError}`);
-    }
-    return { uri: response.uri, name: await loadNativeModule().readDirectoryName(response.uri) };
-  } catch (error) {
-    if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED) return null;
-    throw error;
+  const response = await loadDocumentPicker().pickDirectory({ requestLongTermAccess: true }).catch(convertCancellationToNull);
+  if (!response) return null;
+  if (response.bookmarkStatus === 'error') {
+    throw new Error(`The grant for uri "${response.uri}" could not be persisted: ${response.bookmarkError}`);
   }
+  return { uri: response.uri, name: await loadNativeModule().readDirectoryName(response.uri) };
 }
 
 export function createFontDirectory(): FontDirectory {
   return {
     pickDirectory,
     async releaseDirectory(directoryUri) {
-      await loadPicker().releaseLongTermAccess([directoryUri]);
+      await loadDocumentPicker().releaseLongTermAccess([directoryUri]);
     },
     listEntries: (directoryUri, documentId) => loadNativeModule().listEntries(directoryUri, documentId),
     async readFile(directoryUri, documentId) {

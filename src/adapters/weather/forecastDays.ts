@@ -1,3 +1,4 @@
+import { toIsoDate } from '../../engine/time/calendarDates';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../engine/time/timeUnits';
 import { getEpochDay, toWallMs } from '../../engine/time/zones';
 import type { ForecastRequest } from '../../services/WeatherProvider';
@@ -27,12 +28,8 @@ export function convertToKph(metresPerSecond: number): number {
   return Math.round(metresPerSecond * KPH_PER_METRE_PER_SECOND * 100) / 100;
 }
 
-export function formatUtcDate(epochMs: number): string {
-  return new Date(epochMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
-
 export function formatLocalDate(epochMs: number, timeZone: string): string {
-  return formatUtcDate(toWallMs(epochMs, timeZone));
+  return toIsoDate(getEpochDay(epochMs, timeZone));
 }
 
 function getMsFromNoon(epochMs: number, timeZone: string): number {

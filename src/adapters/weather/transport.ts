@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 
+import { roundCoordinates } from '../../engine/locations/coordinates';
+import { MS_PER_SECOND } from '../../engine/time/timeUnits';
 import type { ForecastFailure, ForecastRequest, ForecastResult, WeatherProvider } from '../../services/WeatherProvider';
 import type { Coordinates } from '../../types/location';
 import type { WeatherFailureCause } from '../../types/weatherRequest';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-export const MS_PER_SECOND = 1000;
 
 /** The part of `Response` that the providers read. */
 export interface HttpResponse {
@@ -50,8 +51,9 @@ const FAILURE_CAUSES_BY_STATUS: Readonly<Record<number, WeatherFailureCause>> = 
 export const HTTP_NOT_MODIFIED = 304;
 
 /** MET Norway refuses more than four decimals, and no forecast is finer than that. */
-export function formatCoordinateQuery({ lat, lon }: Coordinates): string {
-  return `lat=${Number(lat.toFixed(4))}&lon=${Number(lon.toFixed(4))}`;
+export function formatCoordinateQuery(coordinates: Coordinates): string {
+  const { lat, lon } = roundCoordinates(coordinates, 4);
+  return `lat=${lat}&lon=${lon}`;
 }
 
 /** Measured from the server's `Date` header, so that a wrong device clock has no effect. 0 for a missing header. */

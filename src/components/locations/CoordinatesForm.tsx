@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { formatCoordinates } from '../../engine/locations/coordinates';
 import { formatLocalTime } from '../../engine/locations/locationSummary';
 import { formatTimeZoneName } from '../../engine/locations/timeZoneSearch';
@@ -9,8 +10,6 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { TextField } from '../TextField';
 import { TimeZoneSheet } from './TimeZoneSheet';
-
-const MAX_NAME_LENGTH = 80;
 
 interface CoordinatesFormProps {
   /** The typed coordinates, with the name and zone that apply until the user changes them. */

@@ -36,7 +36,7 @@ function findClippedTexts({ boxes }: Scene): SceneFinding[] {
 /** Lists a fault once for each repetition of a series that has it. */
 export function checkScene(template: Template, scene: Scene, readBackdrops: ReadBackdrops): SceneFinding[] {
   const texts = listTextCommands(template, scene);
-  // A layer with an error draws `ERR`, whose position and colour are not the design's.
+  // A layer with an error draws `ERR`, whose position and colour are not the template's.
   const failedLayerIds = new Set(scene.diagnostics.map(diagnostic => diagnostic.layerId));
   const layoutFindings = [
     ...findClippedTexts(scene),

@@ -59,12 +59,12 @@ function getBestRatio(text: TextCommand, backdrop: string): number {
   return Math.max(...[...backgrounds, ...shadows].map(background => getContrastRatio(color, background)));
 }
 
-function isMeantToBeRead(text: TextCommand): boolean {
+function isContentText(text: TextCommand): boolean {
   return !DECORATION_PATTERN.test(text.figure.block.text) && getAlpha(getTextColor(text)) > 0;
 }
 
 export function findLowContrast(texts: readonly TextCommand[], readBackdrops: ReadBackdrops): SceneFinding[] {
-  const readableTexts = texts.filter(isMeantToBeRead);
+  const readableTexts = texts.filter(isContentText);
   const backdrops = readBackdrops(new Map(readableTexts.map(text => [text.command, listSamplePoints(text)])));
   return readableTexts.flatMap(text => {
     const ratios = (backdrops.get(text.command) ?? []).map(backdrop => getBestRatio(text, backdrop));

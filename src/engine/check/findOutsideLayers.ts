@@ -17,7 +17,7 @@ function getUnclippedBounds(box: Box, { clips }: DrawCommand): Rectangle | null 
   );
 }
 
-/** Returns the message for a box that the design's edge cuts, or null. A shape or picture may bleed past the edge. */
+/** Returns the message for a box that the design's edge cuts, or null. A shape or bitmap may bleed past the edge. */
 function describePosition(bounds: Rectangle, designBounds: Rectangle, canBleed: boolean): string | null {
   const visibleBounds = intersectRectangles(bounds, designBounds);
   if (visibleBounds === null) {

@@ -1,11 +1,10 @@
 import type { Snapshot } from '../../types/snapshot';
 import { getDaysInMonth, getWeekdayIndex, toCalendarDate, toEpochDay } from '../time/calendarDates';
 import { formatDatePattern } from '../time/datePattern';
-import { DAYS_PER_WEEK, MS_PER_DAY, MS_PER_MINUTE } from '../time/timeUnits';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR, MS_PER_DAY, MS_PER_MINUTE } from '../time/timeUnits';
 import { getWeekRule } from '../time/weekRule';
 import { getEpochDay, toEpochMs } from '../time/zones';
 
-const MONTHS_PER_YEAR = 12;
 /** The days 22 to 28 have two wide digits, and include every weekday. */
 const FIRST_WIDE_DAY = 22;
 const FIVE_WEEKS_DAY_COUNT = 5 * DAYS_PER_WEEK;

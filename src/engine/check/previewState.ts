@@ -1,5 +1,6 @@
+import { EMPTY_READINGS } from '../../constants/emptyReadings';
 import type { WidgetSize } from '../../types/geometry';
-import type { BatteryReading, Readings, Snapshot } from '../../types/snapshot';
+import type { BatteryReading, Snapshot } from '../../types/snapshot';
 import type { DailyForecast, WeatherCache } from '../../types/weather';
 import { toIsoDate } from '../time/calendarDates';
 import { MS_PER_DAY, MS_PER_HOUR } from '../time/timeUnits';
@@ -18,7 +19,7 @@ export interface PreviewState {
   readonly isDarkMode?: boolean;
   /** No connection, and a forecast old enough to be dimmed. */
   readonly isOffline?: boolean;
-  /** Every reading is null and no location is saved. */
+  /** Every reading but the palette is null, and no location is saved. */
   readonly hasNoData?: boolean;
   readonly is24Hour?: boolean;
   /** BCP 47 tag. */
@@ -26,19 +27,6 @@ export interface PreviewState {
   /** Not part of a snapshot: the caller passes it to the renderer. */
   readonly size?: WidgetSize;
 }
-
-const NO_READINGS: Omit<Readings, 'palette'> = {
-  battery: null,
-  system: null,
-  network: null,
-  traffic: null,
-  calendar: null,
-  calls: null,
-  messages: null,
-  mail: null,
-  automation: null,
-  weather: null,
-};
 
 const OFFLINE_WEATHER_AGE_MS = WEATHER_STALE_AGE_MS + MS_PER_HOUR;
 
@@ -87,7 +75,7 @@ export function applyPreviewState(snapshot: Snapshot, state: PreviewState): Snap
     locale: state.locale ?? snapshot.locale,
   };
   if (state.hasNoData) {
-    return { ...snapshot, ...environment, ...NO_READINGS, locations: [] };
+    return { ...snapshot, ...environment, ...EMPTY_READINGS, palette: snapshot.palette, locations: [] };
   }
 
   const offsetMs = environment.nowMs - snapshot.nowMs;

@@ -23,15 +23,15 @@ export function getBoxPoint(box: Box, fraction: Point): Point {
 
 /** Converts a displacement from `box`'s coordinates to widget dp. */
 export function toWidgetVector(box: Box, vector: Point): Point {
-  return transformPoint(withoutTranslation(box.matrix), vector);
+  return transformPoint(removeTranslation(box.matrix), vector);
 }
 
 /** Converts a displacement from widget dp to `box`'s coordinates. */
 export function toBoxVector(box: Box, vector: Point): Point {
-  return transformPoint(invertMatrix(withoutTranslation(box.matrix)), vector);
+  return transformPoint(invertMatrix(removeTranslation(box.matrix)), vector);
 }
 
-function withoutTranslation([a, b, c, d]: Matrix): Matrix {
+function removeTranslation([a, b, c, d]: Matrix): Matrix {
   return [a, b, c, d, 0, 0];
 }
 

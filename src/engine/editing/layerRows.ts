@@ -1,4 +1,5 @@
 import type { ContainerLayer, Layer } from '../../types/layer';
+import { clamp } from '../../utils/clamp';
 import { isContainerLayer } from '../template/layerTree';
 import type { LayerPosition } from './layerStructure';
 
@@ -52,12 +53,12 @@ export function findDropTarget(
   const isOutsideSubtree = (_: LayerRow, index: number): boolean => index < draggedIndex || index >= subtreeEndIndex;
 
   const isOwnGap = gapIndex >= draggedIndex && gapIndex <= subtreeEndIndex;
-  const clampedGapIndex = isOwnGap ? draggedIndex : Math.min(Math.max(gapIndex, 0), rows.length);
+  const clampedGapIndex = isOwnGap ? draggedIndex : clamp(gapIndex, 0, rows.length);
   const otherRows = rows.filter(isOutsideSubtree);
   const rowsAbove = rows.slice(0, clampedGapIndex).filter(isOutsideSubtree);
   const previousRow = rowsAbove.at(-1);
   const maxDepth = previousRow ? previousRow.depth + Number(previousRow.isExpanded) : 0;
-  const depth = Math.min(Math.max(preferredDepth, otherRows[rowsAbove.length]?.depth ?? 0), maxDepth);
+  const depth = clamp(preferredDepth, otherRows[rowsAbove.length]?.depth ?? 0, maxDepth);
 
   const parentLayer = rowsAbove.filter(row => row.depth === depth - 1).pop()?.layer;
   const parent = parentLayer && isContainerLayer(parentLayer) ? parentLayer : null;

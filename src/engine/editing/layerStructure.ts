@@ -1,5 +1,6 @@
 import type { ContainerLayer, Layer, LayerKind } from '../../types/layer';
 import type { Template } from '../../types/template';
+import { clamp } from '../../utils/clamp';
 import { findLayer, findLayerPath, flattenLayers, isContainerLayer, mapLayers } from '../template/layerTree';
 
 export interface LayerPosition {
@@ -94,7 +95,7 @@ export function reorderLayer(template: Template, layerId: string, index: number)
   const position = getLayerPosition(template, layerId);
   const siblings = getChildren(template, position.parentId);
   const layer = siblings[position.index];
-  const clampedIndex = Math.min(Math.max(index, 0), siblings.length - 1);
+  const clampedIndex = clamp(index, 0, siblings.length - 1);
   if (!layer || clampedIndex === position.index) return template;
   return spliceLayers(deleteLayer(template, layerId), { ...position, index: clampedIndex }, 0, [layer]);
 }

@@ -87,7 +87,7 @@ export function dragToRotate({ layer, box, pointer: start }: DragOrigin, pointer
 }
 
 /** Scales every length of the layer and its descendants, except the layer's own position. */
-export function scaleLayer(root: Layer, factor: number): Layer {
+function scaleLayer(root: Layer, factor: number): Layer {
   const [scaled = root] = mapLayers([root], layer =>
     getApplicableProperties(layer).reduce((result, property) => {
       const value = getPropertyValue(layer, property);

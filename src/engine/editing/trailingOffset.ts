@@ -1,6 +1,6 @@
 import type { NumberField } from '../../types/layer';
+import { parseDecimal, toFiniteOrNull } from '../expression/conversions';
 
-const PLAIN_NUMBER = /^[-−]?(\d+([.,]\d*)?|[.,]\d+)$/;
 const TRAILING_OFFSET = /^(.*[^\s+\-−*×/÷%^,(!])\s*([+\-−])\s*(\d+(?:\.\d+)?)$/s;
 const TRAILING_FACTOR = /^(.*\S)\s*\*\s*(\d+(?:\.\d+)?)$/s;
 const REFERENCE_OR_STRING = /\{(?:[^{}]|\{[^{}]*\})*\}|["“”](?:\\.|[^"“”\\])*["“”]/g;
@@ -15,9 +15,7 @@ function roundToDecimals(value: number, decimalCount: number): number {
 
 /** Returns null if `field` is a formula. */
 export function getLiteralNumber(field: NumberField): number | null {
-  if (typeof field === 'number') return field;
-  const source = field.trim();
-  return PLAIN_NUMBER.test(source) ? Number(source.replace('−', '-').replace(',', '.')) : null;
+  return typeof field === 'number' ? field : toFiniteOrNull(parseDecimal(field));
 }
 
 /** Returns the source of a number or condition field without its optional `$` delimiters. */

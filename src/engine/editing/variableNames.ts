@@ -1,4 +1,5 @@
 import type { TemplateVariable } from '../../types/templateVariable';
+import { capitalize } from '../../utils/capitalize';
 import { createUniqueName } from '../../utils/createUniqueName';
 import { IDENTIFIER_PATTERN } from '../template/propertyDefinition';
 import { hasName } from './variableLists';
@@ -26,9 +27,7 @@ export function createVariableName(label: string, otherVariables: readonly Templ
       .toLowerCase()
       .replace(/^[^a-z]+/, '')
       .match(/[a-z0-9]+/g) ?? [];
-  const baseName =
-    words.map((word, index) => (index === 0 ? word : word.charAt(0).toUpperCase() + word.slice(1))).join('') ||
-    FALLBACK_NAME;
+  const baseName = words.map((word, index) => (index === 0 ? word : capitalize(word))).join('') || FALLBACK_NAME;
 
   return createUniqueName(baseName, name => otherVariables.some(variable => hasName(variable, name)), '');
 }

@@ -1,4 +1,5 @@
 import type { Point, Rectangle, WidgetSize } from '../../types/geometry';
+import { clamp } from '../../utils/clamp';
 
 export const MAX_ZOOM = 8;
 
@@ -46,10 +47,10 @@ export function moveCamera(
   widgetPoint: Point,
   screenPoint: Point,
 ): Camera {
-  const zoom = Math.min(Math.max(requestedZoom, 1), MAX_ZOOM);
+  const zoom = clamp(requestedZoom, 1, MAX_ZOOM);
   const centered = toWidgetPoint(getViewport(size, area, { ...FITTED_CAMERA, zoom }), screenPoint);
   const maxShift = 0.5 - 0.5 / zoom ** 2;
-  const getFocus = (shift: number): number => 0.5 + Math.min(Math.max(shift, -maxShift), maxShift);
+  const getFocus = (shift: number): number => 0.5 + clamp(shift, -maxShift, maxShift);
   return {
     zoom,
     focus: {

@@ -1,5 +1,6 @@
 import type { IconSet } from '../../types/assets';
 import type { IconMode } from '../../types/layer';
+import { capitalize } from '../../utils/capitalize';
 import { STATIC_ICON_NAMES } from './symbols';
 
 export interface IconKey {
@@ -69,7 +70,7 @@ function createMoonKey(index: number): IconKey {
 }
 
 function getStaticIconLabel(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1).replace(/-/g, ' ');
+  return capitalize(name).replace(/-/g, ' ');
 }
 
 /** The keys that a complete set of each mode maps, in display order. */

@@ -77,17 +77,17 @@ export function searchCities(cities: readonly City[], query: string): City[] {
 /** The city that `timeZone` is named after, or else its largest city. */
 export function findCityOfTimeZone(cities: readonly City[], timeZone: string): City | null {
   const [area, ...nameSegments] = timeZone.split('/');
-  const namesakes = searchCities(cities, nameSegments.pop() ?? '');
+  const citiesWithName = searchCities(cities, nameSegments.pop() ?? '');
   return (
-    namesakes.find(city => city.tz === timeZone) ??
+    citiesWithName.find(city => city.tz === timeZone) ??
     cities.find(city => city.tz === timeZone) ??
     // Android can report a zone by its former name, such as Asia/Calcutta.
-    namesakes.find(city => city.tz.startsWith(`${area}/`)) ??
+    citiesWithName.find(city => city.tz.startsWith(`${area}/`)) ??
     null
   );
 }
 
-/** Null if no city is close enough to lend its name to `coordinates`. */
+/** Null if no city is within `MAX_NEAREST_CITY_DISTANCE_KM` of `coordinates`. */
 export function findNearestCity(cities: readonly City[], coordinates: Coordinates): City | null {
   const [nearest] = cities
     .map(city => ({ city, distanceKm: getDistanceKm(city, coordinates) }))

@@ -1,9 +1,9 @@
 import type { Dependencies } from '../../types/dependencies';
 import type { Snapshot } from '../../types/snapshot';
+import { listUsedLocations } from '../locations/usedLocations';
 import { MS_PER_MINUTE } from '../time/timeUnits';
 import { getDayStartMs, getEpochDay } from '../time/zones';
 import { findWeatherCache, WEATHER_EXPIRY_AGE_MS, WEATHER_STALE_AGE_MS } from '../variables/weatherAge';
-import { listUsedLocations } from './listUsedLocations';
 
 export function getNextMinuteMs(nowMs: number): number {
   return (Math.floor(nowMs / MS_PER_MINUTE) + 1) * MS_PER_MINUTE;

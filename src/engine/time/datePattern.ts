@@ -2,7 +2,7 @@ import { createMemo } from '../../utils/createMemo';
 import { getLanguage } from '../locale/languages';
 import { createWallMoment, getLocaleData } from '../locale/momentLocales';
 import { getDayOfYear, getWeekdayIndex } from './calendarDates';
-import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
+import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from './timeUnits';
 import { getWeekOfYear, getWeekRule, ISO_WEEK_RULE } from './weekRule';
 import { getZoneAbbreviation, toWallMs } from './zones';
 
@@ -73,7 +73,7 @@ const DIRECT_FORMATTERS = new Map<string, TokenFormatter>([
   ['gg', input => padNumber(getLocalWeek(input).year % 100, 2)],
   ['gggg', input => padNumber(getLocalWeek(input).year, 4)],
   ['ggggg', input => padNumber(getLocalWeek(input).year, 5)],
-  ['X', ({ epochMs }) => String(Math.floor(epochMs / 1000))],
+  ['X', ({ epochMs }) => String(Math.floor(epochMs / MS_PER_SECOND))],
   ['x', ({ epochMs }) => String(epochMs)],
   ['Z', input => formatOffset(input, ':')],
   ['ZZ', input => formatOffset(input, '')],

@@ -1,6 +1,7 @@
 import { Inflate, ZipPassThrough } from 'fflate';
+import { createDataView } from '../assets/binaryFields';
 import { RefusalError, REFUSALS } from './refusals';
-import { createDataView, readExactBytes, type ByteSource, type ZipEntry } from './zipDirectory';
+import { readExactBytes, type ByteSource, type ZipEntry } from './zipDirectory';
 
 const LOCAL_HEADER_LENGTH = 30;
 const READ_LENGTH = 256 * 1024;

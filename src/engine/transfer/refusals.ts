@@ -5,10 +5,9 @@ import {
   MAX_THEME_EXPANDED_BYTES,
 } from '../../constants/limits';
 import type { Refusal, Refused } from '../../types/transfer';
+import { formatMegabytes } from '../../utils/formatMegabytes';
 
 const MAX_DETAIL_LENGTH = 300;
-
-const formatMegabytes = (byteCount: number): string => `${byteCount / 2 ** 20} MB`;
 
 export const REFUSALS = {
   notTemplate: { title: 'Not a template file', message: 'Choose a .json file that was exported from Inlay.' },

@@ -1,5 +1,6 @@
 import { Base64 } from 'js-base64';
 import { z } from 'zod';
+import { DEFAULT_TEMPLATE_NAME } from '../../constants/defaultTemplateName';
 import { MAX_TEMPLATE_FILE_BYTES } from '../../constants/limits';
 import type { Template } from '../../types/template';
 import type { BundleFile, Refusal, TemplateFile } from '../../types/transfer';
@@ -63,7 +64,7 @@ function validateTemplateFile(json: unknown, refusal: Refusal): TemplateFile {
   const template = validateTemplate(json, refusal);
   const { fonts, bitmaps, iconSets } = validateJson(json, embeddedAssetsSchema, refusal).assets;
   return {
-    template: template.name.trim() === '' ? { ...template, name: 'Untitled' } : template,
+    template: template.name.trim() === '' ? { ...template, name: DEFAULT_TEMPLATE_NAME } : template,
     assets: {
       fonts: fonts.map(({ id, name, data }) => ({ ...createEmbeddedFile(id, data), name })),
       bitmaps: bitmaps.map(({ file, data }) => createEmbeddedFile(file, data)),

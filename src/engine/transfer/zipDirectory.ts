@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { MAX_THEME_ENTRY_COUNT, MAX_THEME_EXPANDED_BYTES } from '../../constants/limits';
 import type { PickedDocument } from '../../services/DocumentPicker';
+import { createDataView } from '../assets/binaryFields';
 import { RefusalError, REFUSALS } from './refusals';
 
 // fflate reads the central directory only from an archive that is wholly in memory, so it is parsed here.
@@ -35,10 +36,6 @@ export async function readExactBytes(source: ByteSource, offset: number, length:
   const bytes = offset + length <= source.byteCount ? await source.readBytes(offset, length) : null;
   if (bytes?.length !== length) throw new RefusalError(REFUSALS.damagedArchive);
   return bytes;
-}
-
-export function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 async function readEndRecord(source: ByteSource): Promise<DataView> {

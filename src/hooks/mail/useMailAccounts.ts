@@ -1,11 +1,11 @@
-import type { InstalledApp } from '../../services/ActionRunner';
-import { addGmailAccount, type AddGmailOutcome } from '../../tasks/mail/addGmailAccount';
 import {
   appendMailApp,
   type LabelIdentity,
   removeMailAccount,
   setLabelSelected,
-} from '../../tasks/mail/mailAccountEdits';
+} from '../../engine/mail/mailAccountEdits';
+import type { InstalledApp } from '../../services/ActionRunner';
+import { addGmailAccount, type AddGmailOutcome } from '../../tasks/mail/addGmailAccount';
 import type { MailAccountList } from '../../types/mail';
 import { useReportFailure } from '../useReportFailure';
 import { useRuntime } from '../useRuntime';

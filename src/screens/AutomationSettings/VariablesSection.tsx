@@ -6,9 +6,9 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import type { AutomationVariable } from '../../services/Automation';
 import { formatCount } from '../../utils/formatCount';
-import { formatElapsedTime } from '../../utils/formatElapsedTime';
 
 const PAGE_SIZE = 20;
 

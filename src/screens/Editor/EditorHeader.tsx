@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { DEFAULT_TEMPLATE_NAME } from '../../constants/defaultTemplateName';
 import { SPACING } from '../../constants/theme';
 import { useDraftCommands } from '../../hooks/editor/useDraftCommands';
 import { DraftSaverContext } from '../../hooks/editor/useDraftSaver';
@@ -32,7 +33,7 @@ export function EditorHeader({ widgetSize }: EditorHeaderProps): ReactElement {
   const { isSaving, requestSave } = useRequiredContext(DraftSaverContext, 'DraftSaverContext');
 
   return (
-    <ScreenHeader title={name.trim() || 'Untitled'} subtitle={`${gridSize} · ${statusText}`}>
+    <ScreenHeader title={name.trim() || DEFAULT_TEMPLATE_NAME} subtitle={`${gridSize} · ${statusText}`}>
       <IconButton icon="undo" label="Undo" isDisabled={!canUndo} onPress={undoEdit} />
       <IconButton icon="redo" label="Redo" isDisabled={!canRedo} onPress={redoEdit} />
       <Button label="Save" isDisabled={isSaving} onPress={requestSave} style={styles.saveButton} />

@@ -8,9 +8,9 @@ import { CURRENT_LOCATION_NAME, POSITION_FAILURE_TEXTS } from '../../constants/l
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { formatCoordinates } from '../../engine/locations/coordinates';
 import { formatLocalTime, summarizeWeather, type WeatherSummary } from '../../engine/locations/locationSummary';
+import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import type { Location } from '../../types/location';
 import type { Snapshot } from '../../types/snapshot';
-import { formatElapsedTime } from '../../utils/formatElapsedTime';
 import { CurrentConditions } from './CurrentConditions';
 
 interface LocationCardProps {

@@ -5,10 +5,10 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { Notice } from '../../components/Notice';
 import { GMAIL_PACKAGE_NAME } from '../../constants/gmail';
 import { SPACING } from '../../constants/theme';
+import { hasMailApp } from '../../engine/mail/mailAccountEdits';
 import { useMailAccounts } from '../../hooks/mail/useMailAccounts';
 import { useMailApps } from '../../hooks/mail/useMailApps';
 import type { AddGmailOutcome } from '../../tasks/mail/addGmailAccount';
-import { hasMailApp } from '../../tasks/mail/mailAccountEdits';
 
 type GmailAttempt = AddGmailOutcome | 'failed' | 'pending';
 

@@ -4,10 +4,10 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { WEATHER_FAILURE_TEXTS } from '../../constants/weatherFailureTexts';
+import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import { NO_DEPENDENCIES } from '../../engine/variables/dependencies';
 import { useLiveSnapshot } from '../../hooks/useLiveSnapshot';
 import type { WeatherStatus } from '../../types/weatherRequest';
-import { formatElapsedTime } from '../../utils/formatElapsedTime';
 
 interface LastUpdateSectionProps {
   statuses: readonly WeatherStatus[];

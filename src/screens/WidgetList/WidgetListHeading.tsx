@@ -3,11 +3,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SIZES } from '../../constants/theme';
+import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWidgetStatus } from '../../hooks/useWidgetStatus';
 import type { StatusReport } from '../../tasks/status/readStatusReport';
-import { formatElapsedTime } from '../../utils/formatElapsedTime';
 
 const CAPTION_HEIGHT_DP = 18;
 const LINK_PADDING_DP = (SIZES.touchTarget - CAPTION_HEIGHT_DP) / 2;

@@ -9,12 +9,13 @@ import { PermissionChip } from '../../components/PermissionChip';
 import { TemplateThumbnail } from '../../components/TemplateThumbnail';
 import { SURFACE_LABELS } from '../../constants/surfaceLabels';
 import { RADII, SPACING } from '../../constants/theme';
+import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenWidget } from '../../hooks/useOpenWidget';
 import type { PermissionId } from '../../types/permission';
 import type { WidgetStatus } from '../../types/widgetStatus';
+import { capitalize } from '../../utils/capitalize';
 import { formatCount } from '../../utils/formatCount';
-import { formatElapsedTime } from '../../utils/formatElapsedTime';
 import { formatGridSize } from '../../utils/gridSize';
 import { describeNextUpdate } from './describeNextUpdate';
 import { ProblemRow } from './ProblemRow';
@@ -37,10 +38,6 @@ function listFacts(details: NonNullable<WidgetStatus['details']>, nowMs: number)
     ['Next update', capitalize(describeNextUpdate(triggers, nextUpdateAtMs === null ? null : nextUpdateAtMs - nowMs))],
     ['Today', `${formatCount(activity.redrawCount, 'redraw')} · ${formatCount(activity.requestCount, 'request')}`],
   ];
-}
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function WidgetStatusCard({

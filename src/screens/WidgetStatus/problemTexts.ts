@@ -49,7 +49,7 @@ const SOURCE_NAMES: Readonly<Record<DataSource, string>> = {
 type PlainProblemType = Exclude<WidgetProblem['type'], 'permission' | 'weather' | 'sourceFailed'>;
 
 const PLAIN_PROBLEM_TEXTS: Readonly<Record<PlainProblemType, ProblemText<FixId>>> = {
-  noDesign: {
+  noTemplate: {
     icon: 'shape-outline',
     title: 'Nothing to show',
     message: 'This widget is waiting for a design.',

@@ -24,7 +24,7 @@ export interface DisplayTarget {
 
 /**
  * Returns a smaller encoding of the image, or `bytes` if it is small enough or invalid. An image with metadata is
- * always encoded again, so that an exported design cannot reveal where a photo was taken.
+ * always encoded again, so that an exported template cannot reveal where a photo was taken.
  */
 export function downscaleImage({ services }: Runtime, bytes: Uint8Array, getScale: ScaleFunction): Uint8Array {
   const header = readImageHeader(bytes);

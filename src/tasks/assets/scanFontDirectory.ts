@@ -1,4 +1,4 @@
-import { MAX_ASSET_FILE_BYTES } from '../../constants/assetLimits';
+import { MAX_ASSET_FILE_BYTES } from '../../constants/limits';
 import type { DirectoryEntry, FontDirectory } from '../../services/FontDirectory';
 import type { GrantedDirectory, ScannedFontFile } from '../../types/fontDirectory';
 import type { Runtime } from '../runtime';

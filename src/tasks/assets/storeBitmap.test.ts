@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addBitmap, addExifOrientation, createImageFile, listBitmapFiles } from '../../../test/support/assetFiles';
 import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
-import { MAX_ASSET_FILE_BYTES } from '../../constants/assetLimits';
+import { MAX_ASSET_FILE_BYTES } from '../../constants/limits';
 import { pickImageBytes } from './pickImageBytes';
 import { checkBitmapPrefix, storeBitmap, validateBitmap } from './storeBitmap';
 

@@ -1,6 +1,5 @@
-import { MAX_ASSET_FILE_BYTES } from '../../constants/assetLimits';
 import { BITMAP_DIRECTORY } from '../../constants/directories';
-import { MAX_BITMAP_SIDE_PX } from '../../constants/limits';
+import { MAX_ASSET_FILE_BYTES, MAX_BITMAP_SIDE_PX } from '../../constants/limits';
 import { detectImageExtension, readImageHeader, type ImageExtension } from '../../engine/assets/imageHeader';
 import { decodeImage } from '../../rendering/assetDecoding';
 import { writeFileAtomically } from '../../storage/writeFileAtomically';

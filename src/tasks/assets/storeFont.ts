@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
-import { MAX_ASSET_FILE_BYTES } from '../../constants/assetLimits';
 import { FONT_DIRECTORY } from '../../constants/directories';
+import { MAX_ASSET_FILE_BYTES } from '../../constants/limits';
 import { splitIntoNames } from '../../engine/assets/assetReferences';
 import { detectFontExtension, readFontHeader } from '../../engine/assets/fontHeader';
 import { decodeTypeface } from '../../rendering/assetDecoding';

@@ -16,7 +16,7 @@ export interface CheckOptions {
 }
 
 /** An old forecast is dimmed on purpose, which must not be reported as low contrast. */
-function renewWeather(snapshot: Snapshot): Snapshot {
+function resetWeatherAge(snapshot: Snapshot): Snapshot {
   const fetchedAt = new Date(snapshot.nowMs).toISOString();
   return { ...snapshot, weather: snapshot.weather?.map(cache => ({ ...cache, fetchedAt })) ?? null };
 }
@@ -28,7 +28,7 @@ export async function checkTemplate(
   snapshot: Snapshot,
   { size = template, signal, waitUntilIdle }: CheckOptions = {},
 ): Promise<readonly Finding[] | null> {
-  const baseSnapshot = renewWeather(snapshot);
+  const baseSnapshot = resetWeatherAge(snapshot);
   let findings: readonly Finding[] = [];
   for (const state of listCheckStates(template, baseSnapshot)) {
     await waitUntilIdle?.();

@@ -21,7 +21,7 @@ export interface OpenedDraft {
   readonly widgetSize: WidgetSize | null;
 }
 
-function createBlankFor(runtime: Runtime, widgetSize: WidgetSize | null): Template {
+function createBlankForWidget(runtime: Runtime, widgetSize: WidgetSize | null): Template {
   const { widthDp, heightDp } = widgetSize ?? DEFAULT_BLANK_SIZE;
   const size = { widthDp: Math.round(widthDp), heightDp: Math.round(heightDp) };
   return createBlankTemplate(createId(), size, runtime.services.clock.getNowMs());
@@ -57,7 +57,7 @@ export async function openDraft(runtime: Runtime, requestedTarget: EditorTarget)
   return {
     target,
     draft: {
-      template: storedTemplate ?? createBlankFor(runtime, widgetSize),
+      template: storedTemplate ?? createBlankForWidget(runtime, widgetSize),
       tapAction: instance?.tapAction ?? null,
       locked: instance?.locked ?? false,
     },

@@ -10,7 +10,7 @@ import { readCities } from './readCities';
 
 /** About 1 km: enough for a forecast, and no provider learns the user's address. */
 const POSITION_DECIMAL_COUNT = 2;
-/** Beyond this distance, the cached forecast describes another place. */
+/** Beyond this distance, the cached forecast describes another location. */
 const MAX_FORECAST_DISTANCE_KM = 25;
 
 interface PositionReading {

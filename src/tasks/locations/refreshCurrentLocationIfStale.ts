@@ -1,7 +1,6 @@
-import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import { isCurrentLocationUsed } from '../../engine/locations/usedLocations';
 import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import { mergeDependencies } from '../../engine/variables/dependencies';
-import { CURRENT_LOCATION_REFERENCE } from '../../engine/variables/locationReferences';
 import type { PositionAttempt } from '../../types/location';
 import type { Runtime } from '../runtime';
 import { readPosition, storePositionReading } from './currentLocation';
@@ -14,13 +13,10 @@ function isStale(attempt: PositionAttempt | null, nowMs: number): attempt is Pos
   return attempt !== null && Math.abs(nowMs - attempt.attemptedAtMs) > MAX_POSITION_AGE_MS;
 }
 
-async function isCurrentLocationInUse({ repositories }: Runtime): Promise<boolean> {
+async function doesAnyWidgetUseCurrentLocation({ repositories }: Runtime): Promise<boolean> {
   const { locations } = await repositories.locations.read();
   const { locationReferences } = mergeDependencies(await listPlacedDependencies(repositories));
-  return (
-    locationReferences.has(CURRENT_LOCATION_REFERENCE) ||
-    listUsedLocations(locationReferences, locations).some(location => location.isCurrent)
-  );
+  return isCurrentLocationUsed(locationReferences, locations);
 }
 
 /** Records the attempt before it starts, so that calls made while it waits for a fix do not start another. */
@@ -44,7 +40,7 @@ export async function refreshCurrentLocationIfStale(runtime: Runtime): Promise<v
   const { services, repositories } = runtime;
   const nowMs = services.clock.getNowMs();
   const { positionAttempt } = await repositories.locations.read();
-  const isDue = isStale(positionAttempt, nowMs) && (await isCurrentLocationInUse(runtime));
+  const isDue = isStale(positionAttempt, nowMs) && (await doesAnyWidgetUseCurrentLocation(runtime));
   if (!isDue || !(await claimAttempt(runtime, nowMs))) {
     return;
   }

@@ -5,7 +5,7 @@ import {
   findSavedLocation,
   moveLocationToIndex,
 } from '../../engine/locations/locationEdits';
-import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import { listUsedLocations } from '../../engine/locations/usedLocations';
 import type { NewLocation } from '../../types/location';
 import type { Runtime } from '../runtime';
 import { listPlacedDependencies } from './listPlacedDependencies';

@@ -1,6 +1,6 @@
+import { appendGmailAccount, hasGmailAccount } from '../../engine/mail/mailAccountEdits';
 import { requestPermission } from '../permissions/requestPermission';
 import type { Runtime } from '../runtime';
-import { appendGmailAccount, hasGmailAccount } from './mailAccountEdits';
 
 export type AddGmailOutcome = 'added' | 'cancelled' | 'permissionDenied' | 'duplicate' | 'unreadable';
 

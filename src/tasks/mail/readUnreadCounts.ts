@@ -5,7 +5,7 @@ import type { MailReading } from '../../types/snapshot';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 
 /** An app account has no labels, so its one count is stored under this id. */
-export const APP_LABEL_ID = 'label1';
+const APP_LABEL_ID = 'label1';
 
 /** Below the timeout of the whole source, so that an account that hangs leaves the other counts. */
 const ACCOUNT_TIMEOUT_MS = 2500;

@@ -1,4 +1,4 @@
-import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import { listUsedLocations } from '../../engine/locations/usedLocations';
 import { compileTemplate } from '../../engine/template/compileTemplate';
 import type { HostWidget } from '../../services/WidgetHost';
 import type { StorageRuntime } from '../runtime';

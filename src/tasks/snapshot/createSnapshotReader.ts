@@ -1,3 +1,4 @@
+import { EMPTY_READINGS } from '../../constants/emptyReadings';
 import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import { getDayStartMs, getEpochDay } from '../../engine/time/zones';
 import type { Dependencies } from '../../types/dependencies';
@@ -41,20 +42,6 @@ interface CacheEntry extends SourceResult {
 
 /** Leaves time to draw within the 8 s that a broadcast receiver waits for the refresh task. */
 export const SOURCE_TIMEOUT_MS = 3000;
-
-const EMPTY_READINGS: Readings = {
-  battery: null,
-  system: null,
-  network: null,
-  traffic: null,
-  calendar: null,
-  calls: null,
-  messages: null,
-  mail: null,
-  automation: null,
-  palette: null,
-  weather: null,
-};
 
 function getExpiryMs({ nowMs, environment: { timeZone }, settings }: ReadContext, changeTimeMs: number | null): number {
   return Math.min(

@@ -1,5 +1,5 @@
-import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
-import { CURRENT_LOCATION_REFERENCE, resolveLocationReference } from '../../engine/variables/locationReferences';
+import { isCurrentLocationUsed } from '../../engine/locations/usedLocations';
+import { resolveLocationReference } from '../../engine/variables/locationReferences';
 import type { Dependencies } from '../../types/dependencies';
 import type { SavedLocations } from '../../types/location';
 import type { WidgetProblem } from '../../types/widgetStatus';
@@ -8,10 +8,8 @@ import type { PlacedWidget } from '../refresh/placedWidget';
 import type { Runtime } from '../runtime';
 
 function listLocationProblems({ locationReferences }: Dependencies, saved: SavedLocations): WidgetProblem[] {
-  const isCurrentLocationUsed =
-    locationReferences.has(CURRENT_LOCATION_REFERENCE) ||
-    listUsedLocations(locationReferences, saved.locations).some(location => location.isCurrent);
-  if (isCurrentLocationUsed && saved.positionAttempt?.status === 'off') return [{ type: 'locationOff' }];
+  if (isCurrentLocationUsed(locationReferences, saved.locations) && saved.positionAttempt?.status === 'off')
+    return [{ type: 'locationOff' }];
 
   const hasUnknownLocation = [...locationReferences].some(
     reference => !resolveLocationReference(reference, saved.locations),

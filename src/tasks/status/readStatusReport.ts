@@ -20,7 +20,7 @@ async function readWidgetStatus(
 ): Promise<WidgetStatus> {
   const { widgetRefresher, weatherUpdater } = runtime;
   const widget = widgetRefresher.getWidgets().find(({ hostWidget }) => hostWidget.hostId === hostId);
-  if (!widget) return { hostId, surface, details: null, problems: [{ type: 'noDesign' }] };
+  if (!widget) return { hostId, surface, details: null, problems: [{ type: 'noTemplate' }] };
 
   const { instance, template, dependencies, nextChangeAtMs, weatherLocationIds } = widget;
   const nextRequestAtMs = await weatherUpdater.getNextRequestAtMs(weatherLocationIds);

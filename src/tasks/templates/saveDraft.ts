@@ -1,3 +1,4 @@
+import { DEFAULT_TEMPLATE_NAME } from '../../constants/defaultTemplateName';
 import type { Draft, EditorTarget } from '../../types/draft';
 import type { Template } from '../../types/template';
 import { isDeepEqual } from '../../utils/isDeepEqual';
@@ -56,7 +57,7 @@ async function writeTemplate(runtime: Runtime, request: SaveRequest): Promise<Sa
   const displayTarget = await readDisplayTarget(runtime, target, screenDensity);
   const editedTemplate: Template = {
     ...(await downscaleBitmaps(runtime, draft.template, displayTarget)),
-    name: draft.template.name.trim() || 'Untitled',
+    name: draft.template.name.trim() || DEFAULT_TEMPLATE_NAME,
     source: 'user',
     themeId: null,
     updatedAt: new Date(services.clock.getNowMs()).toISOString(),

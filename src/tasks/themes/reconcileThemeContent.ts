@@ -42,7 +42,7 @@ function runWithThemes(runtime: Runtime, operation: typeof reconcileTemplates): 
 
 /**
  * Makes the stored theme content agree with the installed packages. What no package lists is removed or, if a widget
- * or a design uses it, becomes the user's own. This also completes an interrupted installation or removal.
+ * or a template uses it, becomes the user's own. This also completes an interrupted installation or removal.
  */
 export async function reconcileThemeContent(runtime: Runtime): Promise<void> {
   await runWithThemes(runtime, reconcileTemplates);

@@ -1,4 +1,4 @@
-import { MAX_ASSET_FILE_MEGABYTES } from '../../constants/assetLimits';
+import { MAX_ASSET_FILE_BYTES } from '../../constants/limits';
 import { replaceAssetNames } from '../../engine/assets/assetReferences';
 import { BUNDLED_ICON_SETS } from '../../engine/icons/bundledIconSets';
 import { RefusalError, REFUSALS } from '../../engine/transfer/refusals';
@@ -7,6 +7,7 @@ import type { BitmapRejection } from '../../types/bitmapRejection';
 import type { Template } from '../../types/template';
 import type { AssetBundle, BundleIconSet, Refusal } from '../../types/transfer';
 import { createId } from '../../utils/createId';
+import { formatMegabytes } from '../../utils/formatMegabytes';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { storeBitmap } from '../assets/storeBitmap';
 import { storeFont } from '../assets/storeFont';
@@ -28,7 +29,10 @@ const REFUSALS_BY_REASON: Readonly<Record<BitmapRejection['reason'], Refusal>> =
   corrupt: REFUSALS.invalidAsset,
   unsupportedFormat: REFUSALS.invalidAsset,
   tooManyPixels: REFUSALS.bitmapSide,
-  fileTooLarge: { title: 'Too large', message: `A font or picture can be at most ${MAX_ASSET_FILE_MEGABYTES} MB.` },
+  fileTooLarge: {
+    title: 'Too large',
+    message: `A font or picture can be at most ${formatMegabytes(MAX_ASSET_FILE_BYTES)}.`,
+  },
 };
 
 /** Reuses a stored set of the same content. A theme reuses only a theme's set, which the user cannot change. */

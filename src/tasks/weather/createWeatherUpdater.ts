@@ -1,3 +1,4 @@
+import { getEarliestTimeMs } from '../../engine/scheduling/getNextChangeAtMs';
 import type { Location } from '../../types/location';
 import type { WeatherRecord, WeatherStatus } from '../../types/weatherRequest';
 import type { StorageRuntime } from '../runtime';
@@ -166,8 +167,7 @@ export function createWeatherUpdater({ services, repositories }: StorageRuntime)
 
     async getNextRequestAtMs(locationIds) {
       const statuses = await getWeatherStatuses(locationIds);
-      const dueTimesMs = statuses.flatMap(status => status.nextRequestAtMs ?? []);
-      return dueTimesMs.length === 0 ? null : Math.min(...dueTimesMs);
+      return getEarliestTimeMs(statuses.map(status => status.nextRequestAtMs));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import { listUsedLocations } from '../../engine/locations/usedLocations';
 import { mergeDependencies } from '../../engine/variables/dependencies';
 import type { WeatherStatus } from '../../types/weatherRequest';
 import { listPlacedDependencies } from '../locations/listPlacedDependencies';

@@ -1,4 +1,4 @@
-import { listUsedLocations } from '../../engine/scheduling/listUsedLocations';
+import { listUsedLocations } from '../../engine/locations/usedLocations';
 import type { Repositories } from '../../storage/createRepositories';
 import type { WeatherCache } from '../../types/weather';
 

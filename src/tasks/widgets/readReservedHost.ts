@@ -7,7 +7,7 @@ import { readTemplate } from '../templates/readTemplate';
 /** A surface that is not an app widget: the lock-screen notification or the launcher plugin. */
 export interface ReservedHost {
   readonly isEnabled: boolean;
-  /** Null if the surface is off or no design has been chosen. */
+  /** Null if the surface is off or no template has been chosen. */
   readonly design: { readonly instance: WidgetInstance; readonly template: Template } | null;
   readonly support: SurfaceSupport;
 }

@@ -2,7 +2,7 @@ import { NOTIFICATION_HOST_ID } from '../../constants/hostIds';
 import type { Runtime } from '../runtime';
 
 /**
- * Shows or hides the lock-screen notification. The design is remembered while it is hidden.
+ * Shows or hides the lock-screen notification. Its template stays assigned while it is hidden.
  * `permissionDenied`: the user refused notifications, and nothing has changed.
  */
 export async function setLockScreenEnabled(

@@ -1,7 +1,7 @@
-import { MS_PER_DAY } from '../../../engine/time/timeUnits';
+import { toIsoDate } from '../../../engine/time/calendarDates';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../../engine/time/timeUnits';
 import type { CurrentWeather, DailyForecast } from '../../../types/weather';
-import { convertToKph, formatLocalDate, formatUtcDate, type ForecastStep } from '../forecastDays';
-import { MS_PER_SECOND } from '../transport';
+import { convertToKph, formatLocalDate, type ForecastStep } from '../forecastDays';
 import type { FreeCurrent, FreeStep, OneCallCurrent, OneCallDay } from './responseSchemas';
 
 function convertToPercent(probability: number | null | undefined): number | null {
@@ -16,7 +16,7 @@ export function convertOneCallCurrent({ temp, weather, humidity, wind_speed }: O
 export function convertOneCallDay({ dt, temp, weather, pop }: OneCallDay, timeZone: string): DailyForecast {
   const timeMs = dt * MS_PER_SECOND;
   return {
-    date: timeMs % MS_PER_DAY === 0 ? formatUtcDate(timeMs) : formatLocalDate(timeMs, timeZone),
+    date: timeMs % MS_PER_DAY === 0 ? toIsoDate(timeMs / MS_PER_DAY) : formatLocalDate(timeMs, timeZone),
     minC: temp.min,
     maxC: temp.max,
     code: weather?.[0]?.id ?? null,

@@ -8,7 +8,7 @@ import { useDraftLayer, useDraftTemplate } from '../../../hooks/editor/useEditor
 import { FieldFrame } from '../fields/FieldFrame';
 import { PickerButton } from '../fields/PickerButton';
 
-const MAX_NAME_LENGTH = 40;
+const MAX_INDEX_NAME_LENGTH = 40;
 
 interface IndexNameFieldProps {
   label: string;
@@ -54,7 +54,7 @@ export function IndexNameField({ label, seriesId }: IndexNameFieldProps): ReactE
             onSubmitEditing={handleSubmit}
             error={error}
             hint={`Everything that uses it will read {${name}}.`}
-            maxLength={MAX_NAME_LENGTH}
+            maxLength={MAX_INDEX_NAME_LENGTH}
             isMonospaced
             autoCapitalize="none"
             autoCorrect={false}

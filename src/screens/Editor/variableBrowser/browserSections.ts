@@ -1,8 +1,9 @@
 import { FUNCTIONS } from '../../../engine/expression/functions/functionCatalog';
 import type { Scope } from '../../../engine/expression/scope';
+import { formatElapsedTime } from '../../../engine/time/formatElapsedTime';
 import { VARIABLES } from '../../../engine/variables/catalog';
-import { applyExampleData } from '../../../engine/variables/exampleData';
 import { createDependencies } from '../../../engine/variables/dependencies';
+import { applyExampleData } from '../../../engine/variables/exampleData';
 import { CURRENT_LOCATION_REFERENCE, FIRST_LOCATION_REFERENCE } from '../../../engine/variables/locationReferences';
 import type { VariableDefinition, VariableGroup } from '../../../engine/variables/variableDefinition';
 import { findWeatherCache, isWeatherExpired } from '../../../engine/variables/weatherAge';
@@ -10,7 +11,6 @@ import type { Location } from '../../../types/location';
 import type { MailAccount } from '../../../types/mail';
 import type { PermissionId } from '../../../types/permission';
 import type { Snapshot } from '../../../types/snapshot';
-import { formatElapsedTime } from '../../../utils/formatElapsedTime';
 import {
   createFunctionEntry,
   listAutomationEntries,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
+import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftInstance, useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { Template } from '../../../types/template';
@@ -10,8 +11,6 @@ import { TextControl } from '../fields/TextControl';
 import { PinTemplateButton } from '../PinTemplateButton';
 import { DesignSizeFields } from './DesignSizeFields';
 import { InstanceFields } from './InstanceFields';
-
-const MAX_NAME_LENGTH = 80;
 
 const SCALE_MODE_OPTIONS = [
   { value: 'fit', label: 'Fit' },

@@ -1,0 +1,4 @@
+/** `max` wins if it is less than `min`. */
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
