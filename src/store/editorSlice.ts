@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PreviewState } from '../engine/check/previewState';
 import { createBlankTemplate } from '../engine/template/createBlankTemplate';
 import type { Draft, EditorTarget, LayerClipboard } from '../types/draft';
 
@@ -19,6 +20,8 @@ export interface EditorState extends Revision {
   /** The next edit joins the latest undo step if it has this key. */
   readonly mergeKey: string | null;
   readonly isPropertiesOpen: boolean;
+  /** Overrides the values that the canvas shows. It is no part of the draft or of an undo step. */
+  readonly previewState: PreviewState;
   /** Outlives the editing session, so that a layer can be pasted into another template. */
   readonly clipboard: LayerClipboard | null;
 }
@@ -40,6 +43,7 @@ function createEditorState(target: EditorTarget, draft: Draft, clipboard: LayerC
     redoStack: [],
     mergeKey: null,
     isPropertiesOpen: false,
+    previewState: {},
     clipboard,
   };
 }
@@ -125,6 +129,11 @@ const editorSlice = createSlice({
     closeProperties: state => {
       state.isPropertiesOpen = false;
     },
+
+    setPreviewState: (state, { payload: previewState }: PayloadAction<PreviewState>): EditorState => ({
+      ...state,
+      previewState,
+    }),
 
     setClipboard: (state, { payload: clipboard }: PayloadAction<LayerClipboard>): EditorState => ({
       ...state,

@@ -16,3 +16,18 @@ export function convertDpToCells(lengthDp: number): number {
 export function formatGridSize({ widthDp, heightDp }: WidgetSize): string {
   return `${convertDpToCells(widthDp)} × ${convertDpToCells(heightDp)}`;
 }
+
+const PRESET_CELL_COUNTS = [
+  [1, 1],
+  [2, 1],
+  [2, 2],
+  [3, 2],
+  [4, 1],
+  [4, 2],
+  [4, 3],
+  [4, 4],
+] as const;
+export const PRESET_SIZES: readonly WidgetSize[] = PRESET_CELL_COUNTS.map(([columnCount, rowCount]) => ({
+  widthDp: convertCellsToDp(columnCount),
+  heightDp: convertCellsToDp(rowCount),
+}));

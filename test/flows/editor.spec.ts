@@ -39,7 +39,7 @@ async function closeProperties(page: Page) {
 /** Converts from dp relative to the widget's centre, while the properties are closed. */
 async function toPagePoint(page: Page, x: number, y: number) {
   const canvasBox = (await getCanvas(page).boundingBox())!;
-  const { fitArea } = getCanvasLayout(WIDGET_SIZE, canvasBox.width, page.viewportSize()!.height - canvasBox.y, false);
+  const { fitArea } = getCanvasLayout(WIDGET_SIZE, canvasBox.width, page.viewportSize()!.height - canvasBox.y, 'full');
   const point = toScreenPoint(getViewport(WIDGET_SIZE, fitArea, FITTED_CAMERA), { x: 180 + x, y: 85 + y });
   return { x: canvasBox.x + point.x, y: canvasBox.y + point.y };
 }

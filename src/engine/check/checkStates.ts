@@ -3,6 +3,7 @@ import type { Snapshot } from '../../types/snapshot';
 import type { Template } from '../../types/template';
 import { convertDpToCells } from '../../utils/gridSize';
 import { compileTemplate } from '../template/compileTemplate';
+import { convertToCelsius } from '../variables/units';
 import { findLongestDate, findSixWeekMonthEnd, getLocalTimeMs } from './hardDates';
 import type { PreviewState } from './previewState';
 
@@ -14,7 +15,8 @@ export interface CheckState {
 
 export const LIVE_CHECK_STATE: CheckState = { id: 'live', label: 'Right now', previewState: {} };
 
-const COLD_TEMPERATURE_C = -25;
+/** In the user's unit. */
+const COLD_TEMPERATURE = -25;
 const HEAVY_SNOW_CODE = 602;
 
 /**
@@ -58,7 +60,7 @@ const BATTERY_STATES: readonly CheckState[] = [
 ];
 
 function createColdState({ units }: Snapshot): CheckState {
-  const temperatureC = units === 'metric' ? COLD_TEMPERATURE_C : ((COLD_TEMPERATURE_C - 32) * 5) / 9;
+  const temperatureC = convertToCelsius(COLD_TEMPERATURE, units);
   return { id: 'coldDay', label: '−25° and snow', previewState: { temperatureC, weatherCode: HEAVY_SNOW_CODE } };
 }
 

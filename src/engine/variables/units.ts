@@ -11,6 +11,10 @@ export function convertTemperature(temperatureC: number, units: UnitSystem): num
   return roundDecimal(units === 'imperial' ? (temperatureC * 9) / 5 + 32 : temperatureC, 1);
 }
 
+export function convertToCelsius(temperature: number, units: UnitSystem): number {
+  return units === 'imperial' ? ((temperature - 32) * 5) / 9 : temperature;
+}
+
 /** Rounds to one decimal. */
 export function convertSpeed(speedKph: number, units: UnitSystem): number {
   return roundDecimal(units === 'imperial' ? speedKph / KILOMETRES_PER_MILE : speedKph, 1);

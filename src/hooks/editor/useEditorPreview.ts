@@ -1,4 +1,5 @@
 import { createContext, useCallback, useEffect, useLayoutEffect, useMemo, useReducer, useRef } from 'react';
+import { applyPreviewState } from '../../engine/check/previewState';
 import type { BuildScene } from '../../engine/editing/layerPlacement';
 import type { Scene } from '../../engine/layout/scene';
 import { compileTemplate } from '../../engine/template/compileTemplate';
@@ -13,11 +14,15 @@ import { useRequiredContext } from '../useRequiredContext';
 import { useRuntime } from '../useRuntime';
 import { useStoredData } from '../useStoredData';
 import { useDraftTemplate } from './useEditorState';
+import { usePreviewState } from './usePreviewState';
 
 /** What the canvas shows. Live results and the layer list use the same values. */
 export interface EditorPreview {
   readonly snapshot: Snapshot;
   readonly size: WidgetSize;
+  /** `snapshot` and `size` without the preview state. */
+  readonly liveSnapshot: Snapshot;
+  readonly liveSize: WidgetSize;
   readonly scene: Scene;
   readonly dependencies: Dependencies;
   /** The unavailable sources for which `snapshot` holds example values. */
@@ -49,20 +54,34 @@ function useScene(template: Template, snapshot: Snapshot | null, size: WidgetSiz
   return scene;
 }
 
-/** Evaluates the draft at `widgetSize`, or else at its own size. Null until the device's values have been read. */
+/**
+ * Evaluates the draft at `widgetSize`, or else at its own size, with the preview state applied. Null until the device's
+ * values have been read.
+ */
 export function useLivePreview(widgetSize: WidgetSize | null): EditorPreview | null {
   const template = useDraftTemplate();
   const { widthDp, heightDp } = widgetSize ?? template;
-  const size = useMemo(() => ({ widthDp, heightDp }), [widthDp, heightDp]);
+  const liveSize = useMemo(() => ({ widthDp, heightDp }), [widthDp, heightDp]);
+  const previewState = usePreviewState();
+  const size = previewState.size ?? liveSize;
   const { dependencies } = compileTemplate(template);
-  const liveSnapshot = useLiveSnapshot(dependencies);
+  const deviceSnapshot = useLiveSnapshot(dependencies);
   const data = useMemo(
-    () => liveSnapshot && applyExampleData(liveSnapshot, dependencies),
-    [liveSnapshot, dependencies],
+    () => deviceSnapshot && applyExampleData(deviceSnapshot, dependencies),
+    [deviceSnapshot, dependencies],
   );
-  const scene = useScene(template, data?.snapshot ?? null, size);
+  const liveSnapshot = data?.snapshot ?? null;
+  const snapshot = useMemo(
+    () => liveSnapshot && applyPreviewState(liveSnapshot, previewState),
+    [liveSnapshot, previewState],
+  );
+  const scene = useScene(template, snapshot, size);
 
-  return useMemo(() => data && scene && { ...data, size, scene, dependencies }, [data, size, scene, dependencies]);
+  return useMemo(() => {
+    if (!data || !snapshot || !scene) return null;
+    const { exampleSources } = data;
+    return { snapshot, size, liveSnapshot: data.snapshot, liveSize, scene, dependencies, exampleSources };
+  }, [data, snapshot, size, liveSize, scene, dependencies]);
 }
 
 /** Returns a function of constant identity that lays any template out with the latest `preview`'s values. */

@@ -9,9 +9,14 @@ import { useLayerCommands } from '../../hooks/editor/useLayerCommands';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { Template } from '../../types/template';
 import { CanvasArea } from './canvas/CanvasArea';
+import type { CanvasMode } from './canvas/canvasLayout';
+import type { CanvasSheetName } from './canvas/CanvasSheet';
+import { CheckSheet } from './check/CheckSheet';
 import { CustomiseTab } from './customise/CustomiseTab';
 import { EditorNotices } from './EditorNotices';
 import { LayersTab } from './layers/LayersTab';
+import { PausablePreviewProvider } from './PausablePreviewProvider';
+import { PreviewSheet } from './preview/PreviewSheet';
 import { LayerPropertiesSheet } from './properties/LayerPropertiesSheet';
 import { WidgetTab } from './widget/WidgetTab';
 
@@ -31,6 +36,11 @@ function getInitialTab({ variables }: Template): EditorTab {
   return variables.some(variable => variable.type !== 'formula') ? 'customise' : 'layers';
 }
 
+function getCanvasMode(sheet: CanvasSheetName | 'properties' | null, height: number): CanvasMode {
+  if (sheet === 'preview' || sheet === 'check') return 'fixed';
+  return sheet === 'properties' || height < MIN_SPACIOUS_HEIGHT_DP ? 'compact' : 'full';
+}
+
 export function EditorBody(): ReactElement {
   const initialTab = useEditorSelector(state => getInitialTab(state.savedDraft.template));
   const [tab, setTab] = useState(initialTab);
@@ -39,25 +49,34 @@ export function EditorBody(): ReactElement {
   const openLayerId = useEditorSelector(state => (state.isPropertiesOpen ? state.selectedLayerId : null));
   const { closeProperties } = useLayerCommands();
   const isPropertiesOpen = openLayerId !== null;
-  const isCompact = isPropertiesOpen || height < MIN_SPACIOUS_HEIGHT_DP;
+  const [canvasSheet, setCanvasSheet] = useState<CanvasSheetName | null>(null);
+  // The properties take the place of a canvas sheet, which returns when they close.
+  const sheet = isPropertiesOpen ? 'properties' : canvasSheet;
+  const isCovered = sheet !== null;
+  const canvasMode = getCanvasMode(sheet, height);
+  const closeCanvasSheet = (): void => setCanvasSheet(null);
   useHardwareBack(closeProperties, isPropertiesOpen);
 
   return (
     <View style={styles.fill} onLayout={event => setSize(event.nativeEvent.layout)}>
-      <CanvasArea width={width} availableHeight={height} isCompact={isCompact} />
+      <CanvasArea width={width} availableHeight={height} mode={canvasMode} onOpenSheet={setCanvasSheet} />
       <View style={styles.fill}>
-        <View aria-hidden={isPropertiesOpen} style={[styles.panel, isPropertiesOpen && styles.covered]}>
-          {!isCompact && <EditorNotices />}
+        <View aria-hidden={isCovered} style={[styles.panel, isCovered && styles.covered]}>
+          {canvasMode === 'full' && <EditorNotices />}
           <View style={styles.tabs}>
             <SegmentedControl role="tab" options={TAB_OPTIONS} value={tab} onChange={setTab} />
           </View>
-          {tab === 'customise' && <CustomiseTab />}
-          {tab === 'layers' && <LayersTab />}
-          {tab === 'widget' && <WidgetTab />}
+          <PausablePreviewProvider isPaused={isCovered}>
+            {tab === 'customise' && <CustomiseTab />}
+            {tab === 'layers' && <LayersTab />}
+            {tab === 'widget' && <WidgetTab />}
+          </PausablePreviewProvider>
         </View>
-        {isPropertiesOpen && (
+        {isCovered && (
           <View style={StyleSheet.absoluteFill}>
-            <LayerPropertiesSheet layerId={openLayerId} onClose={closeProperties} />
+            {isPropertiesOpen && <LayerPropertiesSheet layerId={openLayerId} onClose={closeProperties} />}
+            {sheet === 'preview' && <PreviewSheet onClose={closeCanvasSheet} />}
+            {sheet === 'check' && <CheckSheet onClose={closeCanvasSheet} />}
           </View>
         )}
       </View>

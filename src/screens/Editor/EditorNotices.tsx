@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -8,6 +8,8 @@ import type { MissingAsset } from '../../engine/layout/scene';
 import { useEditorPreview } from '../../hooks/editor/useEditorPreview';
 import { useLayerCommands } from '../../hooks/editor/useLayerCommands';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { PermissionId } from '../../types/permission';
+import { isDeepEqual } from '../../utils/isDeepEqual';
 
 const MISSING_ASSET_TEXTS: Readonly<Record<MissingAsset['type'], { label: string; describe(id: string): string }>> = {
   font: {
@@ -25,16 +27,41 @@ const MISSING_ASSET_TEXTS: Readonly<Record<MissingAsset['type'], { label: string
   icon: { label: 'Icon missing', describe: id => `There is no icon called “${id}”, so a placeholder stands in.` },
 };
 
+interface NoticeChipsProps {
+  permissions: readonly PermissionId[];
+  missingAssets: readonly MissingAsset[];
+  hasExampleData: boolean;
+  hasExampleLocation: boolean;
+}
+
 /** What the canvas cannot show as the widget will, each with its remedy. It takes no space while all is well. */
 export function EditorNotices(): ReactElement {
-  const navigation = useAppNavigation();
-  const { openProperties } = useLayerCommands();
   const { scene, dependencies, exampleSources } = useEditorPreview();
-  const [explainedAsset, setExplainedAsset] = useState<MissingAsset | null>(null);
-  const [isExampleExplained, setIsExampleExplained] = useState(false);
   const missingAssets = scene.missingAssets.filter(
     (asset, index, assets) => assets.findIndex(other => other.type === asset.type) === index,
   );
+
+  return (
+    <NoticeChips
+      permissions={[...dependencies.permissions]}
+      missingAssets={missingAssets}
+      hasExampleData={exampleSources.size > 0}
+      hasExampleLocation={exampleSources.has('locations')}
+    />
+  );
+}
+
+/** Its props are compared by value, because every edit creates a new scene. */
+const NoticeChips = memo(function NoticeChips({
+  permissions,
+  missingAssets,
+  hasExampleData,
+  hasExampleLocation,
+}: NoticeChipsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { openProperties } = useLayerCommands();
+  const [explainedAsset, setExplainedAsset] = useState<MissingAsset | null>(null);
+  const [isExampleExplained, setIsExampleExplained] = useState(false);
 
   const handleOpenLayer = ({ layerId }: MissingAsset): void => {
     setExplainedAsset(null);
@@ -49,8 +76,8 @@ export function EditorNotices(): ReactElement {
         style={styles.row}
         contentContainerStyle={styles.chips}
       >
-        <PermissionChips permissions={dependencies.permissions} style={styles.permissions} />
-        {exampleSources.has('locations') && (
+        <PermissionChips permissions={new Set(permissions)} style={styles.permissions} />
+        {hasExampleLocation && (
           <Chip
             label="Add a place"
             icon="map-marker-plus-outline"
@@ -67,7 +94,7 @@ export function EditorNotices(): ReactElement {
             onPress={() => setExplainedAsset(asset)}
           />
         ))}
-        {exampleSources.size > 0 && (
+        {hasExampleData && (
           <Chip
             label="Example data"
             icon="information-outline"
@@ -98,7 +125,7 @@ export function EditorNotices(): ReactElement {
       )}
     </>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   // The offset moves the chips towards the tabs without giving an empty row any height.

@@ -11,6 +11,7 @@ import { SPACING } from '../../constants/theme';
 import { useEditorSession } from '../../hooks/editor/useEditorSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RootStackParamList } from '../../types/navigation';
+import { TemplateCheckProvider } from './check/TemplateCheckProvider';
 import { EditorBody } from './EditorBody';
 import { EditorHeader } from './EditorHeader';
 import { EditorPreviewProvider } from './EditorPreviewProvider';
@@ -57,7 +58,9 @@ function EditorContent({ templateId, hostId, shouldResumeDraft = false }: Editor
     <SaveProvider>
       <EditorHeader widgetSize={state.widgetSize} />
       <EditorPreviewProvider widgetSize={state.widgetSize}>
-        <EditorBody />
+        <TemplateCheckProvider>
+          <EditorBody />
+        </TemplateCheckProvider>
       </EditorPreviewProvider>
       {recovery && (
         <ConfirmSheet

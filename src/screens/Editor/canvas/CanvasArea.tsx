@@ -6,8 +6,11 @@ import { RADII } from '../../../constants/theme';
 import { FITTED_CAMERA, getViewport } from '../../../engine/editing/viewport';
 import { useEditorPreview } from '../../../hooks/editor/useEditorPreview';
 import { useLayerDrag } from '../../../hooks/editor/useLayerDrag';
+import { useIsPreviewActive } from '../../../hooks/editor/usePreviewState';
+import { PREVIEW_BAR_HEIGHT_DP, PreviewBar } from '../preview/PreviewBar';
 import { CanvasControls } from './CanvasControls';
-import { getCanvasLayout } from './canvasLayout';
+import { getCanvasLayout, type CanvasMode } from './canvasLayout';
+import type { CanvasSheetName } from './CanvasSheet';
 import { SceneCanvas } from './SceneCanvas';
 import { useCanvasGesture } from './useCanvasGesture';
 
@@ -17,15 +20,19 @@ interface CanvasAreaProps {
   width: number;
   /** The height that the canvas shares with the tabs. */
   availableHeight: number;
-  /** Leaves out the controls, to make room for a sheet or the keyboard. */
-  isCompact: boolean;
+  mode: CanvasMode;
+  /** Must keep its identity. */
+  onOpenSheet: (name: CanvasSheetName) => void;
 }
 
-export function CanvasArea({ width, availableHeight, isCompact }: CanvasAreaProps): ReactElement {
-  const { scene, size } = useEditorPreview();
+export function CanvasArea({ width, availableHeight, mode, onOpenSheet }: CanvasAreaProps): ReactElement {
+  const { scene, size, snapshot } = useEditorPreview();
+  // Above a preview's controls the bar is permanent, so that the first change does not move them.
+  const hasPreviewBar = useIsPreviewActive() || mode === 'fixed';
+  const sharedHeight = availableHeight - (hasPreviewBar ? PREVIEW_BAR_HEIGHT_DP : 0);
   const [backdrop, setBackdrop] = useState<BackdropName>('forest');
   const [camera, setCamera] = useState(FITTED_CAMERA);
-  const { visibleArea, fitArea } = getCanvasLayout(size, width, availableHeight, isCompact);
+  const { visibleArea, fitArea } = getCanvasLayout(size, width, sharedHeight, mode);
   const viewport = getViewport(size, fitArea, camera);
   const layerDrag = useLayerDrag(viewport, visibleArea);
   const gesture = useCanvasGesture({ size, fitArea, camera, layerDrag, onCameraChange: setCamera });
@@ -33,7 +40,8 @@ export function CanvasArea({ width, availableHeight, isCompact }: CanvasAreaProp
   const handleResetZoom = useCallback(() => setCamera(FITTED_CAMERA), []);
 
   return (
-    <Backdrop name={backdrop} style={isCompact && styles.behindSheet}>
+    <Backdrop name={backdrop} style={mode !== 'full' && styles.behindSheet}>
+      {hasPreviewBar && <PreviewBar snapshot={snapshot} />}
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -45,11 +53,12 @@ export function CanvasArea({ width, availableHeight, isCompact }: CanvasAreaProp
           <SceneCanvas scene={scene} viewport={viewport} visibleArea={visibleArea} guides={layerDrag.guides} />
         </View>
       </GestureDetector>
-      {!isCompact && (
+      {mode === 'full' && (
         <CanvasControls
           isZoomed={camera.zoom > 1}
           onChangeBackdrop={handleChangeBackdrop}
           onResetZoom={handleResetZoom}
+          onOpenSheet={onOpenSheet}
         />
       )}
     </Backdrop>

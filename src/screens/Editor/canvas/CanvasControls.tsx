@@ -4,7 +4,9 @@ import { Chip } from '../../../components/Chip';
 import { SPACING } from '../../../constants/theme';
 import { useSelectedLayerId } from '../../../hooks/editor/useEditorState';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
+import { CheckChip } from '../check/CheckChip';
 import { CanvasButton } from './CanvasButton';
+import type { CanvasSheetName } from './CanvasSheet';
 
 const NUDGES = [
   { label: 'Nudge left', icon: 'arrow-left', direction: { x: -1, y: 0 } },
@@ -17,6 +19,7 @@ interface CanvasControlsProps {
   isZoomed: boolean;
   onChangeBackdrop: () => void;
   onResetZoom: () => void;
+  onOpenSheet: (name: CanvasSheetName) => void;
 }
 
 /** The row along the bottom of the canvas. */
@@ -24,6 +27,7 @@ export const CanvasControls = memo(function CanvasControls({
   isZoomed,
   onChangeBackdrop,
   onResetZoom,
+  onOpenSheet,
 }: CanvasControlsProps): ReactElement {
   const selectedLayerId = useSelectedLayerId();
   const { nudgeLayer } = useLayerCommands();
@@ -50,6 +54,12 @@ export const CanvasControls = memo(function CanvasControls({
         <CanvasButton icon="wallpaper" label="Change backdrop" onPress={onChangeBackdrop} />
       )}
       {selectedLayerId !== null && <CanvasButton icon="cursor-move" label="Nudge" onPress={() => setIsNudging(true)} />}
+      <View style={styles.chips}>
+        <Chip label="Preview" icon="clock-fast" variant="overlay" onPress={() => onOpenSheet('preview')} />
+        <View style={styles.shrinking}>
+          <CheckChip onPress={() => onOpenSheet('check')} />
+        </View>
+      </View>
     </View>
   );
 });
@@ -63,4 +73,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.smallGap,
     pointerEvents: 'box-none',
   },
+  // With large text, this label is shortened before the chips can reach the buttons.
+  shrinking: { flexShrink: 1 },
 });

@@ -7,8 +7,13 @@ const SIDE_MARGIN_DP = 16;
 const MODES = {
   full: { topMargin: 16, bottomMargin: SIZES.touchTarget + 4, extraHeight: 40, heightFraction: 0.4 },
   compact: { topMargin: 12, bottomMargin: 12, extraHeight: 20, heightFraction: 0.32 },
+  // Always its whole share, so that previewing another size does not move the sheet below it.
+  fixed: { topMargin: 12, bottomMargin: 12, extraHeight: Infinity, heightFraction: 0.34 },
 };
 const MIN_CONTENT_HEIGHT_DP = 110;
+
+/** Only `full` has controls. The others make room for a sheet or the keyboard. */
+export type CanvasMode = keyof typeof MODES;
 
 export interface CanvasLayout {
   readonly visibleArea: Rectangle;
@@ -21,9 +26,9 @@ export function getCanvasLayout(
   size: WidgetSize,
   width: number,
   availableHeight: number,
-  isCompact: boolean,
+  mode: CanvasMode,
 ): CanvasLayout {
-  const { topMargin, bottomMargin, extraHeight, heightFraction } = isCompact ? MODES.compact : MODES.full;
+  const { topMargin, bottomMargin, extraHeight, heightFraction } = MODES[mode];
   const fitWidth = width - 2 * SIDE_MARGIN_DP;
   const contentHeight = Math.max(size.heightDp * Math.min(1, fitWidth / size.widthDp), MIN_CONTENT_HEIGHT_DP);
   const height = Math.round(

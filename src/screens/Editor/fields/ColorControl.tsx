@@ -90,7 +90,7 @@ export function ColorControl(props: ColorControlProps): ReactElement {
 
 const styles = StyleSheet.create({
   pickerButton: { gap: 2, marginRight: 6, paddingLeft: 10, paddingRight: 4 },
-  swatchButton: { width: 44, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  swatchButton: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,

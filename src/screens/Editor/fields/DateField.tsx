@@ -22,7 +22,7 @@ export function DateField({
   badge,
   accessory,
 }: ControlProps<string>): ReactElement {
-  const { nowMs, timeZone, locale } = useEditorPreview().snapshot;
+  const { nowMs, timeZone, locale } = useEditorPreview().liveSnapshot;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = createDateChoice(nowMs, timeZone);
   const choice = parseDateChoice(value, today.year);

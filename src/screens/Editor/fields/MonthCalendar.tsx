@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { COLORS } from '../../../constants/theme';
+import { COLORS, SIZES } from '../../../constants/theme';
 import { addMonths, listCalendarWeeks, type DateChoice } from '../../../engine/editing/fieldDates';
 import { fieldStyles } from './fieldStyles';
 
@@ -24,7 +24,7 @@ export function MonthCalendar({ value, firstWeekday, onChange }: MonthCalendarPr
   const weekdayNames = [...names.weekdaysMin().slice(firstWeekday), ...names.weekdaysMin().slice(0, firstWeekday)];
 
   return (
-    <View>
+    <View style={styles.calendar}>
       <View style={fieldStyles.row}>
         {!value.isYearly && (
           <IconButton
@@ -84,9 +84,11 @@ export function MonthCalendar({ value, firstWeekday, onChange }: MonthCalendarPr
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the gutter, so that seven days are 48 dp wide each on a 360 dp screen.
+  calendar: { marginHorizontal: -8 },
   centeredText: { flex: 1, textAlign: 'center' },
   weekdays: { marginVertical: 4 },
-  cell: { flex: 1, height: 44, alignItems: 'center', justifyContent: 'center' },
+  cell: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   day: {
     width: DAY_SIZE,
     height: DAY_SIZE,

@@ -1,23 +1,24 @@
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
-  FlatList,
   StyleSheet,
   useWindowDimensions,
   View,
+  type FlatList,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { SIZES, SPACING } from '../../../constants/theme';
+import { SIZES } from '../../../constants/theme';
 import { listLayerRows } from '../../../engine/editing/layerRows';
 import type { Scene } from '../../../engine/layout/scene';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Layer } from '../../../types/layer';
 import { describeLayerRows, type RowDescription } from './describeLayerRows';
 import { DraggedRowPreview } from './DraggedRowPreview';
-import { LayerListFooter } from './LayerListFooter';
-import { LayerListRow, type LayerRowHandlers } from './LayerListRow';
+import type { LayerRowHandlers } from './LayerListRow';
 import { useRowDrag } from './useRowDrag';
+import { WindowedRows } from './WindowedRows';
 
 /** The height of a row's two lines of text at a font scale of 1, and the space around them. */
 const ROW_TEXT_HEIGHT_DP = 39;
@@ -64,16 +65,16 @@ export const LayerList = memo(function LayerList({
   const { draggedRow, updateDrag, endDrag } = useRowDrag({ rows, rowHeight, visibleHeight, getScrollOffset, scrollTo });
   const draggedDescription = draggedRow && descriptions[draggedRow.index];
 
-  const scrollToLayer = useEffectEvent((layerId: string | null) => {
+  const scrollToLayer = useStableCallback((layerId: string | null) => {
     const top = rows.findIndex(row => row.layer.id === layerId) * rowHeight;
     const offset = Math.min(Math.max(getScrollOffset(), top + rowHeight - visibleHeight), top);
     if (top >= 0 && offset !== getScrollOffset()) scrollTo(offset);
   });
-  useEffect(() => scrollToLayer(selectedLayerId), [selectedLayerId]);
+  useEffect(() => scrollToLayer(selectedLayerId), [selectedLayerId, scrollToLayer]);
 
-  const handleScroll = (event: NativeSyntheticEvent<NativeScrollEvent>): void => {
+  const handleScroll = useCallback((event: NativeSyntheticEvent<NativeScrollEvent>) => {
     scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-  };
+  }, []);
 
   const handlers = useMemo<LayerRowHandlers>(
     () => ({
@@ -89,27 +90,16 @@ export const LayerList = memo(function LayerList({
 
   return (
     <View style={styles.container} onLayout={event => setListHeight(event.nativeEvent.layout.height)}>
-      <FlatList
-        ref={listRef}
-        aria-label="Layers"
-        data={descriptions}
-        keyExtractor={description => description.layerId}
-        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      <WindowedRows
+        listRef={listRef}
+        descriptions={descriptions}
+        selectedLayerId={selectedLayerId}
+        draggedIndex={draggedRow?.index ?? null}
+        rowHeight={rowHeight}
         windowSize={draggedRow?.hasScrolled ? WINDOW_SIZES.scrollingDrag : WINDOW_SIZES.normal}
-        removeClippedSubviews={false}
+        paddingBottom={paddingBottom}
+        handlers={handlers}
         onScroll={handleScroll}
-        scrollEventThrottle={16}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-        ListFooterComponent={LayerListFooter}
-        renderItem={({ item, index }) => (
-          <LayerListRow
-            {...item}
-            height={rowHeight}
-            isSelected={item.layerId === selectedLayerId}
-            isDimmed={index === draggedRow?.index}
-            handlers={handlers}
-          />
-        )}
       />
       {draggedDescription && (
         <DraggedRowPreview description={draggedDescription} draggedRow={draggedRow} rowHeight={rowHeight} />
@@ -120,5 +110,4 @@ export const LayerList = memo(function LayerList({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  content: { paddingHorizontal: SPACING.gutter },
 });

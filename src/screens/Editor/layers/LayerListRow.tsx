@@ -94,6 +94,7 @@ export const LayerListRow = memo(function LayerListRow(props: LayerListRowProps)
       <Pressable
         role="button"
         aria-label={`${title}, ${summary}`}
+        aria-selected={isSelected}
         onPress={() => handlers.onOpen(layerId)}
         onLongPress={() => handlers.onOpenMenu(layerId)}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}

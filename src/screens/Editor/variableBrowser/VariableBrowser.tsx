@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { applyPreviewState } from '../../../engine/check/previewState';
 import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
 import type { Scope } from '../../../engine/expression/scope';
 import type { FieldType } from '../../../engine/expression/types';
 import { ALL_SOURCE_DEPENDENCIES } from '../../../engine/variables/catalog';
+import { usePreviewState } from '../../../hooks/editor/usePreviewState';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useLiveSnapshot } from '../../../hooks/useLiveSnapshot';
@@ -38,7 +40,12 @@ export function VariableBrowser({
     () => ({ ...ALL_SOURCE_DEPENDENCIES, weatherLocationReferences: new Set(locations.map(location => location.id)) }),
     [locations],
   );
-  const snapshot = useLiveSnapshot(dependencies);
+  const liveSnapshot = useLiveSnapshot(dependencies);
+  const previewState = usePreviewState();
+  const snapshot = useMemo(
+    () => liveSnapshot && applyPreviewState(liveSnapshot, previewState),
+    [liveSnapshot, previewState],
+  );
 
   useHardwareBack(onClose);
   // A chip can open a settings screen, which the overlay would cover.

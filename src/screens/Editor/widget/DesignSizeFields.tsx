@@ -8,7 +8,7 @@ import { MAX_TEMPLATE_SIDE_DP } from '../../../engine/template/templateSchema';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { WidgetSize } from '../../../types/geometry';
-import { convertCellsToDp, formatGridSize } from '../../../utils/gridSize';
+import { formatGridSize, PRESET_SIZES } from '../../../utils/gridSize';
 import { isDeepEqual } from '../../../utils/isDeepEqual';
 import { FieldFrame } from '../fields/FieldFrame';
 import { fieldStyles } from '../fields/fieldStyles';
@@ -17,20 +17,6 @@ import { useTypedText } from '../fields/useTypedText';
 /** High enough that the first digit of a typed size is not applied. */
 const MIN_SIDE_DP = 40;
 
-const PRESET_CELL_COUNTS = [
-  [1, 1],
-  [2, 1],
-  [2, 2],
-  [3, 2],
-  [4, 1],
-  [4, 2],
-  [4, 3],
-  [4, 4],
-] as const;
-const PRESET_SIZES: readonly WidgetSize[] = PRESET_CELL_COUNTS.map(([columnCount, rowCount]) => ({
-  widthDp: convertCellsToDp(columnCount),
-  heightDp: convertCellsToDp(rowCount),
-}));
 const PRESET_OPTIONS = PRESET_SIZES.map((size, index) => ({ value: index, label: formatGridSize(size) }));
 
 interface SideFieldProps {
