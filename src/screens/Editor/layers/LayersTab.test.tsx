@@ -79,13 +79,14 @@ test('an edit past a limit is refused with the limit’s name', async () => {
   expect(listRowTitles()).toEqual(['Rows', 'Columns']);
 });
 
-test('a keystroke in a design of 200 layers re-renders one row', async () => {
+test('an edit in a design of 200 layers renders one row again once the list is uncovered', async () => {
   const shapes = Array.from({ length: 199 }, (_, index) => createRectangle(`Shape ${index}`));
   await placeAndEdit(runtime, createTemplateWith([...shapes, createLayer('text', 'label', { props: { text: 'Hi' } })]));
   await pressButton('Text, Hi');
   // Each row renders one tile.
   const renderTile = jest.spyOn(iconTileModule, 'IconTile');
   fireEvent.changeText(screen.getByDisplayValue('Hi'), 'Hi!');
+  await pressButton('Done');
   expect(renderTile).toHaveBeenCalledTimes(1);
   renderTile.mockRestore();
 });

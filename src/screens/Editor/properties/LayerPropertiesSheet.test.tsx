@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addBitmap, createImageFile, listBitmapFiles } from '../../../../test/support/assetFiles';
+import { createTestRuntime } from '../../../../test/support/createTestRuntime';
 import { pressControl, renderEditorPanel, typeText } from '../../../../test/support/renderEditorPanel';
 import { createTemplate } from '../../../../test/support/templates';
 import { getApplicableProperties, LAYER_KINDS } from '../../../engine/template/layerProperties';
@@ -31,6 +33,38 @@ test('the title renames the layer', async () => {
   await typeText('Name', 'Clock');
   await pressControl('button', 'Rename');
   expect(getLayer().name).toBe('Clock');
+});
+
+describe('replacing a bitmap', () => {
+  async function replaceBitmap(bytes: Uint8Array) {
+    const runtime = createTestRuntime();
+    const originalFile = await addBitmap(runtime);
+    const template = createTemplate([{ id: 'layer', kind: 'bitmap', props: { file: originalFile } }]);
+    const sheet = <LayerPropertiesSheet layerId="layer" onClose={jest.fn()} />;
+    const editor = await renderEditorPanel(sheet, { template }, runtime);
+    runtime.services.imagePicker.queueFile({ name: 'photo.png', bytes });
+    await pressControl('button', /Replace picture/);
+    const getFile = () => (editor.getTemplate().layers[0]!.props as { file: string }).file;
+    return { ...editor, runtime, originalFile, getFile };
+  }
+
+  test('stores the picked image and names it in the layer', async () => {
+    const { runtime, originalFile, getFile } = await replaceBitmap(createImageFile('PNG', 16, 12));
+    expect(getFile()).not.toBe(originalFile);
+    expect(await listBitmapFiles(runtime)).toContain(getFile());
+  });
+
+  test('can be undone', async () => {
+    const { originalFile, getFile, undoEdit } = await replaceBitmap(createImageFile('PNG', 16, 12));
+    await undoEdit();
+    expect(getFile()).toBe(originalFile);
+  });
+
+  test('with a file that is not an image keeps the picture and gives the reason', async () => {
+    const { originalFile, getFile } = await replaceBitmap(new Uint8Array([1, 2, 3]));
+    expect(getFile()).toBe(originalFile);
+    expect(screen.getByText(/isn’t a PNG or JPG/)).toBeOnTheScreen();
+  });
 });
 
 describe('a number', () => {
