@@ -1,8 +1,12 @@
+import { useCallback } from 'react';
 import type { Template } from '../types/template';
 import { usePaidGate } from './usePaidGate';
 
 /** Runs a command that opens, places or copies a template. A theme's template needs Pro; any other, or Blank, is free. */
 export function useTemplateGate(): (template: Template | null, command: () => void) => void {
   const { runIfPaid } = usePaidGate();
-  return (template, command) => (template?.source === 'theme' ? runIfPaid(command) : command());
+  return useCallback(
+    (template, command) => (template?.source === 'theme' ? runIfPaid(command) : command()),
+    [runIfPaid],
+  );
 }

@@ -5,9 +5,9 @@ import { saveDraft, type SaveScope } from '../../tasks/templates/saveDraft';
 import type { Template } from '../../types/template';
 import { createId } from '../../utils/createId';
 import { describeFailure } from '../describeFailure';
-import { usePaidGate } from '../usePaidGate';
 import { usePinTemplate } from '../usePinTemplate';
 import { useRuntime } from '../useRuntime';
+import { useTemplateGate } from '../useTemplateGate';
 import { useToast } from '../useToast';
 import { useEditorStore } from './useEditorState';
 
@@ -32,7 +32,7 @@ export function useDraftSaver(): DraftSaver {
   const runtime = useRuntime();
   const store = useEditorStore();
   const showToast = useToast();
-  const { runIfPaid } = usePaidGate();
+  const runIfAllowed = useTemplateGate();
   const [isSaving, setIsSaving] = useState(false);
   const [prompt, setPrompt] = useState<SavePrompt | null>(null);
   const copyIdRef = useRef<string | null>(null);
@@ -79,9 +79,9 @@ export function useDraftSaver(): DraftSaver {
 
   function startSave(onSaved: (template: Template) => void): void {
     const { editor } = store.getState();
-    const isThemeEdit = editor.draft.template.source === 'theme' && selectHasUnsavedChanges(editor);
-    if (isThemeEdit) runIfPaid(() => void runSave(onSaved));
-    else void runSave(onSaved);
+    const isPlacedAsItIs = editor.target.hostId !== null && !selectHasUnsavedChanges(editor);
+    if (isPlacedAsItIs) void runSave(onSaved);
+    else runIfAllowed(editor.draft.template, () => void runSave(onSaved));
   }
 
   function confirmSave(template: Template): void {

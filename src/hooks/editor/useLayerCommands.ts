@@ -22,7 +22,9 @@ import type { Point, WidgetSize } from '../../types/geometry';
 import type { Anchor, Layer } from '../../types/layer';
 import type { Template } from '../../types/template';
 import { useRequiredContext } from '../useRequiredContext';
+import { useTemplateGate } from '../useTemplateGate';
 import { useToast } from '../useToast';
+import { useApplyCopy } from './useApplyCopy';
 import { useApplyEdit } from './useApplyEdit';
 import { BuildSceneContext } from './useEditorPreview';
 import { useEditorStore } from './useEditorState';
@@ -53,6 +55,8 @@ export interface LayerCommands {
 export function useLayerCommands(): LayerCommands {
   const store = useEditorStore();
   const applyEdit = useApplyEdit();
+  const applyCopy = useApplyCopy();
+  const runIfAllowed = useTemplateGate();
   const showToast = useToast();
   const buildScene = useRequiredContext(BuildSceneContext, 'BuildSceneContext');
 
@@ -88,7 +92,7 @@ export function useLayerCommands(): LayerCommands {
         if (isAdded && selectedLayerId !== null) store.dispatch(editorActions.openProperties(selectedLayerId));
       },
       deleteLayer: layerId => editTemplate(template => deleteLayer(template, layerId)),
-      duplicateLayer: layerId => applyEdit(template => duplicateLayer(template, layerId)),
+      duplicateLayer: layerId => applyCopy(template => duplicateLayer(template, layerId)),
       renameLayer: (layerId, name) => editLayer(layerId, layer => (layer.name === name ? layer : { ...layer, name })),
       toggleHidden: layerId => editLayer(layerId, layer => ({ ...layer, isHidden: !layer.isHidden })),
       changeAnchor: (layerId, anchor) => editTemplate(template => changeAnchor(template, layerId, anchor, buildScene)),
@@ -105,15 +109,18 @@ export function useLayerCommands(): LayerCommands {
       groupLayer: layerId => applyEdit(template => groupLayer(template, layerId)),
       ungroupLayer: layerId => applyEdit(template => ungroupLayer(template, layerId, buildScene)),
       copyLayer: layerId => {
-        const clipboard = copyLayer(store.getState().editor.draft.template, layerId);
+        const { template } = store.getState().editor.draft;
+        const clipboard = copyLayer(template, layerId);
         if (!clipboard) return;
-        store.dispatch(editorActions.setClipboard(clipboard));
-        showToast('Copied. Paste it here or in another design.');
+        runIfAllowed(template, () => {
+          store.dispatch(editorActions.setClipboard(clipboard));
+          showToast('Copied. Paste it here or in another design.');
+        });
       },
       pasteLayer: parentId => {
         const { clipboard } = store.getState().editor;
-        if (clipboard) applyEdit(template => pasteLayer(template, clipboard, getFrontPosition(template, parentId)));
+        if (clipboard) applyCopy(template => pasteLayer(template, clipboard, getFrontPosition(template, parentId)));
       },
     };
-  }, [store, applyEdit, showToast, buildScene]);
+  }, [store, applyEdit, applyCopy, runIfAllowed, showToast, buildScene]);
 }

@@ -10,6 +10,7 @@ import { useLayerCommands } from '../../hooks/editor/useLayerCommands';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { PermissionId } from '../../types/permission';
 import { isDeepEqual } from '../../utils/isDeepEqual';
+import { LapsedThemeChip } from './LapsedThemeChip';
 
 const MISSING_ASSET_TEXTS: Readonly<Record<MissingAsset['type'], { label: string; describe(id: string): string }>> = {
   font: {
@@ -76,6 +77,7 @@ const NoticeChips = memo(function NoticeChips({
         style={styles.row}
         contentContainerStyle={styles.chips}
       >
+        <LapsedThemeChip />
         <PermissionChips permissions={new Set(permissions)} style={styles.permissions} />
         {hasExampleLocation && (
           <Chip

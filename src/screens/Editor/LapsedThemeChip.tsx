@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../components/Chip';
+import { useEditorSelector } from '../../hooks/editor/useEditorState';
+import { usePaidGate } from '../../hooks/usePaidGate';
+
+/** Says before the first edit that Save will ask for Pro. */
+export function LapsedThemeChip(): ReactElement | null {
+  const isThemeTemplate = useEditorSelector(state => state.draft.template.source === 'theme');
+  const { isPaid, showPaywall } = usePaidGate();
+  if (isPaid || !isThemeTemplate) return null;
+
+  return <Chip label="Saving changes needs Pro" icon="star-four-points" variant="warning" onPress={showPaywall} />;
+}
