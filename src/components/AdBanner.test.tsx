@@ -23,6 +23,15 @@ test('ads are not initialised for a paid user', async () => {
   expect(loadBanner).not.toHaveBeenCalled();
 });
 
+test('ads are not initialised for a buyer who has reinstalled the app', async () => {
+  const { runtime, loadBanner } = await createRuntimeWithAds();
+  let answerQuery: (isPaid: boolean) => void;
+  jest.spyOn(runtime.services.billing, 'isPaid').mockReturnValue(new Promise(resolve => (answerQuery = resolve)));
+  await renderApp(runtime);
+  await act(async () => answerQuery(true));
+  expect(loadBanner).not.toHaveBeenCalled();
+});
+
 test('ads are not initialised while the Editor covers the list', async () => {
   const { runtime, loadBanner } = await createRuntimeWithAds();
   await renderApp(runtime, 'Editor', { templateId: null });
