@@ -1,0 +1,35 @@
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { createTestRuntime, restartRuntime } from '../support/createTestRuntime';
+import { openEditor, saveDesign } from '../support/editorScreen';
+import { renderApp } from '../support/renderApp';
+import { pressButton, pressControl, typeText } from '../support/userActions';
+
+async function saveDesignAndOpenMine() {
+  const firstRuntime = createTestRuntime();
+  await openEditor(firstRuntime, 'battery-ring');
+  await pressControl('tab', 'Widget');
+  await typeText('Design name', 'Kitchen');
+  await saveDesign();
+  await screen.unmountAsync();
+
+  const runtime = restartRuntime(firstRuntime);
+  await renderApp(runtime, 'TemplatePicker');
+  await pressControl('tab', 'Mine');
+  return runtime;
+}
+
+test('a saved design is listed with its name and preview', async () => {
+  const { device } = await saveDesignAndOpenMine();
+  const thumbnail = within(screen.getByRole('button', { name: 'Kitchen' })).getByTestId('thumbnail');
+  await fireEventAsync(thumbnail, 'layout', { nativeEvent: { layout: { width: 170, height: 170 } } });
+  expect(within(thumbnail).UNSAFE_getByType(Image).props.alt).toContain(`${device.get().battery!.percent}`);
+});
+
+test('a saved design is ready to place', async () => {
+  const runtime = await saveDesignAndOpenMine();
+  await pressButton('More for Kitchen');
+  await pressButton('Add to home screen');
+  const [template] = await runtime.repositories.templates.readAll();
+  expect(await runtime.repositories.instances.readAll()).toMatchObject([{ templateId: template.id }]);
+});
