@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     borderRadius: 18,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: COLORS.control,
+    backgroundColor: COLORS.accentTint,
   },
   text: { flex: 1 },
 });

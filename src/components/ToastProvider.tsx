@@ -34,10 +34,12 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
       <View aria-live="polite" style={[styles.container, { bottom }]}>
         {toast && (
           <View role="alert" style={[styles.toast, !toast.action && styles.passive]}>
-            <AppText style={styles.message}>{toast.message}</AppText>
+            <AppText color="textOnToast" style={styles.message}>
+              {toast.message}
+            </AppText>
             {toast.action && (
               <ScalePressable onPress={handleActionPress} style={styles.action}>
-                <AppText variant="label" color="accent">
+                <AppText variant="label" color="accentOnToast">
                   {toast.action.label}
                 </AppText>
               </ScalePressable>
@@ -50,9 +52,21 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter, pointerEvents: 'box-none' },
-  toast: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.tile, backgroundColor: COLORS.raised },
+  container: {
+    position: 'absolute',
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.dialog,
+    backgroundColor: COLORS.toast,
+  },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: 16, paddingVertical: SPACING.cardPadding },
+  message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: SPACING.gap },
   action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: 16 },
 });

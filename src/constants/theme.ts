@@ -8,8 +8,10 @@ export const COLORS = {
   iconTile: '#222222',
   raised: '#2A2A2A',
   track: '#3A3A3A',
+  /** Light, so that a toast is not mistaken for a control of the screen below it. */
+  toast: '#ECECEC',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  toolbar: 'rgba(10, 10, 10, 0.96)',
+  toolbar: '#0A0A0A',
   toolbarBorder: 'rgba(255, 255, 255, 0.14)',
   /** Controls that float over a backdrop. */
   overlay: 'rgba(0, 0, 0, 0.72)',
@@ -25,6 +27,8 @@ export const COLORS = {
   textHint: '#949494',
   textDisabled: '#666666',
   textOnAccent: '#000000',
+  textOnToast: '#111111',
+  accentOnToast: '#0B6B35',
 
   accentFill: '#27AE60',
   accent: '#2ED373',

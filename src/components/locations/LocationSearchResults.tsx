@@ -36,7 +36,7 @@ export function LocationSearchResults({ query, cities, snapshot, onAdd }: Locati
       <EmptyState
         icon="map-search-outline"
         title="No city found"
-        message="The list has larger cities only. For anywhere else, type its coordinates, such as 48.85, 2.35."
+        message="The list has larger cities only. For anywhere else, type its coordinates, such as 48.85,&nbsp;2.35."
       />
     );
   }

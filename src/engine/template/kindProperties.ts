@@ -147,7 +147,7 @@ const ICON_PROPS: readonly PropertyDeclaration[] = [
 ];
 
 const PROGRESS_PROPS: readonly PropertyDeclaration[] = [
-  declareEnum<ProgressProps['style']>('style', 'Style', 'content', 'linear', {
+  declareEnum<ProgressProps['style']>('style', 'Type', 'content', 'linear', {
     linear: 'Bar',
     arc: 'Ring',
     segments: 'Segments',

@@ -16,9 +16,9 @@ const SETUP_METHODS = [
 ] as const;
 
 const PLUGIN_STEPS = [
-  'In Tasker, MacroDroid or Automate, add a plugin action and choose Inlay',
-  'Enter a name, such as steps, and its value',
-  'Type {auto.steps} in any text layer',
+  'In Tasker, MacroDroid or Automate, add a plugin action and choose Inlay.',
+  'Enter a name, such as steps, and its value.',
+  'Type {auto.steps} in any text layer.',
 ];
 
 interface SetupSectionProps {

@@ -32,8 +32,8 @@ export function DirectorySection({
       <Card variant="padded">
         <AppText variant="section">Use your own fonts</AppText>
         <AppText color="textSecondary">
-          Put TTF or OTF files in a folder, such as Documents/Fonts, and choose it here. Android doesn’t let apps open
-          Download itself.
+          Put TTF or OTF files in a folder, such as Documents/Fonts, and choose it here. Android doesn’t allow the
+          Download folder itself.
         </AppText>
         <Button
           label="Choose a folder"

@@ -16,11 +16,11 @@ import { useLauncherPlugin } from '../../hooks/useLauncherPlugin';
 import { usePaidGate } from '../../hooks/usePaidGate';
 
 const TITLE = 'Lawnchair';
-const INSTALL_STEP = 'Install Smartspacer, the free app that fills At a Glance';
+const INSTALL_STEP = 'Install Smartspacer, the free app that fills At a Glance.';
 const SETUP_STEPS = [
-  'In Lawnchair’s settings, open At a Glance and choose Smartspacer as the provider',
-  'In Smartspacer, open Targets and add Inlay',
-  'Switch on above and choose a design. Wide, low ones fit best',
+  'In Lawnchair’s settings, open At a Glance and choose Smartspacer as the provider.',
+  'In Smartspacer, open Targets and add Inlay.',
+  'Switch on above and choose a design. Wide, low ones fit best.',
 ];
 
 export function LauncherSettingsScreen(): ReactElement {

@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { LapsedThemesNotice } from '../../components/transfer/LapsedThemesNotice';
-import { SPACING } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { usePaidGate } from '../../hooks/usePaidGate';
 import { useThemes } from '../../hooks/useThemes';
@@ -77,5 +77,10 @@ const styles = StyleSheet.create({
   list: { gap: 6, paddingTop: 6, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
   header: { gap: SPACING.section },
   assets: { marginTop: SPACING.smallGap },
-  actionBar: { paddingTop: SPACING.gap, paddingHorizontal: SPACING.gutter },
+  actionBar: {
+    borderTopWidth: 1,
+    borderColor: COLORS.divider,
+    paddingTop: SPACING.gap,
+    paddingHorizontal: SPACING.gutter,
+  },
 });

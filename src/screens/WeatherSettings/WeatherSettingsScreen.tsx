@@ -12,7 +12,7 @@ import { ApiKeySection } from './ApiKeySection';
 import { LastUpdateSection } from './LastUpdateSection';
 
 const PROVIDER_ROWS = [
-  { id: 'metno', icon: 'weather-partly-cloudy', description: 'Free and worldwide, with no account' },
+  { id: 'metno', icon: 'weather-partly-cloudy', description: 'Free, with no account' },
   { id: 'owm', icon: 'key-outline', description: 'With your own free or paid key' },
 ] as const;
 
