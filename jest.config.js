@@ -19,12 +19,21 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/build'],
 };
 
-// Components and device adapters import React Native. Everything else runs in plain Node, which starts faster.
-const NATIVE_TEST_PATTERNS = ['**/*.test.tsx', '**/src/adapters/android/**/*.test.ts'];
+const reactNativeConfig = {
+  ...sharedConfig,
+  preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
+  resolver: '<rootDir>/test/support/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+};
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a file also transforms the modules that it loads, which is slow on a cold cache.
+  testTimeout: 120_000,
+  // A worker retains memory from each file's module registry and CanvasKit instance; this restarts it.
+  workerIdleMemoryLimit: '700MB',
   projects: [
+    // Whatever does not import React Native runs in plain Node, which starts faster.
     {
       ...sharedConfig,
       displayName: 'node',
@@ -33,14 +42,18 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '/src/adapters/android/'],
     },
     {
-      ...sharedConfig,
+      ...reactNativeConfig,
+      displayName: 'adapters',
+      setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.js'],
+      testMatch: ['**/src/adapters/android/**/*.test.ts'],
+    },
+    {
+      ...reactNativeConfig,
       displayName: 'native',
-      preset: '@react-native/jest-preset',
-      testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
-      resolver: '<rootDir>/test/support/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
-      testMatch: NATIVE_TEST_PATTERNS,
+      // Lists, toasts and animations set timers. In real time, the machine's load would decide when they fire.
+      fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+      setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.js', '<rootDir>/test/support/nativeSetup.js'],
+      testMatch: ['**/*.test.tsx'],
     },
   ],
 };

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { lapsePro, unlockPro } from './support/createTestRuntime';
-import { openEditor, pressButton } from './support/editorScreen';
+import { openEditor } from './support/editorScreen';
 import { createTextWidgetTemplate, createWidgetRuntime } from './support/placedWidgets';
 import { placeTemplate } from './support/placeTemplate';
 import { renderApp } from './support/renderApp';
-import { pressControl } from './support/renderEditorPanel';
+import { pressButton, pressControl } from './support/userActions';
 
 const TEMPLATE = createTextWidgetTemplate('Hello', { name: 'Greeting' });
 

@@ -1,12 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestRuntime, lapsePro, unlockPro } from '../../test/support/createTestRuntime';
 import { renderComponent } from '../../test/support/renderComponent';
+import { pressButton, pressControl, typeText } from '../../test/support/userActions';
 import { ActionField } from './ActionField';
 
 const OPEN_CLOCK = { type: 'openApp', target: 'com.google.android.deskclock' };
-
-const pressButton = async name => fireEventAsync.press(await screen.findByRole('button', { name }));
-const pressOption = async name => fireEventAsync.press(await screen.findByRole('radio', { name }));
 
 async function renderField(action, prepareRuntime?) {
   const runtime = createTestRuntime();
@@ -20,7 +18,7 @@ async function renderField(action, prepareRuntime?) {
 async function chooseType(name, action = null) {
   const field = await renderField(action);
   await pressButton(/Tap action/);
-  await pressOption(name);
+  await pressControl('radio', name);
   return field;
 }
 
@@ -39,14 +37,14 @@ test('choosing the current action changes nothing', async () => {
 
 test('an app is found by its name', async () => {
   const { onChange } = await chooseType(/Open an app/);
-  await fireEventAsync.changeText(screen.getByLabelText('Search apps'), 'wiki');
-  await pressOption(/Wikipedia/);
+  await typeText('Search apps', 'wiki');
+  await pressControl('radio', /Wikipedia/);
   expect(onChange).toHaveBeenCalledWith({ type: 'openApp', target: 'org.wikipedia' });
 });
 
 test('a search without results says so', async () => {
   await chooseType(/Open an app/);
-  await fireEventAsync.changeText(screen.getByLabelText('Search apps'), 'qqq');
+  await typeText('Search apps', 'qqq');
   expect(screen.getByText('No app with that name')).toBeOnTheScreen();
 });
 
@@ -54,14 +52,14 @@ test('a failed app list can be loaded again', async () => {
   const { actionRunner } = await renderField(null);
   jest.spyOn(actionRunner, 'listApps').mockRejectedValueOnce(new Error('Package manager has died'));
   await pressButton(/Tap action/);
-  await pressOption(/Open an app/);
+  await pressControl('radio', /Open an app/);
   await pressButton('Try again');
   expect(await screen.findByRole('radio', { name: /Calculator/ })).toBeOnTheScreen();
 });
 
 test('a task name is trimmed', async () => {
   const { onChange } = await chooseType(/Run an automation task/);
-  await fireEventAsync.changeText(screen.getByLabelText('Task name'), ' Lights off ');
+  await typeText('Task name', ' Lights off ');
   await pressButton('Use this task');
   expect(onChange).toHaveBeenCalledWith({ type: 'automationTask', target: 'Lights off' });
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createTestRuntime, unlockPro } from '../../test/support/createTestRuntime';
 import { placeText } from '../../test/support/placedWidgets';
 import { renderApp } from '../../test/support/renderApp';
@@ -55,6 +55,6 @@ test('the slot has padding only once the ad has a height', async () => {
   const { runtime } = await createRuntimeWithAds();
   await renderApp(runtime);
   expect(screen.getByTestId('ad-slot').props.style).toBeFalsy();
-  fireEvent(screen.getByLabelText('Test ad'), 'layout', { nativeEvent: { layout: { height: 50 } } });
+  await fireEventAsync(screen.getByLabelText('Test ad'), 'layout', { nativeEvent: { layout: { height: 50 } } });
   expect(screen.getByTestId('ad-slot')).toHaveStyle({ paddingTop: 20 });
 });

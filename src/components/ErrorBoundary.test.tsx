@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../test/support/createTestRuntime';
 import { renderComponent } from '../../test/support/renderComponent';
+import { pressButton } from '../../test/support/userActions';
 import { AppText } from './AppText';
 
 test('the app can be reopened after a render error', async () => {
@@ -13,7 +14,7 @@ test('the app can be reopened after a render error', async () => {
   await renderComponent(createTestRuntime(), <Subject />);
 
   shouldThrow = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Back to your widgets' }));
+  await pressButton('Back to your widgets');
 
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
 import { OSLO, readLocations, TOKYO } from '../../test/support/locations';
 import { renderComponent } from '../../test/support/renderComponent';
+import { pressText, typeText } from '../../test/support/userActions';
 import { addLocation } from '../tasks/locations/savedLocations';
 import { LocationPickerSheet } from './LocationPickerSheet';
 
@@ -22,8 +23,7 @@ const renderSheet = (selectedLocationId?: string) =>
       onClose={jest.fn()}
     />,
   );
-const pressText = async (text: string) => fireEvent.press(await screen.findByText(text));
-const typeQuery = (query: string) => fireEvent.changeText(screen.getByLabelText('City or coordinates'), query);
+const typeQuery = (query: string) => typeText('City or coordinates', query);
 
 async function readSelectedLocation() {
   await waitFor(() => expect(onSelect).toHaveBeenCalled());
@@ -52,15 +52,15 @@ test('selects a saved place', async () => {
 
 test('adds typed coordinates with the looked-up zone and the typed name', async () => {
   await renderSheet();
-  typeQuery('48,85; 2,35');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Studio');
+  await typeQuery('48,85; 2,35');
+  await typeText('Name', 'Studio');
   await pressText('Add this place');
   expect(await readSelectedLocation()).toMatchObject({ name: 'Studio', lat: 48.85, lon: 2.35, tz: 'Europe/Paris' });
 });
 
 test('corrects the looked-up zone before adding', async () => {
   await renderSheet();
-  typeQuery('48.85, 2.35');
+  await typeQuery('48.85, 2.35');
   await pressText('Europe / Paris');
   await pressText('Europe / Brussels');
   await pressText('Add this place');
@@ -69,13 +69,13 @@ test('corrects the looked-up zone before adding', async () => {
 
 test('explains coordinates that are out of range', async () => {
   await renderSheet();
-  typeQuery('139.69, 35.69');
+  await typeQuery('139.69, 35.69');
   expect(await screen.findByText(/Latitude comes first/)).toBeOnTheScreen();
 });
 
 test('points to coordinates when no city matches', async () => {
   await renderSheet();
-  typeQuery('Little Snoring');
+  await typeQuery('Little Snoring');
   expect(await screen.findByText(/For anywhere else, type its coordinates/)).toBeOnTheScreen();
 });
 

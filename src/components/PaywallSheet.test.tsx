@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../test/support/createTestRuntime';
-import { pressButton } from '../../test/support/editorScreen';
 import { renderComponent } from '../../test/support/renderComponent';
+import { pressButton } from '../../test/support/userActions';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { usePaidGate } from '../hooks/usePaidGate';
 import { Button } from './Button';

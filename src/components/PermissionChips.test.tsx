@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { DeviceState } from '../../dev/fakes/deviceState';
 import { createTestRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
 import { renderComponent } from '../../test/support/renderComponent';
+import { pressButton, setAppState } from '../../test/support/userActions';
 import { appendMailApp } from '../engine/mail/mailAccountEdits';
 import type { PermissionId } from '../types/permission';
 import { PermissionChips } from './PermissionChips';
@@ -18,16 +18,6 @@ function createDeniedRuntime(deniedPermissions: PermissionId[], deviceChanges: P
 
 async function listChipLabels() {
   return (await screen.findAllByRole('button')).map(chip => chip.props.accessibilityLabel);
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-function setAppState(state: 'active' | 'background') {
-  AppState.currentState = state;
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 test('shows a chip only for a permission that is both needed and denied', async () => {
@@ -65,9 +55,9 @@ test('special access is explained before the system screen opens', async () => {
 
 test('a permission revoked in the background has a chip on return', async () => {
   const { device } = await renderChips(['calendar'], createTestRuntime());
-  setAppState('background');
+  await setAppState('background');
   device.update({ deniedPermissions: ['calendar'] });
-  setAppState('active');
+  await setAppState('active');
   expect(await listChipLabels()).toEqual(['Allow calendar']);
 });
 

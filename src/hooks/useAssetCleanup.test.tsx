@@ -22,14 +22,9 @@ function Subject({ onStore }: { onStore: (store: AppStore) => void }) {
 beforeEach(async () => {
   runtime = createTestRuntime();
   await renderComponent(runtime, <Subject onStore={appStore => (store = appStore)} />);
-  jest.useFakeTimers();
   const draft = { template: createTemplate([]), tapAction: null, locked: false };
   act(() => void store.dispatch(editorActions.openDraft({ target: { templateId: null, hostId: null }, draft })));
   file = await addBitmap(runtime);
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 async function closeEditor() {

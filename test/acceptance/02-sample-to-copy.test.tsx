@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { readTemplate } from '../../src/tasks/templates/readTemplate';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { placeAndEdit, saveDesign } from '../support/editorScreen';
@@ -10,7 +10,7 @@ test('saving a sample with another text colour creates a user copy and leaves th
   const sampleJson = JSON.stringify(sample);
   await placeAndEdit(runtime, sample);
 
-  fireEvent.press(within(screen.getByLabelText('Text')).getByRole('radio', { name: 'Red' }));
+  await fireEventAsync.press(within(screen.getByLabelText('Text')).getByRole('radio', { name: 'Red' }));
   await saveDesign();
 
   const [copy, ...otherTemplates] = await templates.readAll();

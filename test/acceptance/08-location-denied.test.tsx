@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addLocation } from '../../src/tasks/locations/savedLocations';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { OSLO } from '../support/locations';
 import { advanceMinutes, getShownText, placeText } from '../support/placedWidgets';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 test('with location denied, the entry shows "Location off" and saved places still render', async () => {
   const runtime = createTestRuntime({ deniedPermissions: ['location'], permissionAnswer: 'deny' });
@@ -11,7 +12,7 @@ test('with location denied, the entry shows "Location off" and saved places stil
   const hostId = await placeText(runtime, '{wx.loc1.name} {wx.loc1.temp:0}°, here {wx.current.temp:0}°');
   await renderApp(runtime, 'Locations');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Use current location' }));
+  await pressButton('Use current location');
 
   expect(await screen.findByText('Location off')).toBeOnTheScreen();
   expect(screen.getByText('Oslo')).toBeOnTheScreen();

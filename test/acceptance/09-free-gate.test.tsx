@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../support/createTestRuntime';
-import { placeAndEdit, pressButton } from '../support/editorScreen';
+import { placeAndEdit } from '../support/editorScreen';
 import { createTextWidgetTemplate, findInstance } from '../support/placedWidgets';
-import { pressControl } from '../support/renderEditorPanel';
+import { pressButton, pressControl } from '../support/userActions';
 
 test('"Tap action" shows a free user the paywall, and no action is saved', async () => {
   const runtime = createTestRuntime();

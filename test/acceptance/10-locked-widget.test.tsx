@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestRuntime, unlockPro } from '../support/createTestRuntime';
-import { placeAndEdit, pressButton, saveDesign } from '../support/editorScreen';
+import { placeAndEdit, saveDesign } from '../support/editorScreen';
 import { createTextWidgetTemplate } from '../support/placedWidgets';
-import { pressControl } from '../support/renderEditorPanel';
+import { pressButton, pressControl } from '../support/userActions';
 
 test('tapping a locked widget opens the calendar and not the Editor', async () => {
   const runtime = createTestRuntime();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getSampleTemplate } from '../../src/storage/sampleTemplates';
 import { createTestRuntime, unlockPro } from '../support/createTestRuntime';
 import { renderApp } from '../support/renderApp';
-import { pressControl } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 test('a paid user exports a template and imports the file, and an identical template appears with a new id', async () => {
   const runtime = createTestRuntime();
@@ -12,12 +12,12 @@ test('a paid user exports a template and imports the file, and an identical temp
   await unlockPro(runtime);
   await renderApp(runtime, 'TemplatePicker', { source: 'user' });
 
-  await pressControl(runtime, 'button', 'More for Kitchen');
-  await pressControl(runtime, 'button', /^Export/);
+  await pressButton('More for Kitchen');
+  await pressButton(/^Export/);
   await screen.findByText('Exported “Kitchen”');
   documentPicker.queueFile(documentPicker.savedFiles[0]);
-  await pressControl(runtime, 'button', 'Import a design');
-  await pressControl(runtime, 'button', 'Import');
+  await pressButton('Import a design');
+  await pressButton('Import');
 
   const [, imported] = await runtime.repositories.templates.readAll();
   expect(imported).toEqual({ ...original, id: expect.not.stringMatching(/^kitchen$/) });

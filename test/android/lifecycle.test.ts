@@ -1,6 +1,7 @@
 import { storeLocations } from '../../dev/fakes/storeWeatherState';
 import { storeAssignment } from '../../src/tasks/widgets/storeAssignment';
-import { createTextWidgetTemplate, createWidgetRuntime, getShownText, OSLO } from '../support/placedWidgets';
+import { SAVED_OSLO } from '../support/locations';
+import { createTextWidgetTemplate, createWidgetRuntime, getShownText } from '../support/placedWidgets';
 import { findAll, KOTLIN_CODE, KOTLIN_DIRECTORY, readText } from './androidProject';
 
 const flushPromises = () => new Promise(resolve => setImmediate(resolve));
@@ -23,7 +24,7 @@ test('a due task lasts until the weather that the screens requested is published
   let sendResponse = () => {};
   const response = new Promise<void>(resolve => (sendResponse = resolve));
   jest.spyOn(provider, 'fetchForecast').mockImplementation(request => response.then(() => fetchForecast(request)));
-  await storeLocations(repositories, [OSLO]);
+  await storeLocations(repositories, [SAVED_OSLO]);
   await repositories.templates.write(createTextWidgetTemplate('{wx.humidity}', { id: 'card' }));
   const hostId = services.widgetHost.placeWidget();
   await widgetRefresher.waitUntilIdle();

@@ -3,14 +3,13 @@ import { DEFAULT_ICON_SET_IDS } from '../../src/constants/defaultAssets';
 import { createLayer } from '../../src/engine/template/createLayer';
 import { listDetachedTemplates } from '../../src/tasks/widgets/listDetachedTemplates';
 import { waitForRefresh, type TestRuntime } from '../support/createTestRuntime';
+import { SAVED_MELBOURNE, SAVED_OSLO } from '../support/locations';
 import {
   advanceMinutes,
   changeDevice,
   countWork,
   createWidgetRuntime,
   getShownText,
-  MELBOURNE,
-  OSLO,
   placeText,
 } from '../support/placedWidgets';
 import { readFrameAlphas } from '../support/readFrameAlphas';
@@ -50,7 +49,7 @@ test('a clock follows a change of time zone without being placed again', async (
 
 test('eight hours with the screen off cause no task, drawing or request', async () => {
   const runtime = createWidgetRuntime({ nowUtc: '2027-01-10T22:00:00Z' });
-  await storeLocations(runtime.repositories, [OSLO]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO]);
   await placeText(runtime, `${CLOCK} {batt.pct} {wx.temp}`);
   await changeDevice(runtime, { isScreenOn: false });
   const work = countWork(runtime);
@@ -109,7 +108,7 @@ test('−0.3° rounds to 0°, without a sign', async () => {
 
 test('at 21:45 in New York, Melbourne shows 11:45 on the next day', async () => {
   const runtime = createWidgetRuntime({ nowUtc: '2023-04-17T01:45:00Z', timeZone: 'America/New_York' });
-  await storeLocations(runtime.repositories, [OSLO, MELBOURNE]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO, SAVED_MELBOURNE]);
   const hostId = await placeText(runtime, '{clock.loc2.now:HH:mm} +{clock.loc2.dayOffset}');
   expect(getShownText(runtime, hostId)).toBe('11:45 +1');
 });
@@ -119,7 +118,7 @@ test.each([
   [34, 'right'],
 ])('a first-quarter moon at latitude %i is lit on the %s', async (lat, expectedSide) => {
   const runtime = createWidgetRuntime({ nowUtc: '2027-01-15T20:34:00Z' });
-  await storeLocations(runtime.repositories, [{ ...OSLO, lat }]);
+  await storeLocations(runtime.repositories, [{ ...SAVED_OSLO, lat }]);
   const props = { set: DEFAULT_ICON_SET_IDS.moon, mode: 'moon', binding: '{moon.phase}', size: 80 } as const;
   const hostId = await placeText(runtime, '', { layers: [createLayer('icon', 'moon', { props })] });
   const pixels = listOpaquePixels(runtime, hostId);

@@ -12,10 +12,10 @@ import { assignTemplate } from '../../src/tasks/widgets/assignTemplate';
 import { addBitmap, createImageFile, readFontFile } from '../support/assetFiles';
 import { restartRuntime, waitForRefresh, type TestRuntime } from '../support/createTestRuntime';
 import { createWidgetRuntime } from '../support/placedWidgets';
+import { failFileStore } from '../support/failFileStore';
 import { populatePhone } from '../support/populatePhone';
 import { createTemplate } from '../support/templates';
 import { drawTemplate, EXAMPLE_THEME_ID, importFile, installFile, toJsonBytes } from '../support/transfer';
-import { failFileStore } from './failFileStore';
 
 // Each run of an operation must assign the same ids, so that its records can be compared.
 let mockIdCount = 0;

@@ -1,15 +1,8 @@
 import type { DeviceState } from '../../dev/fakes/deviceState';
 import { storeLocations } from '../../dev/fakes/storeWeatherState';
 import { waitForRefresh, type TestRuntime } from '../support/createTestRuntime';
-import {
-  changeDevice,
-  countWork,
-  createWidgetRuntime,
-  getShownText,
-  MELBOURNE,
-  OSLO,
-  placeText,
-} from '../support/placedWidgets';
+import { SAVED_MELBOURNE, SAVED_OSLO } from '../support/locations';
+import { changeDevice, countWork, createWidgetRuntime, getShownText, placeText } from '../support/placedWidgets';
 
 const START_MS = Date.parse('2027-01-10T06:00:00Z');
 const MINUTE_MS = 60_000;
@@ -32,9 +25,9 @@ const getStepCount = (minute: number) => Math.floor(minute / 50) * 300;
 const WIDGETS: [source: string, getExpectedText: (device: DeviceState, minute: number, humidity: number) => string][] =
   [
     ['{time.now:HH:mm}', device => formatTime(device, HOUR_AND_MINUTE)],
-    ['{clock.loc2.now:HH:mm}', device => formatTime(device, { ...HOUR_AND_MINUTE, timeZone: MELBOURNE.tz })],
+    ['{clock.loc2.now:HH:mm}', device => formatTime(device, { ...HOUR_AND_MINUTE, timeZone: SAVED_MELBOURNE.tz })],
     ['{time.now:D MMMM}', device => formatTime(device, { day: 'numeric', month: 'long' })],
-    ['{clock.loc2.now:dddd}', device => formatTime(device, { weekday: 'long', timeZone: MELBOURNE.tz })],
+    ['{clock.loc2.now:dddd}', device => formatTime(device, { weekday: 'long', timeZone: SAVED_MELBOURNE.tz })],
     ['{until:2027-01-20}', device => `${20 - Number(formatTime(device, { day: 'numeric' }))} days`],
     ['{batt.pct}%', device => `${device.battery!.percent}%`],
     [
@@ -82,7 +75,7 @@ function spyOnWork(runtime: TestRuntime) {
 async function simulateDay() {
   const runtime = createWidgetRuntime(getDeviceChanges(0));
   const { automation, weatherProviders } = runtime.services;
-  await storeLocations(runtime.repositories, [OSLO, MELBOURNE]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO, SAVED_MELBOURNE]);
   await automation.setEnabled(true);
   automation.sendVariable('steps', '0');
   const hostIds: number[] = [];
@@ -97,7 +90,7 @@ async function simulateDay() {
     await waitForRefresh(runtime);
 
     const device = runtime.device.get();
-    const { current, fetchedAt } = (await runtime.repositories.weather.read(OSLO.id))!.cache!;
+    const { current, fetchedAt } = (await runtime.repositories.weather.read(SAVED_OSLO.id))!.cache!;
     const weatherWidget = runtime.widgetRefresher.getWidgets().find(widget => widget.weatherLocationIds.length > 0)!;
     records.push({
       minute,

@@ -1,8 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Template } from '../../src/types/template';
 import type { TestRuntime } from './createTestRuntime';
 import { placeTemplate } from './placeTemplate';
 import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 export async function openEditor(runtime: TestRuntime, templateId: string | null, hostId?: number) {
   await renderApp(runtime, 'Editor', { templateId, hostId });
@@ -14,12 +15,6 @@ export async function placeAndEdit(runtime: TestRuntime, template: Template) {
   const hostId = await placeTemplate(runtime, template);
   await openEditor(runtime, template.id, hostId);
   return hostId;
-}
-
-/** Of several matches, the last is the one in the front sheet. */
-export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await fireEventAsync.press(buttons.at(-1)!);
 }
 
 export async function saveDesign() {

@@ -1,16 +1,17 @@
-/* global jest */
+/* global jest, beforeEach */
 const { configure } = require('@testing-library/react-native');
+const { AppState, Image } = require('react-native');
 
 // The library's own mock, whose provider renders without waiting for native insets.
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// Warnings about the libraries' own code: Reanimated objects to the dependency lists in bottom-sheet and sortables, and
-// bottom-sheet finds no native view in the test renderer.
-const LIBRARY_WARNING_PATTERN = /should only be used on the web|scrollable node handle/;
-const warn = console.warn;
-console.warn = (message, ...details) => {
-  if (!LIBRARY_WARNING_PATTERN.test(message)) warn(message, ...details);
-};
+// React Native has both; its Jest preset has neither. Reanimated calls the second to tint the colour picker's image.
+globalThis.requestIdleCallback = callback => setTimeout(callback);
+Image.prototype.setNativeProps = () => {};
 
-// The first render of a screen is slow on a cold transform cache.
-configure({ asyncUtilTimeout: 20_000 });
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+// In fake time, which only a query or `waitFor` advances. It covers every debounce, and expires no toast.
+configure({ asyncUtilTimeout: 4000 });

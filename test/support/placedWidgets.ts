@@ -2,22 +2,11 @@ import type { DeviceState } from '../../dev/fakes/deviceState';
 import { MS_PER_MINUTE } from '../../src/engine/time/timeUnits';
 import { createBlankTemplate } from '../../src/engine/template/createBlankTemplate';
 import { createLayer } from '../../src/engine/template/createLayer';
-import type { Location } from '../../src/types/location';
 import type { Template } from '../../src/types/template';
 import type { WidgetInstance } from '../../src/types/widgetInstance';
 import { createId } from '../../src/utils/createId';
 import { createTestRuntime, waitForRefresh, type TestRuntime } from './createTestRuntime';
 import { placeTemplate } from './placeTemplate';
-
-export const OSLO: Location = { id: 'loc1', name: 'Oslo', lat: 59.91, lon: 10.75, tz: 'Europe/Oslo', isCurrent: false };
-export const MELBOURNE: Location = {
-  id: 'loc2',
-  name: 'Melbourne',
-  lat: -37.81,
-  lon: 144.96,
-  tz: 'Australia/Melbourne',
-  isCurrent: false,
-};
 
 /** A runtime whose host has one pixel per dp, which keeps PNG encoding quick. */
 export function createWidgetRuntime(deviceChanges: Partial<DeviceState> = {}) {

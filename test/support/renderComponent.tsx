@@ -1,25 +1,41 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type ParamListBase, type RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { Text } from 'react-native';
 import { AppProviders } from '../../src/AppProviders';
+import type { RootStackParamList } from '../../src/types/navigation';
 import { waitForRefresh, type TestRuntime } from './createTestRuntime';
 
 const Stack = createNativeStackNavigator();
 
-export async function renderInProviders(runtime: TestRuntime, children: ReactNode) {
-  render(<AppProviders runtime={runtime}>{children}</AppProviders>);
-  await waitFor(() => expect(screen.queryByLabelText('Opening Inlay')).toBeNull());
-  await act(() => waitForRefresh(runtime));
+function Destination({ route }: { route: RouteProp<ParamListBase> }) {
+  return <Text>{`${route.name} ${JSON.stringify(route.params ?? {})}`}</Text>;
 }
 
-/** Renders one component as the only screen, with every provider. It loads no other screen. */
-export async function renderComponent(runtime: TestRuntime, element: ReactElement) {
+export async function renderInProviders(runtime: TestRuntime, children: ReactNode) {
+  await renderAsync(<AppProviders runtime={runtime}>{children}</AppProviders>);
+  await act(() => waitForRefresh(runtime));
+  expect(screen.queryByLabelText('Opening Inlay')).toBeNull();
+}
+
+/**
+ * Renders `element` as a screen, with every provider, and loads no other screen. Each of `destinations` is a stand-in
+ * that shows its name and parameters: `Editor {"hostId":1}`.
+ */
+export async function renderComponent(
+  runtime: TestRuntime,
+  element: ReactElement,
+  destinations: (keyof RootStackParamList)[] = [],
+) {
   await renderInProviders(
     runtime,
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+        {destinations.map(name => (
+          <Stack.Screen key={name} name={name} component={Destination} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>,
   );

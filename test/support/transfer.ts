@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { readDirectoryFiles } from '../../dev/tools/readDirectoryFiles';
 import { compileTemplate } from '../../src/engine/template/compileTemplate';
@@ -7,6 +6,7 @@ import { exportTemplate } from '../../src/tasks/transfer/exportTemplate';
 import { importTemplate, readTemplateFile } from '../../src/tasks/transfer/importTemplate';
 import type { Template } from '../../src/types/template';
 import type { TestRuntime } from './createTestRuntime';
+import path from 'node:path';
 
 export const EXAMPLE_THEME_ID = 'inlay.sunset-drive';
 export const EXAMPLE_THEME_FILES = readDirectoryFiles(path.join(__dirname, '../../dev/exampleTheme'));
@@ -20,7 +20,7 @@ export function zipExampleTheme(changes: Record<string, Uint8Array | null> = {})
   return zipSync(Object.fromEntries(entries.filter(([, bytes]) => bytes !== null)));
 }
 
-export async function pickBytes({ services }: TestRuntime, bytes: Uint8Array) {
+async function pickBytes({ services }: TestRuntime, bytes: Uint8Array) {
   services.documentPicker.queueFile({ name: 'file', bytes });
   return services.documentPicker.pickDocument();
 }
@@ -58,18 +58,4 @@ export async function drawTemplate({ renderer, snapshotReader }: TestRuntime, te
     heightDp: template.heightDp,
   });
   return { missingAssets: scene.missingAssets, pngBase64: renderer.encodeScene(scene, 0.5) };
-}
-
-/** Makes the `failingStep`th change to the file store, from 0, and every later one reject, until `restore` is called. */
-export function interruptFileStore({ services: { fileStore } }: TestRuntime, failingStep: number) {
-  let stepCount = 0;
-  const spies = ['writeText', 'writeBytes', 'moveFile', 'deleteFile'].map(name => {
-    const original = fileStore[name];
-    return jest
-      .spyOn(fileStore, name)
-      .mockImplementation((...args) =>
-        stepCount++ < failingStep ? original(...args) : Promise.reject(new Error('interrupted')),
-      );
-  });
-  return { wasInterrupted: () => stepCount > failingStep, restore: () => spies.forEach(spy => spy.mockRestore()) };
 }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTestRuntime, lapsePro, unlockPro } from '../../../test/support/createTestRuntime';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/renderScreen';
 import { createTemplate } from '../../../test/support/templates';
 import { EXAMPLE_THEME_ID, installFile, toJsonBytes, zipExampleTheme } from '../../../test/support/transfer';
+import { pressButton } from '../../../test/support/userActions';
 
 const PAYWALL_TEXT = 'Pay once. Keep it for good.';
 const TEMPLATE = createTemplate([], { name: 'Kitchen' });
@@ -81,7 +81,7 @@ async function openEntryPoint({ route, labels, file }, user) {
   if (file) runtime.services.documentPicker.queueFile({ name: 'file', bytes: file });
   jest.spyOn(runtime.services.widgetHost, 'requestPin').mockResolvedValue(false);
   await renderApp(runtime, ...route);
-  for (const label of labels) await pressControl(runtime, 'button', label);
+  for (const label of labels) await pressButton(label);
 }
 
 describe.each(ENTRY_POINTS)('$name', entryPoint => {

@@ -1,12 +1,17 @@
-import { MELBOURNE, OSLO } from '../../../test/support/placedWidgets';
+import { SAVED_MELBOURNE, SAVED_OSLO } from '../../../test/support/locations';
 import type { Snapshot } from '../../types/snapshot';
 import { createDependencies } from '../variables/dependencies';
 import { getNextChangeAtMs } from './getNextChangeAtMs';
 import { getRetryAtMs } from './getRetryAtMs';
 
 function getNextChange(lists: Parameters<typeof createDependencies>[0], nowUtc: string, expiresAtUtc?: string) {
-  const weather = [{ locationId: OSLO.id, fetchedAt: '2027-01-10T06:00:00Z' }];
-  const snapshot = { nowMs: Date.parse(nowUtc), timeZone: 'Europe/London', locations: [OSLO, MELBOURNE], weather };
+  const weather = [{ locationId: SAVED_OSLO.id, fetchedAt: '2027-01-10T06:00:00Z' }];
+  const snapshot = {
+    nowMs: Date.parse(nowUtc),
+    timeZone: 'Europe/London',
+    locations: [SAVED_OSLO, SAVED_MELBOURNE],
+    weather,
+  };
   const expiresAtMs = expiresAtUtc ? Date.parse(expiresAtUtc) : null;
   const changeAtMs = getNextChangeAtMs(createDependencies(lists), snapshot as unknown as Snapshot, expiresAtMs);
   return changeAtMs === null ? null : new Date(changeAtMs).toISOString();

@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../test/support/createTestRuntime';
 import { renderComponent } from '../../../test/support/renderComponent';
+import { pressText } from '../../../test/support/userActions';
 import { LICENCES } from './credits';
 import { CreditsScreen } from './CreditsScreen';
 
 test('pressing a font shows its licence', async () => {
   await renderComponent(createTestRuntime(), <CreditsScreen />);
-  fireEvent.press(screen.getByText('Outfit'));
+  await pressText('Outfit');
   expect(await screen.findByText(/Outfit Project Authors/)).toBeOnTheScreen();
 });
 

@@ -2,9 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestRuntime, restartRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { createRectangle, createTemplateWith } from '../../../test/support/editingFixtures';
-import { openEditor, placeAndEdit, pressButton, saveDesign } from '../../../test/support/editorScreen';
+import { openEditor, placeAndEdit, saveDesign } from '../../../test/support/editorScreen';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 import { createLayer } from '../../engine/template/createLayer';
 
 const template = createTemplateWith([createRectangle('Card')]);

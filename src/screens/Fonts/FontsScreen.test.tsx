@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { readFontFile } from '../../../test/support/assetFiles';
 import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
-import { pressControl, renderScreen } from '../../../test/support/renderScreen';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { pressButton } from '../../../test/support/userActions';
 import { chooseFontDirectory } from '../../tasks/assets/scanFontDirectory';
 import { FontsRow } from '../Settings/FontsRow';
 import { FontsScreen } from './FontsScreen';
@@ -18,15 +19,15 @@ beforeEach(() => {
 });
 
 test('choosing a folder lists its fonts', async () => {
-  await renderScreen(runtime, <FontsScreen />);
-  await pressControl(runtime, 'button', 'Choose a folder');
+  await renderComponent(runtime, <FontsScreen />);
+  await pressButton('Choose a folder');
   expect(await screen.findByText('JetBrains Mono Bold')).toBeOnTheScreen();
   expect(screen.getByText('1 font added. 1 file couldn’t be used.')).toBeOnTheScreen();
 });
 
 test('an invalid file is named with the reason', async () => {
   await chooseFontDirectory(runtime);
-  await renderScreen(runtime, <FontsScreen />);
+  await renderComponent(runtime, <FontsScreen />);
   expect(await screen.findByText('broken.otf')).toBeOnTheScreen();
   expect(screen.getByText(/^Damaged or incomplete/)).toBeOnTheScreen();
 });
@@ -34,23 +35,23 @@ test('an invalid file is named with the reason', async () => {
 test('a folder that cannot be opened is reported, and its fonts stay listed', async () => {
   await chooseFontDirectory(runtime);
   runtime.services.fontDirectory.state.update({ grantedUri: null });
-  await renderScreen(runtime, <FontsScreen />);
-  await pressControl(runtime, 'button', 'Rescan fonts folder');
+  await renderComponent(runtime, <FontsScreen />);
+  await pressButton('Rescan fonts folder');
   expect(await screen.findByText('Inlay can’t open this folder')).toBeOnTheScreen();
   expect(screen.getByText('JetBrains Mono Bold')).toBeOnTheScreen();
 });
 
 test('a full disk is reported', async () => {
-  await renderScreen(runtime, <FontsScreen />);
+  await renderComponent(runtime, <FontsScreen />);
   runtime.services.fileStore.state.update({ isDiskFull: true });
-  await pressControl(runtime, 'button', 'Choose a folder');
+  await pressButton('Choose a folder');
   expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
 });
 
 test('a rescan from Settings updates the count', async () => {
   await chooseFontDirectory(runtime);
-  await renderScreen(runtime, <FontsRow />);
+  await renderComponent(runtime, <FontsRow />);
   runtime.services.fontDirectory.writeFile('new.ttf', readFontFile('Doto-Black'));
-  await pressControl(runtime, 'button', 'Rescan fonts folder');
+  await pressButton('Rescan fonts folder');
   expect(await screen.findByText('8 built in · 2 of yours')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createImageFile, readBitmapPixels } from '../../../test/support/assetFiles';
+import { createDeferred } from '../../../test/support/createDeferred';
 import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/renderScreen';
 import { createTemplate } from '../../../test/support/templates';
+import { pressButton, pressControl, typeText } from '../../../test/support/userActions';
 import { BUNDLED_ICON_SETS } from '../../engine/icons/bundledIconSets';
 import { getSymbolGlyph } from '../../engine/icons/symbols';
 import { duplicateIconSet, setIconSetFont } from '../../tasks/assets/iconSetEdits';
@@ -26,7 +27,7 @@ async function readCopy() {
 }
 
 async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) await pressControl(runtime, 'button', name);
+  for (const name of names) await pressButton(name);
 }
 
 test('a bundled set is read-only', async () => {
@@ -42,19 +43,28 @@ test('a set from the list is duplicated into an editable copy', async () => {
   expect(await readCopy()).toMatchObject({ name: 'Colour battery copy', origin: 'user', map: bundledSet.map });
 });
 
+test('a double tap on Duplicate makes one copy', async () => {
+  await renderApp(runtime, 'IconSetEditor', { iconSetId: bundledSet.id });
+  const write = createDeferred();
+  const writeIconSet = jest.spyOn(runtime.repositories.iconSets, 'write').mockReturnValue(write.promise);
+  await pressButtons('Duplicate to edit', 'Duplicate to edit');
+  await act(async () => write.resolve());
+  expect(writeIconSet).toHaveBeenCalledTimes(1);
+});
+
 test('an image becomes a symbol', async () => {
   await openCopy();
   await pressButtons('100%', /^Choose a symbol/);
-  fireEvent.changeText(screen.getByLabelText('Search icons'), 'heart');
-  await pressControl(runtime, 'radio', 'Heart');
+  await typeText('Search icons', 'heart');
+  await pressControl('radio', 'Heart');
   expect(await readCopy()).toMatchObject({ fontId: 'symbols', map: { 100: getSymbolGlyph('heart') } });
 });
 
 test("a glyph of the set's own font is found by its code", async () => {
   await openCopy(id => setIconSetFont(runtime, id, 'doto'));
   await pressButtons('100%', /^Choose a symbol/);
-  fireEvent.changeText(screen.getByLabelText(/^Character or code/), 'U+0046');
-  await pressControl(runtime, 'radio', 'Code 0046');
+  await typeText(/^Character or code/, 'U+0046');
+  await pressControl('radio', 'Code 0046');
   expect((await readCopy()).map[100]).toBe('F');
 });
 
@@ -77,8 +87,8 @@ test('a refused picture is explained and changes nothing', async () => {
 test('a set is renamed', async () => {
   await openCopy();
   await pressButtons('More options', 'Rename');
-  fireEvent.changeText(screen.getByDisplayValue('Colour battery copy'), 'Hearts');
-  fireEvent(screen.getByDisplayValue('Hearts'), 'submitEditing');
+  await fireEventAsync.changeText(screen.getByDisplayValue('Colour battery copy'), 'Hearts');
+  await fireEventAsync(screen.getByDisplayValue('Hearts'), 'submitEditing');
   expect(await screen.findByText('Hearts')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { unlockPro, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { createTextWidgetTemplate, createWidgetRuntime, findInstance } from '../../../test/support/placedWidgets';
-import { pressControl, renderScreen } from '../../../test/support/renderScreen';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { pressButton, pressControl } from '../../../test/support/userActions';
 import { LAUNCHER_HOST_ID } from '../../constants/hostIds';
 import type { SurfaceSupport } from '../../services/WidgetHost';
 import { assignTemplate } from '../../tasks/widgets/assignTemplate';
@@ -12,7 +13,7 @@ const SWITCH_LABEL = 'Show in At a Glance';
 function renderSettings(runtime: TestRuntime, launcherPlugin: SurfaceSupport['launcherPlugin'] = 'installed') {
   const { state } = runtime.services.widgetHost;
   state.update({ surfaceSupport: { ...state.get().surfaceSupport, launcherPlugin } });
-  return renderScreen(runtime, <LauncherSettingsScreen />, ['TemplatePicker']);
+  return renderComponent(runtime, <LauncherSettingsScreen />, ['TemplatePicker']);
 }
 
 async function renderAsLapsedUser() {
@@ -28,28 +29,28 @@ test('a paid user who switches on is asked for a design', async () => {
   const runtime = createWidgetRuntime();
   await unlockPro(runtime);
   await renderSettings(runtime);
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(screen.getByText(`TemplatePicker {"hostId":${LAUNCHER_HOST_ID}}`)).toBeOnTheScreen();
 });
 
 test('a free user cannot switch on', async () => {
   const runtime = createWidgetRuntime();
   await renderSettings(runtime);
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(screen.getByText('Inlay Pro')).toBeOnTheScreen();
   expect(await runtime.services.widgetHost.listWidgets()).toEqual([]);
 });
 
 test('a lapsed user keeps the design but cannot choose another', async () => {
   const runtime = await renderAsLapsedUser();
-  await pressControl(runtime, 'button', /Choose another design/);
+  await pressButton(/Choose another design/);
   expect(screen.getByText('Inlay Pro')).toBeOnTheScreen();
   expect(await findInstance(runtime, LAUNCHER_HOST_ID)).toMatchObject({ templateId: 'greeting', surface: 'launcher' });
 });
 
 test('a lapsed user can switch off', async () => {
   const runtime = await renderAsLapsedUser();
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(await runtime.services.widgetHost.listWidgets()).toEqual([]);
 });
 
@@ -57,7 +58,7 @@ test('without Smartspacer the button opens its web page', async () => {
   const runtime = createWidgetRuntime();
   const openUrl = jest.spyOn(runtime.services.actionRunner, 'openUrl');
   await renderSettings(runtime, 'notInstalled');
-  await pressControl(runtime, 'button', 'Get Smartspacer');
+  await pressButton('Get Smartspacer');
   expect(openUrl).toHaveBeenCalledWith('https://github.com/KieronQuinn/Smartspacer');
 });
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { storeWeatherCache } from '../../../dev/fakes/storeWeatherState';
 import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { OSLO, readLocations, TOKYO } from '../../../test/support/locations';
 import { placeText } from '../../../test/support/placedWidgets';
 import { renderComponent } from '../../../test/support/renderComponent';
+import { pressText, typeText } from '../../../test/support/userActions';
 import { requestCurrentLocation } from '../../tasks/locations/currentLocation';
 import { addLocation } from '../../tasks/locations/savedLocations';
 import { LocationsScreen } from './LocationsScreen';
@@ -13,8 +14,7 @@ beforeEach(() => {
   runtime = createTestRuntime({ nowUtc: '2027-01-10T18:00:00Z', timeZone: 'Europe/London' });
 });
 
-const renderScreen = () => renderComponent(runtime, <LocationsScreen />);
-const pressText = async (text: string) => fireEvent.press(await screen.findByText(text));
+const renderLocations = () => renderComponent(runtime, <LocationsScreen />);
 const expectLocations = (expectedLocations: object[]) =>
   waitFor(async () => expect(await readLocations(runtime)).toMatchObject(expectedLocations));
 
@@ -30,14 +30,14 @@ function storeOsloWeather(fetchedAt: string) {
 }
 
 test('shows the next step when there are no places', async () => {
-  await renderScreen();
+  await renderLocations();
   expect(screen.getByText('No places yet')).toBeOnTheScreen();
 });
 
 test('lists a place added by search', async () => {
-  await renderScreen();
+  await renderLocations();
   await pressText('Add a place');
-  fireEvent.changeText(screen.getByLabelText('City or coordinates'), 'sao paulo');
+  await typeText('City or coordinates', 'sao paulo');
   await pressText('São Paulo');
   expect(await screen.findByText('loc1')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ test('lists a place added by search', async () => {
 test('shows "Location off" on a current location whose permission was revoked', async () => {
   await requestCurrentLocation(runtime);
   runtime.device.update({ deniedPermissions: ['location'] });
-  await renderScreen();
+  await renderLocations();
   expect(await screen.findByText('Location off')).toBeOnTheScreen();
 });
 
@@ -53,7 +53,7 @@ describe('after a refused permission', () => {
   beforeEach(async () => {
     runtime.device.update({ deniedPermissions: ['location'], permissionAnswer: 'deny' });
     await requestCurrentLocation(runtime);
-    await renderScreen();
+    await renderLocations();
   });
 
   test('"Try again" finds the position once it is allowed', async () => {
@@ -64,7 +64,7 @@ describe('after a refused permission', () => {
   });
 
   test('the entry can be removed', async () => {
-    fireEvent.press(screen.getByLabelText('Remove current location'));
+    await fireEventAsync.press(screen.getByLabelText('Remove current location'));
     expect(await screen.findByText('No places yet')).toBeOnTheScreen();
   });
 });
@@ -76,12 +76,12 @@ describe('with saved places', () => {
   });
 
   test('shows the local time, and the day if it differs', async () => {
-    await renderScreen();
+    await renderLocations();
     expect(await screen.findByText(/^03:00 tomorrow/)).toBeOnTheScreen();
   });
 
   test('requests no weather', async () => {
-    await renderScreen();
+    await renderLocations();
     await screen.findByText('Oslo');
     expect(runtime.services.weatherProviders.metno.requests).toEqual([]);
   });
@@ -89,27 +89,27 @@ describe('with saved places', () => {
   test('shows the cached temperature in the chosen units', async () => {
     await storeOsloWeather('2027-01-10T17:50:00Z');
     await runtime.repositories.settings.update(settings => ({ ...settings, units: 'imperial' }));
-    await renderScreen();
+    await renderLocations();
     expect(await screen.findByText('68°')).toBeOnTheScreen();
   });
 
   test('shows the age of stale weather', async () => {
     await storeOsloWeather('2027-01-10T13:00:00Z');
-    await renderScreen();
+    await renderLocations();
     expect(await screen.findByText(/5 h ago$/)).toBeOnTheScreen();
   });
 
   test('renames a place', async () => {
-    await renderScreen();
+    await renderLocations();
     await pressText('Oslo');
     await pressText('Rename');
-    fireEvent.changeText(screen.getByLabelText('Name'), ' Home ');
+    await typeText('Name', ' Home ');
     await pressText('Rename');
     expect(await screen.findByText('Home')).toBeOnTheScreen();
   });
 
   test('changes the zone of a place', async () => {
-    await renderScreen();
+    await renderLocations();
     await pressText('Oslo');
     await pressText('Time zone');
     await pressText('Europe / Stockholm');
@@ -117,14 +117,14 @@ describe('with saved places', () => {
   });
 
   test('reorders without dragging', async () => {
-    await renderScreen();
+    await renderLocations();
     await pressText('Tokyo');
     await pressText('Move up');
     await expectLocations([TOKYO, OSLO]);
   });
 
   test('deletes an unused place after confirmation', async () => {
-    await renderScreen();
+    await renderLocations();
     await pressText('Tokyo');
     await pressText('Delete');
     await screen.findByText('Delete Tokyo?');
@@ -135,7 +135,7 @@ describe('with saved places', () => {
   test('says how many widgets prevent a deletion', async () => {
     await placeText(runtime, '{clock.loc2.now}');
     await placeText(runtime, '{sun.loc2.rise}');
-    await renderScreen();
+    await renderLocations();
     await pressText('Tokyo');
     await pressText('Delete');
     expect(await screen.findByText('Used by 2 widgets')).toBeOnTheScreen();

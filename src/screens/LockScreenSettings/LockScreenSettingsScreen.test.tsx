@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { TestRuntime } from '../../../test/support/createTestRuntime';
 import { createTextWidgetTemplate, createWidgetRuntime, getShownText } from '../../../test/support/placedWidgets';
-import { pressControl, renderScreen } from '../../../test/support/renderScreen';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { pressControl } from '../../../test/support/userActions';
 import { NOTIFICATION_HOST_ID } from '../../constants/hostIds';
 import { assignTemplate } from '../../tasks/widgets/assignTemplate';
 import { setLockScreenEnabled } from '../../tasks/widgets/setLockScreenEnabled';
@@ -10,27 +11,27 @@ import { LockScreenSettingsScreen } from './LockScreenSettingsScreen';
 const SWITCH_LABEL = 'Show on the lock screen';
 
 const renderSettings = (runtime: TestRuntime) =>
-  renderScreen(runtime, <LockScreenSettingsScreen />, ['TemplatePicker']);
+  renderComponent(runtime, <LockScreenSettingsScreen />, ['TemplatePicker']);
 
 async function createRuntimeWithDesign() {
   const runtime = createWidgetRuntime();
-  await runtime.repositories.templates.write(createTextWidgetTemplate('{cal.next.title}', { id: 'agenda' }));
+  await runtime.repositories.templates.write(createTextWidgetTemplate('{cal.next.title}', { id: 'next-event' }));
   await setLockScreenEnabled(runtime, true);
-  await assignTemplate(runtime, NOTIFICATION_HOST_ID, 'agenda');
+  await assignTemplate(runtime, NOTIFICATION_HOST_ID, 'next-event');
   return runtime;
 }
 
 test('switching on asks for a design', async () => {
   const runtime = createWidgetRuntime();
   await renderSettings(runtime);
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(screen.getByText(`TemplatePicker {"hostId":${NOTIFICATION_HOST_ID}}`)).toBeOnTheScreen();
 });
 
 test('the switch stays off if notifications are refused', async () => {
   const runtime = createWidgetRuntime({ deniedPermissions: ['postNotifications'], permissionAnswer: 'deny' });
   await renderSettings(runtime);
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(screen.getByText(/^Allow notifications to show/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: SWITCH_LABEL })).not.toBeChecked();
 });
@@ -38,7 +39,7 @@ test('the switch stays off if notifications are refused', async () => {
 test('switching off removes the notification', async () => {
   const runtime = await createRuntimeWithDesign();
   await renderSettings(runtime);
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(await runtime.services.widgetHost.listWidgets()).toEqual([]);
 });
 
@@ -46,7 +47,7 @@ test('switching on again shows the same design', async () => {
   const runtime = await createRuntimeWithDesign();
   await setLockScreenEnabled(runtime, false);
   await renderSettings(runtime);
-  await pressControl(runtime, 'switch', SWITCH_LABEL);
+  await pressControl('switch', SWITCH_LABEL);
   expect(await screen.findByText('Shown as a notification')).toBeOnTheScreen();
 });
 
@@ -54,7 +55,7 @@ test('private details appear only after their switch is turned on', async () => 
   const runtime = await createRuntimeWithDesign();
   await renderSettings(runtime);
   expect(getShownText(runtime, NOTIFICATION_HOST_ID)).toBe('--');
-  await pressControl(runtime, 'switch', 'Show private details');
+  await pressControl('switch', 'Show private details');
   expect(getShownText(runtime, NOTIFICATION_HOST_ID)).toBe('Brunch with Maya');
 });
 

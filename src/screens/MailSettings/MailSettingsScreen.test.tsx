@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { DeviceState } from '../../../dev/fakes/deviceState';
 import { createTestRuntime } from '../../../test/support/createTestRuntime';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton, pressControl } from '../../../test/support/userActions';
 
 const ADDRESS = 'sam.rivera@example.com';
 
@@ -11,14 +12,9 @@ async function openScreen(deviceChanges: Partial<DeviceState> = {}) {
   return runtime;
 }
 
-async function pressControl(name: string, role = 'button') {
-  const control = await screen.findByRole(role, { name: new RegExp(`^${name}`) });
-  await act(async () => fireEvent.press(control));
-}
-
 async function openScreenWithGmailAccount() {
   const runtime = await openScreen();
-  await pressControl('Add a Gmail account');
+  await pressButton(/^Add a Gmail account/);
   await screen.findByText(ADDRESS);
   return runtime;
 }
@@ -31,37 +27,37 @@ test('a new Gmail account shows its inbox with the variable and the count', asyn
 
 test('the total covers every chosen label and app', async () => {
   await openScreenWithGmailAccount();
-  await pressControl('Choose labels');
-  await pressControl('Travel', 'switch');
-  await pressControl('Done');
-  await pressControl('Add another mail app');
-  await pressControl('Outlook');
+  await pressButton(/^Choose labels/);
+  await pressControl('switch', /^Travel/);
+  await pressButton(/^Done/);
+  await pressButton(/^Add another mail app/);
+  await pressButton(/^Outlook/);
   expect(await screen.findByLabelText('All unread mail: 11 unread')).toBeOnTheScreen();
 });
 
 test('tapping a label copies its variable', async () => {
   const { services } = await openScreenWithGmailAccount();
-  await pressControl('Primary');
+  await pressButton(/^Primary/);
   expect(services.clipboard.state.get().text).toBe('{notif.mail.account1.label1}');
 });
 
 test('an account is removed after confirmation', async () => {
   await openScreenWithGmailAccount();
-  await pressControl(`Remove ${ADDRESS}`);
-  await pressControl('Remove$');
+  await pressButton(`Remove ${ADDRESS}`);
+  await pressButton(/^Remove$/);
   expect(await screen.findByText('Show unread mail on a widget')).toBeOnTheScreen();
 });
 
 test('a refused permission is explained', async () => {
   await openScreen({ deniedPermissions: ['mail'], permissionAnswer: 'deny' });
-  await pressControl('Add a Gmail account');
+  await pressButton(/^Add a Gmail account/);
   expect(await screen.findByText('Gmail wasn’t allowed')).toBeOnTheScreen();
 });
 
 test('an app without notification access shows no count and a chip', async () => {
   await openScreen({ deniedPermissions: ['notificationAccess'] });
-  await pressControl('Add another mail app');
-  await pressControl('Outlook');
+  await pressButton(/^Add another mail app/);
+  await pressButton(/^Outlook/);
   expect(await screen.findByText('Allow notification access')).toBeOnTheScreen();
   expect(screen.getByLabelText('Unread: -- unread')).toBeOnTheScreen();
 });
@@ -69,7 +65,7 @@ test('an app without notification access shows no count and a chip', async () =>
 test('an account that Gmail does not list is not stored', async () => {
   const { services, repositories } = await openScreen();
   services.deviceData.setFailure('mail', 'reject');
-  await pressControl('Add a Gmail account');
+  await pressButton(/^Add a Gmail account/);
   expect(await screen.findByText('Gmail didn’t list that account')).toBeOnTheScreen();
   expect((await repositories.mailAccounts.read()).accounts).toEqual([]);
 });
@@ -77,31 +73,31 @@ test('an account that Gmail does not list is not stored', async () => {
 test('choosing the same account again says that it is already added', async () => {
   const { services } = await openScreenWithGmailAccount();
   jest.spyOn(services.deviceData, 'chooseGmailAccount').mockResolvedValue(ADDRESS);
-  await pressControl('Add a Gmail account');
+  await pressButton(/^Add a Gmail account/);
   expect(await screen.findByText('That account is already in the list.')).toBeOnTheScreen();
 });
 
 test('labels that failed to load can be loaded again', async () => {
   const { services } = await openScreenWithGmailAccount();
   services.deviceData.setFailure('mail', 'reject');
-  await pressControl('Choose labels');
+  await pressButton(/^Choose labels/);
   services.deviceData.setFailure('mail', null);
-  await pressControl('Try again');
+  await pressButton(/^Try again/);
   expect(await screen.findByRole('switch', { name: 'Promotions' })).toBeOnTheScreen();
 });
 
 test('a chosen label that was deleted in Gmail is still listed', async () => {
   const { device } = await openScreenWithGmailAccount();
   device.update({ gmailAccounts: [{ address: ADDRESS, labels: [] }] });
-  await pressControl('Choose labels');
+  await pressButton(/^Choose labels/);
   expect(await screen.findByText('No longer in Gmail')).toBeOnTheScreen();
 });
 
 test('a label change that cannot be saved is reported in the sheet', async () => {
   const { services } = await openScreenWithGmailAccount();
-  await pressControl('Choose labels');
+  await pressButton(/^Choose labels/);
   jest.spyOn(services.fileStore, 'writeText').mockRejectedValueOnce(new Error('ENOSPC'));
-  await pressControl('Travel', 'switch');
+  await pressControl('switch', /^Travel/);
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
 });
 
@@ -116,6 +112,6 @@ test('a failure to list the mail apps can be retried', async () => {
   await renderApp(runtime, 'MailSettings');
   await screen.findByText('Your mail apps couldn’t be listed.');
   listMailApps.mockRestore();
-  await pressControl('Try again');
+  await pressButton(/^Try again/);
   expect(await screen.findByText('Add a Gmail account')).toBeOnTheScreen();
 });

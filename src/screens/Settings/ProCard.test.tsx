@@ -1,18 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestRuntime, unlockPro } from '../../../test/support/createTestRuntime';
-import { pressButton } from '../../../test/support/editorScreen';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton, setAppState } from '../../../test/support/userActions';
 
 async function openSettings(storeChanges = {}, runtime = createTestRuntime()) {
   runtime.services.billing.state.update(storeChanges);
   await renderApp(runtime, 'Settings');
   return runtime;
-}
-
-async function setAppState(state) {
-  AppState.currentState = state;
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 test('buying from the card shows Pro as active', async () => {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 import { createTestRuntime, unlockPro } from '../../../test/support/createTestRuntime';
 import { OSLO, TOKYO } from '../../../test/support/locations';
-import { pressControl, renderScreen } from '../../../test/support/renderScreen';
+import { renderComponent } from '../../../test/support/renderComponent';
 import { createTemplate } from '../../../test/support/templates';
 import { toJsonBytes } from '../../../test/support/transfer';
+import { pressButton, pressControl } from '../../../test/support/userActions';
 import { addLocation } from '../../tasks/locations/savedLocations';
 import { SharingSection } from './SharingSection';
 
@@ -13,13 +14,14 @@ const createTextFile = (text, layerChanges = {}) =>
 
 async function renderSection(runtime = createTestRuntime()) {
   await unlockPro(runtime);
-  await renderScreen(runtime, <SharingSection />);
+  await renderComponent(runtime, <SharingSection />);
   return runtime;
 }
 
 async function chooseFile(bytes, runtime = createTestRuntime()) {
   runtime.services.documentPicker.queueFile({ name: 'Design.JSON', bytes });
-  await pressControl(await renderSection(runtime), 'button', /^Import a design/);
+  await renderSection(runtime);
+  await pressButton(/^Import a design/);
   return runtime;
 }
 
@@ -40,7 +42,7 @@ test('the review lists the permissions', async () => {
 
 test('cancelling the review stores nothing', async () => {
   const runtime = await chooseFile(createTextFile('Hello'));
-  await pressControl(runtime, 'button', 'Cancel');
+  await pressButton('Cancel');
   expect(await runtime.repositories.templates.readAll()).toEqual([]);
 });
 
@@ -49,9 +51,9 @@ test('an imported location becomes the saved one that the user chooses', async (
   await addLocation(runtime, OSLO);
   const tokyoId = await addLocation(runtime, TOKYO);
   await chooseFile(createTextFile('{wx.loc9.temp}'), runtime);
-  await pressControl(runtime, 'button', /^Oslo/);
-  await pressControl(runtime, 'radio', /^Tokyo/);
-  await pressControl(runtime, 'button', 'Import');
+  await pressButton(/^Oslo/);
+  await pressControl('radio', /^Tokyo/);
+  await pressButton('Import');
   const [template] = await runtime.repositories.templates.readAll();
   expect(template.layers[0].props.text).toBe(`{wx.${tokyoId}.temp}`);
 });
@@ -64,17 +66,18 @@ test('a file cannot be imported while one of its locations is not chosen', async
 test('after a full disk, the review stays open for another attempt', async () => {
   const runtime = await chooseFile(createTextFile('Hello'));
   runtime.services.fileStore.state.update({ isDiskFull: true });
-  await pressControl(runtime, 'button', 'Import');
+  await pressButton('Import');
   screen.getByText(/out of space/);
   runtime.services.fileStore.state.update({ isDiskFull: false });
-  await pressControl(runtime, 'button', 'Import');
+  await pressButton('Import');
   expect(screen.getByText('Imported “Test”')).toBeOnTheScreen();
 });
 
 test('the chosen template is exported under its name', async () => {
   const runtime = createTestRuntime();
   await runtime.repositories.templates.write(createTemplate([], { name: 'Kitchen' }));
-  await pressControl(await renderSection(runtime), 'button', /^Export a design/);
-  await pressControl(runtime, 'button', /Kitchen/);
+  await renderSection(runtime);
+  await pressButton(/^Export a design/);
+  await pressButton(/Kitchen/);
   expect(runtime.services.documentPicker.savedFiles).toMatchObject([{ name: 'Kitchen.json' }]);
 });

@@ -1,25 +1,23 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime, waitForRefresh } from '../../../test/support/createTestRuntime';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton, pressControl, typeText } from '../../../test/support/userActions';
 import { createLayer } from '../../engine/template/createLayer';
 import { getSampleTemplate } from '../../storage/sampleTemplates';
 
 const USER_TEMPLATE = { ...getSampleTemplate('battery-ring'), id: 'kitchen', name: 'Kitchen', source: 'user' };
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
-const openTab = name => fireEvent.press(screen.getByRole('tab', { name }));
-
 async function openUserTemplates(runtime = createTestRuntime(), template = USER_TEMPLATE) {
   await runtime.repositories.templates.write(template);
   await renderApp(runtime, 'TemplatePicker');
-  openTab('Mine');
+  await pressControl('tab', 'Mine');
   return runtime;
 }
 
 async function searchFor(query) {
   await pressButton('Search');
-  fireEvent.changeText(screen.getByLabelText('Search designs'), query);
+  await typeText('Search designs', query);
 }
 
 test('choosing a sample assigns it to the widget and opens the Editor', async () => {
@@ -38,13 +36,13 @@ test('a saved template is listed under Mine', async () => {
 
 test('an empty Mine tab says how to fill it', async () => {
   await renderApp(createTestRuntime(), 'TemplatePicker');
-  openTab('Mine');
+  await pressControl('tab', 'Mine');
   expect(screen.getByText('Change a sample or start from Blank, then save it.')).toBeOnTheScreen();
 });
 
 test('a category shows only its templates', async () => {
   await renderApp(createTestRuntime(), 'TemplatePicker');
-  fireEvent.press(screen.getByRole('radio', { name: 'Calendar' }));
+  await pressControl('radio', 'Calendar');
   expect(screen.getByRole('button', { name: 'Paper month' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Battery ring' })).toBeNull();
 });
@@ -110,7 +108,7 @@ describe('template menu', () => {
     await openUserTemplates();
     await pressButton('More for Kitchen');
     await pressButton(/^Rename/);
-    fireEvent.changeText(screen.getByLabelText('Name'), ' Hallway ');
+    await typeText('Name', ' Hallway ');
     await pressButton('Rename');
     expect(await screen.findByRole('button', { name: 'Hallway' })).toBeOnTheScreen();
   });

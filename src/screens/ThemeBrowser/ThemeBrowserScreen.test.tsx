@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestRuntime, lapsePro, unlockPro } from '../../../test/support/createTestRuntime';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressControl } from '../../../test/support/renderScreen';
 import { createTemplate } from '../../../test/support/templates';
 import { EXAMPLE_THEME_ID, findTemplate, installFile, zipExampleTheme } from '../../../test/support/transfer';
+import { pressButton, pressControl, typeText } from '../../../test/support/userActions';
 
 async function createPaidRuntime({ hasTheme = false } = {}) {
   const runtime = createTestRuntime();
@@ -16,7 +16,7 @@ async function createPaidRuntime({ hasTheme = false } = {}) {
 async function choosePackage(runtime, bytes = zipExampleTheme()) {
   runtime.services.documentPicker.queueFile({ name: 'Sunset.ZIP', bytes });
   await renderApp(runtime, 'ThemeBrowser');
-  await pressControl(runtime, 'button', 'Install from a file');
+  await pressButton('Install from a file');
   return runtime;
 }
 
@@ -26,13 +26,14 @@ async function openExampleTheme(runtime) {
 }
 
 test('an installed package is listed with its content', async () => {
-  await pressControl(await choosePackage(await createPaidRuntime()), 'button', 'Install');
+  await choosePackage(await createPaidRuntime());
+  await pressButton('Install');
   expect(screen.getByRole('button', { name: 'Sunset Drive' })).toHaveTextContent(/3 designs · 1 font · 1 icon set/);
 });
 
 test.each(['Install', 'Cancel'])('the picked file is released after %s', async label => {
   const runtime = await choosePackage(await createPaidRuntime());
-  await pressControl(runtime, 'button', label);
+  await pressButton(label);
   expect(runtime.services.documentPicker.getOpenDocumentCount()).toBe(0);
 });
 
@@ -47,7 +48,8 @@ test('a refused package shows the cause', async () => {
 });
 
 test('applying a theme opens its templates in the Template picker', async () => {
-  await pressControl(await openExampleTheme(await createPaidRuntime({ hasTheme: true })), 'button', 'Apply theme');
+  await openExampleTheme(await createPaidRuntime({ hasTheme: true }));
+  await pressButton('Apply theme');
   expect(screen.getByRole('tab', { name: 'Themes' })).toBeSelected();
   expect(screen.getByRole('button', { name: 'Horizon' })).toBeOnTheScreen();
 });
@@ -66,9 +68,10 @@ describe('after a lapse', () => {
   test('a package can still be removed', async () => {
     const runtime = await createPaidRuntime({ hasTheme: true });
     await lapsePro(runtime);
-    await pressControl(await openExampleTheme(runtime), 'button', 'Theme options');
-    await pressControl(runtime, 'button', /^Remove/);
-    await pressControl(runtime, 'button', 'Remove theme');
+    await openExampleTheme(runtime);
+    await pressButton('Theme options');
+    await pressButton(/^Remove/);
+    await pressButton('Remove theme');
     expect(await runtime.repositories.themePackages.readAll()).toEqual([]);
   });
 });
@@ -79,10 +82,10 @@ describe('creating a theme', () => {
     await runtime.repositories.templates.write(createTemplate([], { id: 'kitchen', name: 'Kitchen' }));
     await runtime.repositories.templates.write(createTemplate([], { id: 'hall', name: 'Hall' }));
     await renderApp(runtime, 'ThemeBrowser');
-    await pressControl(runtime, 'button', /^Create a theme/);
-    fireEvent.changeText(screen.getByLabelText('Theme name'), name);
-    await pressControl(runtime, 'switch', 'Include Kitchen');
-    await pressControl(runtime, 'button', 'Save with 1 design');
+    await pressButton(/^Create a theme/);
+    await typeText('Theme name', name);
+    await pressControl('switch', 'Include Kitchen');
+    await pressButton('Save with 1 design');
     return runtime.services.documentPicker.savedFiles;
   }
 

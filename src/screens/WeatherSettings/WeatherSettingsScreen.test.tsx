@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { OSLO } from '../../../test/support/locations';
 import { placeText } from '../../../test/support/placedWidgets';
 import { renderApp } from '../../../test/support/renderApp';
 import { API_KEY } from '../../../test/support/weatherServer';
+import { pressText } from '../../../test/support/userActions';
 import { addLocation } from '../../tasks/locations/savedLocations';
 
 let runtime: TestRuntime;
@@ -12,14 +13,13 @@ beforeEach(async () => {
   await addLocation(runtime, OSLO);
 });
 
-const pressText = async (text: string) => fireEvent.press(await screen.findByText(text));
 const expectStoredKey = (expectedKey: string) =>
   waitFor(async () => expect((await runtime.repositories.settings.read()).openWeatherMapKey).toBe(expectedKey));
 
 async function typeKey(text: string) {
   await renderApp(runtime, 'WeatherSettings');
   await pressText('OpenWeather');
-  fireEvent.changeText(await screen.findByPlaceholderText('Paste your key'), text);
+  await fireEventAsync.changeText(await screen.findByPlaceholderText('Paste your key'), text);
 }
 
 test('choosing OpenWeather asks for a key', async () => {
@@ -36,7 +36,7 @@ test('saves a pasted key without the white space around it', async () => {
 
 test('saves a typed key on leaving the screen', async () => {
   await typeKey(API_KEY);
-  fireEvent.press(screen.getByLabelText('Back'));
+  await fireEventAsync.press(screen.getByLabelText('Back'));
   await expectStoredKey(API_KEY);
 });
 

@@ -1,12 +1,11 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestRuntime, restartRuntime, unlockPro, waitForRefresh } from '../../../test/support/createTestRuntime';
 import { placeText } from '../../../test/support/placedWidgets';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 import { getDraftId } from '../../tasks/drafts/storedDrafts';
 import { getSampleTemplate } from '../../storage/sampleTemplates';
-
-const pressButton = async name => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function placeBatteryRing({ locked = false } = {}) {
   const runtime = createTestRuntime();
@@ -27,7 +26,9 @@ test('a placed widget is listed with its template name and size', async () => {
 test('the preview follows the battery level', async () => {
   const { runtime } = await placeBatteryRing();
   await renderApp(runtime);
-  fireEvent(screen.getByTestId('thumbnail'), 'layout', { nativeEvent: { layout: { width: 170, height: 170 } } });
+  await fireEventAsync(screen.getByTestId('thumbnail'), 'layout', {
+    nativeEvent: { layout: { width: 170, height: 170 } },
+  });
   await act(async () => runtime.device.update({ battery: { percent: 41, isCharging: false } }));
   expect(await screen.findByLabelText(/41/)).toBeOnTheScreen();
 });

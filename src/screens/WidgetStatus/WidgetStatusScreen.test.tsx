@@ -1,21 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { storeLocations } from '../../../dev/fakes/storeWeatherState';
 import type { TestRuntime } from '../../../test/support/createTestRuntime';
+import { SAVED_OSLO } from '../../../test/support/locations';
 import {
   advanceMinutes,
   createWidgetRuntime,
   getShownText,
-  OSLO,
   placeText,
   updateInstance,
 } from '../../../test/support/placedWidgets';
-import { pressControl, renderScreen } from '../../../test/support/renderScreen';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { pressButton, pressControl } from '../../../test/support/userActions';
 import { WidgetStatusScreen } from './WidgetStatusScreen';
 
 const CLOCK = '{time.now:HH:mm}';
 
 const renderStatus = (runtime: TestRuntime) =>
-  renderScreen(runtime, <WidgetStatusScreen />, ['WeatherSettings', 'Locations', 'WidgetList', 'TemplatePicker']);
+  renderComponent(runtime, <WidgetStatusScreen />, ['WeatherSettings', 'Locations', 'WidgetList', 'TemplatePicker']);
 
 test('without widgets it shows the empty state', async () => {
   await renderStatus(createWidgetRuntime());
@@ -36,30 +37,30 @@ test('granting a missing permission fills the widget and clears the problem', as
   const runtime = createWidgetRuntime({ deniedPermissions: ['calendar'] });
   const hostId = await placeText(runtime, '{cal.next.title}');
   await renderStatus(runtime);
-  await pressControl(runtime, 'button', 'Allow calendar');
+  await pressButton('Allow calendar');
   expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
   expect(getShownText(runtime, hostId)).toBe('Brunch with Maya');
 });
 
 test('trying again fetches the weather after an offline spell', async () => {
   const runtime = createWidgetRuntime();
-  await storeLocations(runtime.repositories, [OSLO]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO]);
   runtime.services.weatherProviders.metno.setFailure('unreachable');
   await placeText(runtime, '{wx.temp}');
   await renderStatus(runtime);
   expect(await screen.findByText('No connection · Oslo')).toBeOnTheScreen();
   runtime.services.weatherProviders.metno.setFailure(null);
-  await pressControl(runtime, 'button', 'Try again');
+  await pressButton('Try again');
   expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
 });
 
 test('a missing key leads to the weather settings', async () => {
   const runtime = createWidgetRuntime();
-  await storeLocations(runtime.repositories, [OSLO]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO]);
   await runtime.repositories.settings.update(settings => ({ ...settings, provider: 'owm' }));
   await placeText(runtime, '{wx.temp}');
   await renderStatus(runtime);
-  await pressControl(runtime, 'button', 'Weather settings');
+  await pressButton('Weather settings');
   expect(screen.getByText('WeatherSettings {}')).toBeOnTheScreen();
 });
 
@@ -67,7 +68,7 @@ test('a missing location leads to Places', async () => {
   const runtime = createWidgetRuntime();
   await placeText(runtime, '{wx.temp}');
   await renderStatus(runtime);
-  await pressControl(runtime, 'button', 'Add a place');
+  await pressButton('Add a place');
   expect(screen.getByText('Locations {}')).toBeOnTheScreen();
 });
 
@@ -75,7 +76,7 @@ test('editing a locked widget leads to its unlock prompt', async () => {
   const runtime = createWidgetRuntime();
   await updateInstance(runtime, await placeText(runtime, '$5/$'), { locked: true });
   await renderStatus(runtime);
-  await pressControl(runtime, 'button', 'Edit design');
+  await pressButton('Edit design');
   expect(screen.getByText('WidgetList {"hostId":1}')).toBeOnTheScreen();
 });
 
@@ -87,7 +88,7 @@ test.each([
   await placeText(runtime, CLOCK);
   runtime.services.scheduler.state.update(schedulerChanges);
   await renderStatus(runtime);
-  await pressControl(runtime, 'button', label);
+  await pressButton(label);
   expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
 });
 
@@ -95,7 +96,7 @@ test('switching live updates off moves the scheduler to alarms and warns of late
   const runtime = createWidgetRuntime();
   await placeText(runtime, CLOCK);
   await renderStatus(runtime);
-  await pressControl(runtime, 'switch', 'Live updates');
+  await pressControl('switch', 'Live updates');
   expect(await screen.findByText('Clocks can be minutes late')).toBeOnTheScreen();
   expect(runtime.services.scheduler.state.get().plan.isServiceEnabled).toBe(false);
 });
@@ -106,6 +107,6 @@ test('a report that cannot be read can be loaded again', async () => {
   await renderStatus(runtime);
   await screen.findByText('Couldn’t load this page');
   getStatus.mockRestore();
-  await pressControl(runtime, 'button', 'Try again');
+  await pressButton('Try again');
   expect(await screen.findByText('No widgets yet')).toBeOnTheScreen();
 });

@@ -1,13 +1,12 @@
 import { storeLocations } from '../../../dev/fakes/storeWeatherState';
 import { waitForRefresh } from '../../../test/support/createTestRuntime';
+import { SAVED_MELBOURNE, SAVED_OSLO } from '../../../test/support/locations';
 import {
   advanceMinutes,
   changeDevice,
   createTextWidgetTemplate,
   createWidgetRuntime,
   getShownText,
-  MELBOURNE,
-  OSLO,
   placeText,
 } from '../../../test/support/placedWidgets';
 import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
@@ -20,7 +19,7 @@ const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 
 async function createWeatherRuntime() {
   const runtime = createWidgetRuntime();
-  await storeLocations(runtime.repositories, [OSLO, MELBOURNE]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO, SAVED_MELBOURNE]);
   return { runtime, provider: runtime.services.weatherProviders.metno };
 }
 

@@ -1,12 +1,7 @@
 import { storeLocations } from '../../../dev/fakes/storeWeatherState';
 import { restartRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
-import {
-  advanceMinutes,
-  changeDevice,
-  createWidgetRuntime,
-  OSLO,
-  placeText,
-} from '../../../test/support/placedWidgets';
+import { SAVED_OSLO } from '../../../test/support/locations';
+import { advanceMinutes, changeDevice, createWidgetRuntime, placeText } from '../../../test/support/placedWidgets';
 import { readStatusReport } from './readStatusReport';
 
 const CLOCK = '{time.now:HH:mm}';
@@ -34,7 +29,7 @@ describe('activity', () => {
 
   test('a request is counted only for the widgets that show its forecast', async () => {
     const runtime = createWidgetRuntime();
-    await storeLocations(runtime.repositories, [OSLO]);
+    await storeLocations(runtime.repositories, [SAVED_OSLO]);
     await placeText(runtime, '{wx.temp}');
     await placeText(runtime, 'Hello');
     await advanceMinutes(runtime, 30);
@@ -89,7 +84,7 @@ describe('problems', () => {
 
   test('a failed weather request reports its cause and location', async () => {
     const runtime = createWidgetRuntime();
-    await storeLocations(runtime.repositories, [OSLO]);
+    await storeLocations(runtime.repositories, [SAVED_OSLO]);
     runtime.services.weatherProviders.metno.setFailure('unreachable');
     await placeText(runtime, '{wx.temp}');
     expect((await readFirstWidget(runtime)).problems).toEqual([

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import { createTestRuntime, restartRuntime } from '../../../test/support/createTestRuntime';
+import { failFileStore } from '../../../test/support/failFileStore';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import {
   copyStoredFiles,
@@ -10,7 +11,6 @@ import {
   findTemplate,
   fromJsonBytes,
   installFile,
-  interruptFileStore,
   toJsonBytes,
   zipExampleTheme,
 } from '../../../test/support/transfer';
@@ -150,10 +150,10 @@ describe('update', () => {
 
     for (let step = 0, wasInterrupted = true; wasInterrupted; step++) {
       state.update({ files: new Map(installedFiles) });
-      const interruption = interruptFileStore(installed, step);
+      const interruption = failFileStore(installed.services.fileStore, 'processDeath', step);
       await installFile(restartRuntime(installed), update).catch(() => {});
       interruption.restore();
-      wasInterrupted = interruption.wasInterrupted();
+      wasInterrupted = interruption.hasFailed();
 
       const runtime = restartRuntime(installed);
       await reconcileThemeContent(runtime);

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { Base64 } from 'js-base64';
 import { createTestRuntime, restartRuntime } from '../../../test/support/createTestRuntime';
+import { failFileStore } from '../../../test/support/failFileStore';
 import { createTemplate } from '../../../test/support/templates';
 import {
   copyStoredFiles,
@@ -11,7 +12,6 @@ import {
   fromJsonBytes,
   importFile,
   installFile,
-  interruptFileStore,
   toJsonBytes,
   zipExampleTheme,
 } from '../../../test/support/transfer';
@@ -167,10 +167,10 @@ test('an interruption at any step stores no template', async () => {
   const { bytes } = await exportExample();
   for (let step = 0; ; step++) {
     const runtime = createTestRuntime();
-    const interruption = interruptFileStore(runtime, step);
+    const interruption = failFileStore(runtime.services.fileStore, 'processDeath', step);
     await importFile(runtime, bytes).catch(() => {});
     interruption.restore();
-    if (!interruption.wasInterrupted()) return expect(step).toBeGreaterThan(10);
+    if (!interruption.hasFailed()) return expect(step).toBeGreaterThan(10);
     expect(await restartRuntime(runtime).repositories.templates.readAll()).toEqual([]);
   }
 });

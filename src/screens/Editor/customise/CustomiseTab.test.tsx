@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderEditorPanel, typeText } from '../../../../test/support/renderEditorPanel';
+import { renderEditorPanel } from '../../../../test/support/renderEditorPanel';
 import { createTemplate } from '../../../../test/support/templates';
+import { pressButton, pressControl, typeText } from '../../../../test/support/userActions';
 import { CustomiseTab } from './CustomiseTab';
 
 const ACCENT = { name: 'accent', label: 'Accent', type: 'color', value: '#FF112233' };
@@ -15,8 +16,8 @@ async function renderTab(variables: object[]) {
 }
 
 async function openVariableMenu(label: string) {
-  await pressControl('button', 'Edit variables');
-  await pressControl('button', `Options for ${label}`);
+  await pressButton('Edit variables');
+  await pressButton(`Options for ${label}`);
 }
 
 test('one tap on a swatch recolours the design', async () => {
@@ -28,7 +29,7 @@ test('one tap on a swatch recolours the design', async () => {
 test('no formula or name shows until the variables are edited', async () => {
   await renderTab([ACCENT, FAINT]);
   expect(screen.queryByText(/var\./, { includeHiddenElements: true })).toBeNull();
-  await pressControl('button', 'Edit variables');
+  await pressButton('Edit variables');
   expect(screen.getByLabelText('{var.faint}')).toHaveDisplayValue(FAINT.value);
 });
 
@@ -40,20 +41,20 @@ test('a text variable is stored as it is typed', async () => {
 
 test('the empty state leads to the first variable', async () => {
   const { getTemplate } = await renderTab([]);
-  await pressControl('button', 'Add a variable');
+  await pressButton('Add a variable');
   await pressControl('radio', 'Switch');
   await typeText('Label', 'Show date');
-  await pressControl('button', 'Add');
+  await pressButton('Add');
   expect(getTemplate().variables).toEqual([{ name: 'showDate', label: 'Show date', type: 'boolean', value: true }]);
 });
 
 test('a slider range must not be empty', async () => {
   const { getTemplate } = await renderTab([]);
-  await pressControl('button', 'Add a variable');
+  await pressButton('Add a variable');
   await pressControl('radio', 'Number');
   await typeText('Label', 'Gap');
   await typeText('Slider to', '-1');
-  await pressControl('button', 'Add');
+  await pressButton('Add');
   expect(screen.getByText('Enter more than 0.')).toBeOnTheScreen();
   expect(getTemplate().variables).toEqual([]);
 });
@@ -61,35 +62,35 @@ test('a slider range must not be empty', async () => {
 describe('the date picker', () => {
   test('sets a date with a time', async () => {
     const { getFirstValue } = await renderTab([TARGET]);
-    await pressControl('button', 'Date: 5 March 2027');
-    await pressControl('button', 'Next month');
+    await pressButton('Date: 5 March 2027');
+    await pressButton('Next month');
     await pressControl('radio', '20 April');
     await typeText('Time', '18,30');
-    await pressControl('button', 'Set date');
+    await pressButton('Set date');
     expect(getFirstValue()).toBe('2027-04-20T18:30');
   });
 
   test('sets a yearly date', async () => {
     const { getFirstValue } = await renderTab([TARGET]);
-    await pressControl('button', /^Date:/);
+    await pressButton(/^Date:/);
     await pressControl('radio', 'Every year');
-    await pressControl('button', 'Set date');
+    await pressButton('Set date');
     expect(getFirstValue()).toBe('03-05');
   });
 
   test('is no edit if the date is unchanged', async () => {
     const { getTemplate } = await renderTab([TARGET]);
     const template = getTemplate();
-    await pressControl('button', /^Date:/);
-    await pressControl('button', 'Set date');
+    await pressButton(/^Date:/);
+    await pressButton('Set date');
     expect(getTemplate()).toBe(template);
   });
 
   test('refuses an impossible time', async () => {
     const { getFirstValue } = await renderTab([TARGET]);
-    await pressControl('button', /^Date:/);
+    await pressButton(/^Date:/);
     await typeText('Time', '25');
-    await pressControl('button', 'Set date');
+    await pressButton('Set date');
     expect(screen.getByText(/^Enter a time/)).toBeOnTheScreen();
     expect(getFirstValue()).toBe(TARGET.value);
   });
@@ -99,25 +100,25 @@ describe('a variable’s menu', () => {
   test('renames it together with its references', async () => {
     const { getTemplate } = await renderTab([ACCENT]);
     await openVariableMenu('Accent');
-    await pressControl('button', 'Rename');
+    await pressButton('Rename');
     await typeText('Name in formulas', 'tint');
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
     expect(getTemplate()).toMatchObject({ variables: [{ name: 'tint' }], layers: [{ color: '{var.tint}' }] });
   });
 
   test('refuses a name that is taken', async () => {
     await renderTab([ACCENT, TITLE]);
     await openVariableMenu('Accent');
-    await pressControl('button', 'Rename');
+    await pressButton('Rename');
     await typeText('Name in formulas', 'Title');
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
     expect(screen.getByText('There is already a variable called Title.')).toBeOnTheScreen();
   });
 
   test('moves it down', async () => {
     const { getTemplate } = await renderTab([ACCENT, TITLE]);
     await openVariableMenu('Accent');
-    await pressControl('button', 'Move down');
+    await pressButton('Move down');
     expect(getTemplate().variables.map(({ name }) => name)).toEqual(['title', 'accent']);
   });
 
@@ -130,7 +131,7 @@ describe('a variable’s menu', () => {
   test('says what uses it before deleting', async () => {
     await renderTab([ACCENT, FAINT]);
     await openVariableMenu('Accent');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete');
     expect(screen.getByText('Time · Colour')).toBeOnTheScreen();
     expect(screen.getByText('1 formula will show an error')).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { pressControl, renderEditorPanel, typeText } from '../../../../test/support/renderEditorPanel';
+import { renderEditorPanel } from '../../../../test/support/renderEditorPanel';
 import { createTemplate } from '../../../../test/support/templates';
+import { pressButton, typeText } from '../../../../test/support/userActions';
 import { MAX_FIELD_LENGTH } from '../../../constants/limits';
 import { COLORS } from '../../../constants/theme';
 import type { ResultRole } from './describeResult';
@@ -58,14 +59,14 @@ test('an error is underlined at its position', async () => {
 
 test('the suggested fix replaces only the faulty name', async () => {
   await renderField('{batt.pc} > 15', 'visibility');
-  await pressControl('button', 'Use batt.pct');
+  await pressButton('Use batt.pct');
   expect(getInput()).toHaveDisplayValue('{batt.pct} > 15');
 });
 
 test('a key is inserted at the cursor, which then follows it', async () => {
   await renderField('ab');
   await moveCursor(1);
-  await pressControl('button', 'Insert $');
+  await pressButton('Insert $');
   expect(getInput()).toHaveDisplayValue('a$b');
   expect(getInput().props.selection).toEqual({ start: 2, end: 2 });
 });
@@ -73,7 +74,7 @@ test('a key is inserted at the cursor, which then follows it', async () => {
 test('typing leaves the cursor to the keyboard', async () => {
   await renderField('ab');
   await moveCursor(1);
-  await pressControl('button', 'Insert $');
+  await pressButton('Insert $');
   await typeText('Field', 'a$1b');
   expect(getInput().props.selection).toBeUndefined();
 });
@@ -81,16 +82,16 @@ test('typing leaves the cursor to the keyboard', async () => {
 test('a completion finishes the reference at the cursor', async () => {
   await renderField('{batt.te°');
   await moveCursor(8);
-  await pressControl('button', 'Complete batt.temp');
+  await pressButton('Complete batt.temp');
   expect(getInput()).toHaveDisplayValue('{batt.temp}°');
 });
 
 test('the Variable browser inserts at the cursor', async () => {
   await renderField('At %');
   await moveCursor(3);
-  await pressControl('button', 'Insert a value into Field');
-  fireEvent.changeText(await screen.findByLabelText('Search values'), 'batt.pct');
-  await pressControl('button', /Level/);
+  await pressButton('Insert a value into Field');
+  await typeText('Search values', 'batt.pct');
+  await pressButton(/Level/);
   expect(getInput()).toHaveDisplayValue('At {batt.pct}%');
 });
 

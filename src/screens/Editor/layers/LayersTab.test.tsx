@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestRuntime, type TestRuntime } from '../../../../test/support/createTestRuntime';
 import { createGroup, createRectangle, createTemplateWith } from '../../../../test/support/editingFixtures';
-import { listRowTitles, placeAndEdit, pressButton } from '../../../../test/support/editorScreen';
+import { listRowTitles, placeAndEdit } from '../../../../test/support/editorScreen';
 import { placeTemplate } from '../../../../test/support/placeTemplate';
+import { pressButton } from '../../../../test/support/userActions';
 import * as iconTileModule from '../../../components/IconTile';
 import { withChildren } from '../../../engine/editing/layerStructure';
 import { createLayer } from '../../../engine/template/createLayer';
@@ -42,7 +43,7 @@ test.each([
 test('a layer can be renamed', async () => {
   await placeAndEdit(runtime, template);
   await chooseFromMenu('Front', 'Rename');
-  fireEvent.changeText(screen.getByDisplayValue('Front'), 'Badge');
+  await fireEventAsync.changeText(screen.getByDisplayValue('Front'), 'Badge');
   await pressButton('Rename');
   expect(listRowTitles()[0]).toBe('Badge');
 });
@@ -85,7 +86,7 @@ test('an edit in a design of 200 layers renders one row again once the list is u
   await pressButton('Text, Hi');
   // Each row renders one tile.
   const renderTile = jest.spyOn(iconTileModule, 'IconTile');
-  fireEvent.changeText(screen.getByDisplayValue('Hi'), 'Hi!');
+  await fireEventAsync.changeText(screen.getByDisplayValue('Hi'), 'Hi!');
   await pressButton('Done');
   expect(renderTile).toHaveBeenCalledTimes(1);
   renderTile.mockRestore();

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addBitmap, createImageFile, listBitmapFiles } from '../../../../test/support/assetFiles';
 import { createTestRuntime } from '../../../../test/support/createTestRuntime';
-import { pressControl, renderEditorPanel, typeText } from '../../../../test/support/renderEditorPanel';
+import { renderEditorPanel } from '../../../../test/support/renderEditorPanel';
 import { createTemplate } from '../../../../test/support/templates';
+import { pressButton, pressControl, typeText } from '../../../../test/support/userActions';
 import { getApplicableProperties, LAYER_KINDS } from '../../../engine/template/layerProperties';
 import { LayerPropertiesSheet } from './LayerPropertiesSheet';
 
@@ -14,7 +15,7 @@ async function renderSheet(layer: object, variables: object[] = []) {
   return { ...editor, getLayer: () => editor.getTemplate().layers[0]! };
 }
 
-const openSourceMenu = (label: string) => pressControl('button', `${label}: value, formula or variable`);
+const openSourceMenu = (label: string) => pressButton(`${label}: value, formula or variable`);
 
 test.each(LAYER_KINDS)('every property of a %s layer has a control', async kind => {
   const { getLayer } = await renderSheet({ kind, gradient: {}, shadow: {} });
@@ -29,9 +30,9 @@ test.each(LAYER_KINDS)('every property of a %s layer has a control', async kind 
 
 test('the title renames the layer', async () => {
   const { getLayer } = await renderSheet({ name: 'Time' });
-  await pressControl('button', 'Rename Time');
+  await pressButton('Rename Time');
   await typeText('Name', 'Clock');
-  await pressControl('button', 'Rename');
+  await pressButton('Rename');
   expect(getLayer().name).toBe('Clock');
 });
 
@@ -43,7 +44,7 @@ describe('replacing a bitmap', () => {
     const sheet = <LayerPropertiesSheet layerId="layer" onClose={jest.fn()} />;
     const editor = await renderEditorPanel(sheet, { template }, runtime);
     runtime.services.imagePicker.queueFile({ name: 'photo.png', bytes });
-    await pressControl('button', /Replace picture/);
+    await pressButton(/Replace picture/);
     const getFile = () => (editor.getTemplate().layers[0]!.props as { file: string }).file;
     return { ...editor, runtime, originalFile, getFile };
   }
@@ -134,7 +135,7 @@ describe('a linked property', () => {
   test('keeps its value when it is unlinked', async () => {
     const { getLayer } = await renderSheet({ color: '{var.accent}' }, [ACCENT]);
     await pressControl('tab', 'Style');
-    await pressControl('button', 'Accent');
+    await pressButton('Accent');
     await pressControl('radio', /^Unlink/);
     expect(getLayer().color).toBe('#FF112233');
   });
@@ -150,9 +151,9 @@ describe('a linked property', () => {
   test('can use a new variable, which starts with its value and range', async () => {
     const { getLayer, getTemplate } = await renderSheet({ props: { size: 20 } });
     await openSourceMenu('Size');
-    await pressControl('button', /^New variable/);
+    await pressButton(/^New variable/);
     await typeText('Label', 'Clock size');
-    await pressControl('button', 'Add and link');
+    await pressButton('Add and link');
     expect(getTemplate().variables).toEqual([
       { name: 'clockSize', label: 'Clock size', type: 'number', value: 20, min: 6, max: 160 },
     ]);
@@ -163,7 +164,7 @@ describe('a linked property', () => {
 test('the colour picker takes a hex code with alpha', async () => {
   const { getLayer } = await renderSheet({});
   await pressControl('tab', 'Style');
-  await pressControl('button', 'Colour picker');
+  await pressButton('Colour picker');
   await typeText('Colour hex code', '80ff0000');
   expect(getLayer().color).toBe('#80FF0000');
 });
@@ -188,7 +189,7 @@ test('an icon takes the set and the binding of its new mode', async () => {
 
 test('a static icon is found by searching', async () => {
   const { getLayer } = await renderSheet({ kind: 'icon' });
-  await pressControl('button', 'Icon: Star');
+  await pressButton('Icon: Star');
   await typeText('Search icons', 'Outline heart');
   await pressControl('radio', 'Heart outline');
   expect(getLayer().props).toMatchObject({ binding: 'heart-outline' });
@@ -196,9 +197,9 @@ test('a static icon is found by searching', async () => {
 
 test('a formula of a series reads its counter', async () => {
   await renderSheet({ kind: 'series' });
-  await pressControl('button', 'Add a formula');
+  await pressButton('Add a formula');
   await typeText('Name in formulas', 'next');
-  await pressControl('button', 'Add');
+  await pressButton('Add');
   await typeText('{var.next}', '${i} + 1$');
   expect(screen.getByText('Currently 2')).toBeOnTheScreen();
 });

@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import type { DeviceState } from '../../../../dev/fakes/deviceState';
 import { storeLocations } from '../../../../dev/fakes/storeWeatherState';
 import { createTestRuntime, type TestRuntime } from '../../../../test/support/createTestRuntime';
 import { createScope } from '../../../../test/support/expressions';
-import { changeDevice, OSLO } from '../../../../test/support/placedWidgets';
+import { SAVED_OSLO } from '../../../../test/support/locations';
+import { changeDevice } from '../../../../test/support/placedWidgets';
 import { renderComponent } from '../../../../test/support/renderComponent';
+import { pressButton, pressControl } from '../../../../test/support/userActions';
 import type { FieldType } from '../../../engine/expression/types';
 import { VariableBrowser } from './VariableBrowser';
 
@@ -16,20 +18,20 @@ async function openBrowser(group: string, runtime: TestRuntime = createTestRunti
     runtime,
     <VariableBrowser scope={scope} fieldType={fieldType} widgetSize={{ widthDp: 360, heightDp: 180 }} {...callbacks} />,
   );
-  fireEvent.press(await screen.findByRole('radio', { name: group }));
+  await pressControl('radio', group);
   await act(async () => {});
   return callbacks;
 }
 
 test('a tap on a value inserts its reference', async () => {
   const { onInsert } = await openBrowser('Battery');
-  fireEvent.press(screen.getByRole('button', { name: 'Level: 72' }));
+  await pressButton('Level: 72');
   expect(onInsert).toHaveBeenCalledWith('{batt.pct}', 'reference');
 });
 
 test('a tap on a function inserts its example call', async () => {
   const { onInsert } = await openBrowser('Functions');
-  fireEvent.press(screen.getByRole('button', { name: 'Square root: 4' }));
+  await pressButton('Square root: 4');
   expect(onInsert).toHaveBeenCalledWith('sqrt(16)', 'function');
 });
 
@@ -38,7 +40,7 @@ test.each([
   ['number', ['{traffic.mobile.today}', 'reference']],
 ] as const)('a byte count goes into a %s field as %j', async (fieldType, expected) => {
   const { onInsert } = await openBrowser('Traffic', createTestRuntime(), fieldType);
-  fireEvent.press(screen.getByRole('button', { name: 'Mobile data today: 84 MB' }));
+  await pressButton('Mobile data today: 84 MB');
   expect(onInsert).toHaveBeenCalledWith(...expected);
 });
 
@@ -58,7 +60,7 @@ test("the design's variables are listed with their values", async () => {
 test('allowing a denied permission replaces -- with the value', async () => {
   await openBrowser('Calendar', createTestRuntime({ deniedPermissions: ['calendar'] }));
   expect(screen.getByRole('button', { name: 'Next event title: --' })).toBeTruthy();
-  fireEvent.press(await screen.findByRole('button', { name: 'Allow calendar' }));
+  await pressButton('Allow calendar');
   expect(
     await screen.findByRole('button', { name: 'Next event title: Brunch with Maya' }, { timeout: 10_000 }),
   ).toBeTruthy();
@@ -66,7 +68,7 @@ test('allowing a denied permission replaces -- with the value', async () => {
 
 test('a place with no forecast shows marked examples and sends no request', async () => {
   const runtime = createTestRuntime();
-  await storeLocations(runtime.repositories, [OSLO]);
+  await storeLocations(runtime.repositories, [SAVED_OSLO]);
   await openBrowser('Weather', runtime);
   expect(screen.getByText('Example values')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Temperature: 18' })).toBeTruthy();
@@ -75,8 +77,8 @@ test('a place with no forecast shows marked examples and sends no request', asyn
 
 test('a search with no result in one group offers all groups', async () => {
   await openBrowser('Battery');
-  fireEvent.changeText(screen.getByPlaceholderText('Search values'), 'sunrise');
-  fireEvent.press(screen.getByRole('button', { name: 'Search all groups' }));
+  await fireEventAsync.changeText(screen.getByPlaceholderText('Search values'), 'sunrise');
+  await pressButton('Search all groups');
   expect(screen.getByText('{sun.rise}')).toBeTruthy();
 });
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestRuntime, unlockPro } from '../../../../test/support/createTestRuntime';
-import { pressControl, renderEditorPanel, typeText } from '../../../../test/support/renderEditorPanel';
+import { renderEditorPanel } from '../../../../test/support/renderEditorPanel';
 import { createTemplate } from '../../../../test/support/templates';
+import { pressButton, pressControl, typeText } from '../../../../test/support/userActions';
 import { ActionField } from '../../../components/ActionField';
 import { WidgetTab } from './WidgetTab';
 
@@ -44,6 +45,6 @@ test('setting an action offers to lock the widget', async () => {
   await unlockPro(runtime);
   const { getDraft } = await renderEditorPanel(<WidgetTab />, { template }, runtime);
   act(() => screen.UNSAFE_getByType(ActionField).props.onChange({ type: 'refresh', target: '' }));
-  await pressControl('button', 'Lock');
+  await pressButton('Lock');
   expect(getDraft()).toMatchObject({ locked: true, tapAction: { type: 'refresh' } });
 });

@@ -20,5 +20,9 @@ export function failFileStore(fileStore: FileStore, failure: 'processDeath' | 'f
       throw new Error(`${name} failed at step ${step} with ${failure}`);
     };
   }
-  return { countSteps: () => stepCount, restore: () => Object.assign(fileStore, originalMethods) };
+  return {
+    countSteps: () => stepCount,
+    hasFailed: () => stepCount > failingStep,
+    restore: () => Object.assign(fileStore, originalMethods),
+  };
 }
