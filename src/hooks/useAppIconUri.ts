@@ -1,17 +1,11 @@
-import { useEffect, useState } from 'react';
-import { useRuntime } from './useRuntime';
+import type { Runtime } from '../tasks/runtime';
+import { useLoadedValue } from './useLoadedValue';
+
+function readAppIcon({ services }: Runtime, packageName: string): Promise<string | null> {
+  return services.actionRunner.readAppIcon(packageName);
+}
 
 /** Null while loading, and for an app whose icon cannot be read. */
 export function useAppIconUri(packageName: string): string | null {
-  const { actionRunner } = useRuntime().services;
-  const [icon, setIcon] = useState<{ packageName: string; uri: string | null } | null>(null);
-
-  useEffect(() => {
-    actionRunner.readAppIcon(packageName).then(
-      uri => setIcon({ packageName, uri }),
-      () => setIcon(null),
-    );
-  }, [actionRunner, packageName]);
-
-  return icon?.packageName === packageName ? icon.uri : null;
+  return useLoadedValue(readAppIcon, packageName).value;
 }

@@ -1,17 +1,13 @@
 import { strFromU8 } from 'fflate';
-import { useEffect, useState } from 'react';
+import type { Runtime } from '../tasks/runtime';
+import { useLoadedValue } from './useLoadedValue';
 import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
+
+async function readAssetText({ services }: Runtime, path: string): Promise<string> {
+  return strFromU8(await services.assetStore.readAsset(path));
+}
 
 /** The content of a bundled text file; null while it loads. */
 export function useAssetText(path: string): string | null {
-  const { assetStore } = useRuntime().services;
-  const reportFailure = useReportFailure();
-  const [text, setText] = useState<string | null>(null);
-
-  useEffect(() => {
-    assetStore.readAsset(path).then(bytes => setText(strFromU8(bytes)), reportFailure);
-  }, [assetStore, path, reportFailure]);
-
-  return text;
+  return useLoadedValue(readAssetText, path, useReportFailure()).value;
 }

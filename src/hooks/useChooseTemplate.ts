@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { compileTemplate } from '../engine/template/compileTemplate';
+import { assignTemplate } from '../tasks/widgets/assignTemplate';
 import type { Template } from '../types/template';
 import { useAppNavigation } from './useAppNavigation';
+import { useExclusiveCommand } from './useExclusiveCommand';
+import { useReportFailure } from './useReportFailure';
+import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';
-import { useTemplateCommands } from './useTemplateCommands';
 
 interface TemplateChoice {
   /** Null chooses Blank. */
@@ -19,14 +22,21 @@ interface TemplateChoice {
 export function useChooseTemplate(hostId: number | undefined): TemplateChoice {
   const navigation = useAppNavigation();
   const { locations } = useStoredData('locations');
-  const { assignToWidget } = useTemplateCommands();
+  const runtime = useRuntime();
+  const reportFailure = useReportFailure();
+  const { runExclusively } = useExclusiveCommand();
   const [templateAwaitingLocation, setTemplateAwaitingLocation] = useState<Template | null>(null);
 
-  function openTemplate(template: Template | null): void {
+  async function assignAndOpen(template: Template | null): Promise<void> {
     const params = { templateId: template?.id ?? null, hostId };
-    if (hostId === undefined) navigation.navigate('Editor', params);
-    else if (template) assignToWidget(template, hostId, () => navigation.replace('Editor', params));
-    else navigation.replace('Editor', params);
+    if (hostId === undefined) return navigation.navigate('Editor', params);
+    if (template) await assignTemplate(runtime, hostId, template.id);
+    // `replace` acts on the top screen, which is another one if the user has gone back meanwhile.
+    if (navigation.isFocused()) navigation.replace('Editor', params);
+  }
+
+  function openTemplate(template: Template | null): void {
+    runExclusively(() => assignAndOpen(template).catch(reportFailure));
   }
 
   return {

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
 import type { City } from '../engine/locations/cities';
 import { readCities } from '../tasks/locations/readCities';
-import { useRuntime } from './useRuntime';
+import type { Runtime } from '../tasks/runtime';
+import { useLoadedValue } from './useLoadedValue';
 
 interface CityList {
   readonly status: 'loading' | 'loaded' | 'failed';
@@ -9,17 +9,12 @@ interface CityList {
   readonly cities: readonly City[];
 }
 
+function loadCities({ services }: Runtime): Promise<readonly City[]> {
+  return readCities(services.assetStore);
+}
+
 /** Holds the bundled city list for as long as the component is mounted. */
 export function useCities(): CityList {
-  const { assetStore } = useRuntime().services;
-  const [cityList, setCityList] = useState<CityList>({ status: 'loading', cities: [] });
-
-  useEffect(() => {
-    readCities(assetStore).then(
-      cities => setCityList({ status: 'loaded', cities }),
-      () => setCityList({ status: 'failed', cities: [] }),
-    );
-  }, [assetStore]);
-
-  return cityList;
+  const { status, value } = useLoadedValue(loadCities, null);
+  return { status, cities: value ?? [] };
 }

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { chooseFontDirectory, scanFontDirectory, type FontScanResult } from '../tasks/assets/scanFontDirectory';
 import type { Runtime } from '../tasks/runtime';
 import type { FontDirectoryState } from '../types/fontDirectory';
 import { formatCount } from '../utils/formatCount';
+import { useExclusiveCommand } from './useExclusiveCommand';
 import { useRefreshedQuery, type RefreshedQuery } from './useRefreshedQuery';
 import { useRuntime } from './useRuntime';
 import { useToast } from './useToast';
@@ -30,20 +30,17 @@ export function useFontDirectory(): FontDirectoryControls & { readonly query: Re
   const runtime = useRuntime();
   const showToast = useToast();
   const query = useRefreshedQuery(readFontDirectory);
-  const [isScanning, setIsScanning] = useState(false);
+  const { isRunning, runExclusively } = useExclusiveCommand();
 
   async function runScan(scan: (runtime: Runtime) => Promise<FontScanResult | null>): Promise<void> {
-    if (isScanning) return;
-    setIsScanning(true);
     const result = await query.runCommand(() => scan(runtime));
-    setIsScanning(false);
     if (result) showToast(describeScan(result));
   }
 
   return {
     query,
-    isScanning,
-    chooseDirectory: () => void runScan(chooseFontDirectory),
-    rescanDirectory: () => void runScan(scanFontDirectory),
+    isScanning: isRunning,
+    chooseDirectory: () => runExclusively(() => runScan(chooseFontDirectory)),
+    rescanDirectory: () => runExclusively(() => runScan(scanFontDirectory)),
   };
 }

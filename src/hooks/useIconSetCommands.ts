@@ -9,6 +9,7 @@ import {
 import type { IconSet } from '../types/assets';
 import { formatCount } from '../utils/formatCount';
 import { useAppNavigation } from './useAppNavigation';
+import { useExclusiveCommand } from './useExclusiveCommand';
 import { useReportFailure } from './useReportFailure';
 import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';
@@ -32,10 +33,17 @@ export function useIconSetCommands(iconSet: IconSet): IconSetCommands {
   const templates = useStoredData('templates');
   const showToast = useToast();
   const reportFailure = useReportFailure();
+  const { runExclusively } = useExclusiveCommand();
 
+  // Both navigation commands act on the top screen, which is another one if the user has gone back meanwhile.
   function openCopy(copy: IconSet): void {
+    if (!navigation.isFocused()) return;
     navigation.replace('IconSetEditor', { iconSetId: copy.id });
     showToast('This copy is yours. Tap an icon to change it.');
+  }
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return {
@@ -43,10 +51,10 @@ export function useIconSetCommands(iconSet: IconSet): IconSetCommands {
       const usageCount = templates.filter(template => collectAssetNames(template, 'iconSet').has(iconSet.id)).length;
       return usageCount > 0 ? `Used by ${formatCount(usageCount, 'design')}` : null;
     },
-    duplicateSet: () => void duplicateIconSet(runtime, iconSet).then(openCopy, reportFailure),
+    duplicateSet: () => runExclusively(() => duplicateIconSet(runtime, iconSet).then(openCopy, reportFailure)),
     renameSet: name => void renameIconSet(runtime, iconSet.id, name).catch(reportFailure),
     setFont: fontId => void setIconSetFont(runtime, iconSet.id, fontId).catch(reportFailure),
     setGlyph: (iconKey, glyph) => void setIconEntry(runtime, iconSet.id, iconKey, glyph).catch(reportFailure),
-    deleteSet: () => void deleteIconSet(runtime, iconSet.id).then(() => navigation.goBack(), reportFailure),
+    deleteSet: () => runExclusively(() => deleteIconSet(runtime, iconSet.id).then(closeScreen, reportFailure)),
   };
 }

@@ -1,18 +1,10 @@
-import { useEffect, useState } from 'react';
-import { useIsAppActive } from './useIsAppActive';
-import { useRuntime } from './useRuntime';
+import { useLiveQuery, type LiveSource } from './useLiveQuery';
+
+const PENDING_PAYMENT_SOURCE: LiveSource<boolean> = {
+  readValue: ({ services }) => services.billing.isPaymentPending(),
+  subscribe: ({ services }, listener) => [services.billing.subscribe(listener)],
+};
 
 export function useIsPaymentPending(): boolean {
-  const { billing } = useRuntime().services;
-  const isAppActive = useIsAppActive();
-  const [isPending, setIsPending] = useState(false);
-
-  useEffect(() => {
-    if (!isAppActive) return;
-    const queryStore = (): void => void billing.isPaymentPending().then(setIsPending);
-    queryStore();
-    return billing.subscribe(queryStore);
-  }, [billing, isAppActive]);
-
-  return isPending;
+  return useLiveQuery(PENDING_PAYMENT_SOURCE).value ?? false;
 }

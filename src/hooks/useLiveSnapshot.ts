@@ -1,10 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Dependencies } from '../types/dependencies';
 import type { Snapshot } from '../types/snapshot';
-import { useIsAppActive } from './useIsAppActive';
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useLiveQuery, type LiveSource } from './useLiveQuery';
 import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
 
 function getDependencyKey({ sources, triggers, permissions, weatherLocationReferences }: Dependencies): string {
   return JSON.stringify([[...sources], [...triggers], [...permissions], [...weatherLocationReferences]]);
@@ -22,29 +20,16 @@ function useStableDependencies(dependencies: Dependencies): Dependencies {
  * every widget refresh, and reads nothing while the screen is covered or the app is in the background.
  */
 export function useLiveSnapshot(dependencies: Dependencies): Snapshot | null {
-  const { services, snapshotReader, widgetRefresher } = useRuntime();
-  const reportFailure = useReportFailure();
   const stableDependencies = useStableDependencies(dependencies);
-  const isFocused = useIsScreenFocused();
-  const isAppActive = useIsAppActive();
-  const [snapshot, setSnapshot] = useState<Snapshot | null>(null);
-
-  useEffect(() => {
-    if (!isFocused || !isAppActive) return;
-    let latestRead: Promise<Snapshot> | null = null;
-    const updateSnapshot = (): void => {
-      const read = snapshotReader.readSnapshot(stableDependencies);
-      latestRead = read;
-      read.then(nextSnapshot => read === latestRead && setSnapshot(nextSnapshot), reportFailure);
-    };
-
-    updateSnapshot();
-    const subscriptions = [services.deviceData.subscribe(updateSnapshot), widgetRefresher.subscribe(updateSnapshot)];
-    return () => {
-      latestRead = null;
-      subscriptions.forEach(unsubscribe => unsubscribe());
-    };
-  }, [isFocused, isAppActive, stableDependencies, services, snapshotReader, widgetRefresher, reportFailure]);
-
-  return snapshot;
+  const source = useMemo<LiveSource<Snapshot>>(
+    () => ({
+      readValue: ({ snapshotReader }) => snapshotReader.readSnapshot(stableDependencies),
+      subscribe: ({ services, widgetRefresher }, listener) => [
+        services.deviceData.subscribe(listener),
+        widgetRefresher.subscribe(listener),
+      ],
+    }),
+    [stableDependencies],
+  );
+  return useLiveQuery(source, useReportFailure()).value;
 }

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { HostWidget } from '../services/WidgetHost';
 import { getSampleTemplate } from '../storage/sampleTemplates';
 import type { Template } from '../types/template';
 import type { WidgetInstance } from '../types/widgetInstance';
+import { useLiveQuery, type LiveSource } from './useLiveQuery';
 import { useReportFailure } from './useReportFailure';
 import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';
@@ -21,23 +22,18 @@ interface PlacedWidgets {
   setLocked: (instance: WidgetInstance, locked: boolean) => Promise<WidgetInstance | null>;
 }
 
+const HOST_WIDGET_SOURCE: LiveSource<readonly HostWidget[]> = {
+  readValue: ({ services }) => services.widgetHost.listWidgets(),
+  subscribe: ({ widgetRefresher }, listener) => [widgetRefresher.subscribe(listener)],
+};
+
 export function usePlacedWidgets(): PlacedWidgets {
-  const { services, repositories, widgetRefresher } = useRuntime();
+  const { repositories } = useRuntime();
   const reportFailure = useReportFailure();
   const instances = useStoredData('instances');
   const templates = useStoredData('templates');
-  const [hostWidgets, setHostWidgets] = useState<readonly HostWidget[] | null>(null);
-
-  useEffect(() => {
-    function loadHostWidgets(): void {
-      services.widgetHost.listWidgets().then(setHostWidgets, error => {
-        setHostWidgets([]);
-        reportFailure(error);
-      });
-    }
-    loadHostWidgets();
-    return widgetRefresher.subscribe(loadHostWidgets);
-  }, [services, widgetRefresher, reportFailure]);
+  const { value, hasFailed } = useLiveQuery(HOST_WIDGET_SOURCE, reportFailure);
+  const hostWidgets = value ?? (hasFailed ? [] : null);
 
   const assignedWidgets = useMemo(
     () =>

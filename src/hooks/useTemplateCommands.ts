@@ -1,5 +1,4 @@
 import { deleteTemplate, duplicateTemplate, renameTemplate } from '../tasks/templates/templateLibrary';
-import { assignTemplate } from '../tasks/widgets/assignTemplate';
 import type { Template } from '../types/template';
 import { formatCount } from '../utils/formatCount';
 import { useReportFailure } from './useReportFailure';
@@ -11,7 +10,6 @@ import { useToast } from './useToast';
 interface TemplateCommands {
   /** `Used by 2 widgets`, or null if no widget uses the template. */
   describeUsage: (template: Template) => string | null;
-  assignToWidget: (template: Template, hostId: number, onAssigned: () => void) => void;
   duplicate: (template: Template) => void;
   rename: (template: Template, name: string) => void;
   remove: (template: Template) => void;
@@ -30,7 +28,6 @@ export function useTemplateCommands(): TemplateCommands {
       const widgetCount = instances.filter(({ templateId }) => templateId === id).length;
       return widgetCount > 0 ? formatUsage(widgetCount) : null;
     },
-    assignToWidget: ({ id }, hostId, onAssigned) => assignTemplate(runtime, hostId, id).then(onAssigned, reportFailure),
     duplicate: template => duplicateTemplate(runtime, template).then(() => showToast('Copied to Mine'), reportFailure),
     rename: ({ id }, name) => renameTemplate(runtime, id, name).catch(reportFailure),
     remove: ({ id, name }) =>

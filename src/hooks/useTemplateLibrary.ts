@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { getSampleTemplate, SAMPLE_IDS } from '../storage/sampleTemplates';
 import { listDetachedTemplates } from '../tasks/widgets/listDetachedTemplates';
 import type { Template, TemplateSource } from '../types/template';
+import { useAssetRelease } from './useAssetRelease';
 import { useReportFailure } from './useReportFailure';
 import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';
@@ -27,7 +28,7 @@ export function useTemplateLibrary(): TemplateLibrary {
     listDetachedTemplates(runtime).then(setDetachedTemplates, reportFailure);
   }, [runtime, instances, storedTemplates, reportFailure]);
 
-  useEffect(() => () => void runtime.widgetRefresher.releaseUnplacedAssets(), [runtime]);
+  useAssetRelease();
 
   const templatesBySource = useMemo(
     () => ({

@@ -1,9 +1,9 @@
 import { fromUint8Array } from 'js-base64';
-import { useEffect, useState } from 'react';
 import { BUNDLED_ICON_SETS } from '../engine/icons/bundledIconSets';
 import { findIconKey } from '../engine/icons/iconKeys';
+import type { Runtime } from '../tasks/runtime';
+import { useLoadedValue } from './useLoadedValue';
 import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
 
 function findIconPath(code: number, isDay: boolean): string | undefined {
   const iconSet = BUNDLED_ICON_SETS.find(({ mode, type }) => mode === 'weather' && type === 'png');
@@ -11,19 +11,12 @@ function findIconPath(code: number, isDay: boolean): string | undefined {
   return key ? iconSet.map[key] : undefined;
 }
 
+async function readIconUri({ services }: Runtime, path: string | undefined): Promise<string | null> {
+  if (path === undefined) return null;
+  return `data:image/png;base64,${fromUint8Array(await services.assetStore.readAsset(path))}`;
+}
+
 /** A `data:` URI of the bundled colour icon for a condition id; null while it loads or if there is none. */
 export function useWeatherIconUri(code: number, isDay: boolean): string | null {
-  const { assetStore } = useRuntime().services;
-  const reportFailure = useReportFailure();
-  const [icon, setIcon] = useState<{ path: string; uri: string } | null>(null);
-  const path = findIconPath(code, isDay);
-
-  useEffect(() => {
-    if (path === undefined) return;
-    assetStore
-      .readAsset(path)
-      .then(bytes => setIcon({ path, uri: `data:image/png;base64,${fromUint8Array(bytes)}` }), reportFailure);
-  }, [assetStore, path, reportFailure]);
-
-  return icon !== null && icon.path === path ? icon.uri : null;
+  return useLoadedValue(readIconUri, findIconPath(code, isDay), useReportFailure()).value;
 }

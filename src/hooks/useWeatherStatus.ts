@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
 import { WEATHER_FAILURE_TEXTS } from '../constants/weatherFailureTexts';
 import { WEATHER_PROVIDER_NAMES } from '../constants/weatherProviders';
 import { listPlacedWeatherStatuses } from '../tasks/weather/listPlacedWeatherStatuses';
 import type { WeatherStatus } from '../types/weatherRequest';
+import { useLiveQuery, type LiveSource } from './useLiveQuery';
 import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';
 
 /** `unchecked`: no request has been answered since the key was entered. */
@@ -18,6 +17,12 @@ interface WeatherStatusApi {
   summary: string;
 }
 
+const WEATHER_STATUS_SOURCE: LiveSource<readonly WeatherStatus[]> = {
+  readValue: listPlacedWeatherStatuses,
+  subscribe: ({ repositories, widgetRefresher }, listener) =>
+    [repositories.weather, repositories.settings, widgetRefresher].map(source => source.subscribe(listener)),
+};
+
 function getKeyState(key: string, statuses: readonly WeatherStatus[]): ApiKeyState {
   if (key === '') return 'missing';
   if (statuses.some(status => status.failureCause === 'keyRefused')) return 'refused';
@@ -25,27 +30,8 @@ function getKeyState(key: string, statuses: readonly WeatherStatus[]): ApiKeySta
 }
 
 export function useWeatherStatus(): WeatherStatusApi {
-  const runtime = useRuntime();
-  const reportFailure = useReportFailure();
   const { provider, openWeatherMapKey } = useStoredData('settings');
-  const [statuses, setStatuses] = useState<readonly WeatherStatus[] | null>(null);
-
-  useEffect(() => {
-    let latestRead: Promise<WeatherStatus[]> | null = null;
-    const updateStatuses = (): void => {
-      const read = listPlacedWeatherStatuses(runtime);
-      latestRead = read;
-      read.then(nextStatuses => read === latestRead && setStatuses(nextStatuses), reportFailure);
-    };
-
-    updateStatuses();
-    const sources = [runtime.repositories.weather, runtime.repositories.settings, runtime.widgetRefresher];
-    const subscriptions = sources.map(source => source.subscribe(updateStatuses));
-    return () => {
-      latestRead = null;
-      subscriptions.forEach(unsubscribe => unsubscribe());
-    };
-  }, [runtime, reportFailure]);
+  const statuses = useLiveQuery(WEATHER_STATUS_SOURCE, useReportFailure()).value;
 
   const keyState = provider === 'owm' ? getKeyState(openWeatherMapKey, statuses ?? []) : 'notNeeded';
   const keyProblems = [

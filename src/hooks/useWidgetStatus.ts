@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import type { Scheduler } from '../services/Scheduler';
 import { requestPermission } from '../tasks/permissions/requestPermission';
 import { readStatusReport, type StatusReport } from '../tasks/status/readStatusReport';
 import type { PermissionId } from '../types/permission';
 import { formatCount } from '../utils/formatCount';
+import { useExclusiveCommand } from './useExclusiveCommand';
 import { type RefreshedQuery, useRefreshedQuery } from './useRefreshedQuery';
 import { useRuntime } from './useRuntime';
 
@@ -36,19 +36,18 @@ export function useWidgetStatus(pollIntervalMs?: number): WidgetStatusApi {
   const runtime = useRuntime();
   const { scheduler } = runtime.services;
   const query = useRefreshedQuery(readStatusReport, pollIntervalMs);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRunning, runExclusively } = useExclusiveCommand();
   const report = query.value;
 
   return {
     query,
     summary: report ? summarizeReport(report) : '',
     hasProblems: report !== null && countWidgetsWithProblems(report) + report.schedulerProblems.length > 0,
-    isRefreshing,
-    async refreshNow() {
-      setIsRefreshing(true);
-      await runtime.widgetRefresher.refreshWidgets({ reasons: ['user'], forcedHostIds: [], isNetworkAllowed: true });
-      setIsRefreshing(false);
-    },
+    isRefreshing: isRunning,
+    refreshNow: () =>
+      runExclusively(() =>
+        runtime.widgetRefresher.refreshWidgets({ reasons: ['user'], forcedHostIds: [], isNetworkAllowed: true }),
+      ),
     restartService: () => query.runCommand(() => scheduler.restartService()),
     openSystemSettings: screen => query.runCommand(() => scheduler.openSystemSettings(screen)),
     requestPermission: permission => query.runCommand(() => requestPermission(runtime, permission)),

@@ -4,6 +4,7 @@ import { exportTemplate } from '../../tasks/transfer/exportTemplate';
 import type { Template } from '../../types/template';
 import type { ExportResult, Refusal } from '../../types/transfer';
 import { describeFailure } from '../describeFailure';
+import { useExclusiveCommand } from '../useExclusiveCommand';
 import { usePaidGate } from '../usePaidGate';
 import { useRuntime } from '../useRuntime';
 import { useToast } from '../useToast';
@@ -22,11 +23,10 @@ export function useFileExport(): FileExport {
   const runtime = useRuntime();
   const showToast = useToast();
   const { runIfPaid } = usePaidGate();
-  const [isBusy, setIsBusy] = useState(false);
+  const { isRunning: isBusy, runExclusively } = useExclusiveCommand();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   async function runExport(name: string, saveFile: () => Promise<ExportResult>, onSaved?: () => void): Promise<void> {
-    setIsBusy(true);
     setRefusal(null);
     try {
       const result = await saveFile();
@@ -36,16 +36,17 @@ export function useFileExport(): FileExport {
       onSaved?.();
     } catch (error) {
       setRefusal({ title: 'Couldn’t save the file', message: describeFailure(error) });
-    } finally {
-      setIsBusy(false);
     }
   }
+
+  const startExport = (...parameters: Parameters<typeof runExport>): void =>
+    runIfPaid(() => runExclusively(() => runExport(...parameters)));
 
   return {
     isBusy,
     refusal,
-    saveTemplate: template => runIfPaid(() => runExport(template.name, () => exportTemplate(runtime, template))),
-    saveTheme: (theme, onSaved) => runIfPaid(() => runExport(theme.name, () => exportTheme(runtime, theme), onSaved)),
+    saveTemplate: template => startExport(template.name, () => exportTemplate(runtime, template)),
+    saveTheme: (theme, onSaved) => startExport(theme.name, () => exportTheme(runtime, theme), onSaved),
     dismissRefusal: () => setRefusal(null),
   };
 }

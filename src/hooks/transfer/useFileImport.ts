@@ -5,6 +5,7 @@ import { installTheme, readThemeArchive } from '../../tasks/themes/installTheme'
 import { importTemplate, readTemplateFile } from '../../tasks/transfer/importTemplate';
 import type { Refusal, TemplateFile, ThemeArchive } from '../../types/transfer';
 import { describeFailure } from '../describeFailure';
+import { useExclusiveCommand } from '../useExclusiveCommand';
 import { usePaidGate } from '../usePaidGate';
 import { useRuntime } from '../useRuntime';
 
@@ -32,7 +33,7 @@ export interface FileImport {
 export function useFileImport(kind: ImportKind, onStored: (item: { id: string; name: string }) => void): FileImport {
   const runtime = useRuntime();
   const { runIfPaid } = usePaidGate();
-  const [isBusy, setIsBusy] = useState(false);
+  const { isRunning: isBusy, runExclusively } = useExclusiveCommand();
   const [candidate, setCandidate] = useState<ImportCandidate | null>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
@@ -42,11 +43,10 @@ export function useFileImport(kind: ImportKind, onStored: (item: { id: string; n
   }, [candidate]);
 
   function runStep(failureTitle: string, step: () => Promise<void>): void {
-    setIsBusy(true);
-    setRefusal(null);
-    step()
-      .catch(error => setRefusal({ title: failureTitle, message: describeFailure(error) }))
-      .finally(() => setIsBusy(false));
+    runExclusively(() => {
+      setRefusal(null);
+      return step().catch(error => setRefusal({ title: failureTitle, message: describeFailure(error) }));
+    });
   }
 
   async function readCandidate(): Promise<void> {
@@ -78,9 +78,7 @@ export function useFileImport(kind: ImportKind, onStored: (item: { id: string; n
     isBusy,
     candidate,
     refusal,
-    chooseFile() {
-      if (!isBusy) runIfPaid(() => runStep('Couldn’t open the file', readCandidate));
-    },
+    chooseFile: () => runIfPaid(() => runStep('Couldn’t open the file', readCandidate)),
     confirm: mapping => runStep('Couldn’t save it', () => storeCandidate(mapping)),
     dismiss() {
       if (isBusy) return;
