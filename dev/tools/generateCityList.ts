@@ -94,4 +94,6 @@ if (inputPath === undefined) {
   throw new Error('Expected the path of the GeoNames file cities500.txt as the first argument');
 }
 const places = readFileSync(inputPath, 'utf8').split('\n').map(parseGeoName);
-console.log(JSON.stringify(encodeCityList(selectCities(places))));
+const json = JSON.stringify(encodeCityList(selectCities(places)));
+// `readCities` requires ASCII.
+console.log(json.replace(/[^ -~]/g, character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`));

@@ -3,8 +3,10 @@ import { PixelRatio } from 'react-native';
 import type { Scene } from '../engine/layout/scene';
 import { compileTemplate } from '../engine/template/compileTemplate';
 import { applyExampleData } from '../engine/variables/exampleData';
+import type { Renderer } from '../rendering/Renderer';
 import type { WidgetSize } from '../types/geometry';
 import type { Template } from '../types/template';
+import { createSerialQueue, type EnqueueOperation } from '../utils/createSerialQueue';
 import { useLiveSnapshot } from './useLiveSnapshot';
 import { useRuntime } from './useRuntime';
 
@@ -20,6 +22,15 @@ interface TemplateImage {
   readonly uri: string;
   readonly description: string;
   readonly hasExampleData: boolean;
+}
+
+const drawingQueues = new WeakMap<Renderer, EnqueueOperation>();
+
+/** Encoding blocks the JavaScript thread, so each image gets its own task, and touches are handled between them. */
+function enqueueDrawing(renderer: Renderer, draw: () => Promise<void>): Promise<void> {
+  const enqueue = drawingQueues.get(renderer) ?? createSerialQueue();
+  drawingQueues.set(renderer, enqueue);
+  return enqueue(() => new Promise<void>(resolve => setTimeout(resolve, 0)).then(draw));
 }
 
 /** A PNG of `template` with live values, drawn again only when its content changes. Null until it is first drawn. */
@@ -50,10 +61,16 @@ export function useTemplateImage(
       lastDrawing.current = { scene, density };
     }
 
-    renderer
-      .loadScene(template, example?.snapshot ?? liveSnapshot, { widthDp, heightDp })
-      .then(drawImage)
-      .catch(() => setImage('failed'));
+    function showFailure(): void {
+      if (!isCurrent) return;
+      lastDrawing.current = null;
+      setImage('failed');
+    }
+
+    const snapshot = example?.snapshot ?? liveSnapshot;
+    enqueueDrawing(renderer, async () => {
+      if (isCurrent) drawImage(await renderer.loadScene(template, snapshot, { widthDp, heightDp }));
+    }).catch(showFailure);
     return () => {
       isCurrent = false;
     };

@@ -144,6 +144,12 @@ describe('unchanged scenes', () => {
   });
 });
 
+test('the surface of a large frame is not retained', async () => {
+  const { renderer, loadScene } = setUp();
+  renderer.encodeScene(await loadScene(createTemplate([], { widthDp: 400, heightDp: 400 })), 3);
+  expect(renderer.getRetainedBytes()).toBe(0);
+});
+
 describe('releaseAssets', () => {
   test('without scenes, nothing is retained', async () => {
     const { renderer, encodeTemplate } = setUp();

@@ -1,5 +1,5 @@
 import type { TextFigure } from '../engine/layout/drawCommand';
-import { drawWithPaint, type FigureContext, toSkiaColor } from './paints';
+import { drawWithPaint, type FigureContext } from './paints';
 import { BlendMode, ClipOp } from './skiaTypes';
 import { PARAGRAPH_FONT_SIZE } from './typesetter';
 
@@ -11,14 +11,13 @@ function drawParagraph(
   color: string,
   opacity: number,
 ): void {
-  const paragraph = typesetter.createParagraph(figure, toSkiaColor(color, opacity));
+  const paragraph = typesetter.getParagraph(figure, color, opacity);
   const scale = figure.fontSize / PARAGRAPH_FONT_SIZE;
   canvas.save();
   canvas.translate(figure.left, figure.top);
   canvas.scale(scale, scale);
   paragraph.paint(canvas, 0, 0);
   canvas.restore();
-  paragraph.dispose();
 }
 
 export function drawText(context: FigureContext, figure: TextFigure): void {

@@ -19,6 +19,8 @@ export interface FrameEncoder extends Pick<Renderer, 'encodeScene' | 'encodeFram
 
 /** Above this fraction of the frame's area, a full image is sent, which also renews the base of later patches. */
 const MAX_PATCH_AREA_FRACTION = 0.4;
+/** A larger surface is released after use. This admits both orientations of a 4 × 2 widget at 3 pixels per dp. */
+const MAX_RETAINED_SURFACE_BYTES = 3.6e6;
 /** A patch cannot be empty. */
 const SINGLE_PIXEL: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
@@ -53,7 +55,17 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
     target = null;
   }
 
-  /** The one surface only grows, so that widgets of different sizes share it. */
+  function getRetainedBytes(): number {
+    return target ? target.surface.width() * target.surface.height() * BYTES_PER_PIXEL : 0;
+  }
+
+  function releaseLargeSurface(): void {
+    if (getRetainedBytes() > MAX_RETAINED_SURFACE_BYTES) {
+      releaseSurface();
+    }
+  }
+
+  /** The one surface grows, so that widgets of different sizes share it. */
   function getTarget(frame: Rectangle): NonNullable<typeof target> {
     const currentWidth = target?.surface.width() ?? 0;
     const currentHeight = target?.surface.height() ?? 0;
@@ -114,7 +126,9 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
   function encodeScene(scene: Scene, density: number): string {
     const frame = getFrameBounds(scene, density);
     drawRegion(scene, density, frame);
-    return encodeRegion(frame, frame);
+    const pngBase64 = encodeRegion(frame, frame);
+    releaseLargeSurface();
+    return pngBase64;
   }
 
   function canRedraw(scene: Scene): boolean {
@@ -144,9 +158,10 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
     encodeFrameImage(scene, baseScene, density) {
       const canPatch = baseScene !== null && isDeepEqual(baseScene.size, scene.size) && canRedraw(baseScene);
       const patch = canPatch ? encodePatch(scene, baseScene, density) : null;
+      releaseLargeSurface();
       return patch ?? { type: 'full', pngBase64: encodeScene(scene, density) };
     },
     releaseSurface,
-    getRetainedBytes: () => (target ? target.surface.width() * target.surface.height() * BYTES_PER_PIXEL : 0),
+    getRetainedBytes,
   };
 }

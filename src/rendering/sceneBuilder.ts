@@ -34,12 +34,19 @@ interface LayoutState {
   readonly southern: LayoutEnvironment;
 }
 
-/** Ten widgets in two orientations, and their previews. */
-const MAX_BUILD_COUNT = 40;
+/** Bounds the memory of the cached builds. It admits both orientations of a template at the layer limit. */
+const MAX_TOTAL_WEIGHT = 10_000;
+/** What a build retains apart from its layers, in layers. */
+const BUILD_OVERHEAD_WEIGHT = 10;
+
+function getWeight({ result }: Build): number {
+  return result.scene.boxes.length + BUILD_OVERHEAD_WEIGHT;
+}
 
 export function createSceneBuilder(skia: Skia, assetCache: AssetCache, getCatalog: () => AssetCatalog): SceneBuilder {
   /** Least recently used first. */
   const builds = new Map<string, Build>();
+  let totalWeight = 0;
   let layoutState: LayoutState | null = null;
 
   function getLayoutState(): LayoutState {
@@ -56,11 +63,18 @@ export function createSceneBuilder(skia: Skia, assetCache: AssetCache, getCatalo
     return layoutState;
   }
 
-  function storeBuild(key: string, build: Build): void {
+  function deleteBuild(key: string): void {
+    const build = builds.get(key);
+    totalWeight -= build ? getWeight(build) : 0;
     builds.delete(key);
+  }
+
+  function storeBuild(key: string, build: Build): void {
+    deleteBuild(key);
     builds.set(key, build);
-    if (builds.size > MAX_BUILD_COUNT) {
-      builds.delete(builds.keys().next().value as string);
+    totalWeight += getWeight(build);
+    while (totalWeight > MAX_TOTAL_WEIGHT) {
+      deleteBuild(builds.keys().next().value as string);
     }
   }
 
@@ -91,7 +105,7 @@ export function createSceneBuilder(skia: Skia, assetCache: AssetCache, getCatalo
     releaseBuilds(scenesToKeep) {
       for (const [key, build] of builds) {
         if (!scenesToKeep.has(build.result.scene)) {
-          builds.delete(key);
+          deleteBuild(key);
         }
       }
     },

@@ -5,14 +5,16 @@ import type { MeasureText, TextMetrics } from '../engine/layout/layerContent';
 import { createMemo } from '../utils/createMemo';
 import { type AssetCache, getAssetKey } from './assetCache';
 import type { AssetCatalog } from './assetCatalog';
+import { toSkiaColor } from './paints';
+import { createParagraphCache } from './paragraphCache';
 import { FALLBACK_FONT_WEIGHT } from './sceneAssets';
 import { type Skia, TextAlign } from './skiaTypes';
 
 /** Shapes text with the fonts that are loaded. Create another after one is loaded or released. */
 export interface Typesetter {
   readonly measureText: MeasureText;
-  /** Returns a paragraph laid out at `PARAGRAPH_FONT_SIZE`, which the caller disposes of. */
-  createParagraph(figure: TextFigure, color: SkColor): SkParagraph;
+  /** Returns a paragraph laid out at `PARAGRAPH_FONT_SIZE`, valid until the next call. `color` is `#AARRGGBB`. */
+  getParagraph(figure: TextFigure, color: string, opacity: number): SkParagraph;
   dispose(): void;
 }
 
@@ -29,9 +31,14 @@ const FONT_FAMILIES = [LAYER_FAMILY, 'sans-serif', FALLBACK_FAMILY];
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 const MEASURING_COLOR = Float32Array.of(0, 0, 0, 1);
 
+function getBlockKey({ text, fontId, weight, letterSpacingEm, lineHeight, maxWidthEm }: TextBlock): string {
+  return `${fontId}\n${weight} ${letterSpacingEm} ${lineHeight} ${maxWidthEm}\n${text}`;
+}
+
 export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: AssetCache): Typesetter {
   const providers = new Map<SkTypeface | null, SkTypefaceFontProvider>();
   const memoizeMetrics = createMemo<TextMetrics>(MAX_CACHED_METRICS_COUNT);
+  const paragraphCache = createParagraphCache();
 
   function findTypeface(fontId: string, weight: number): SkTypeface | null {
     const file = catalog.findFontFile(fontId, weight);
@@ -91,20 +98,20 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
   }
 
   return {
-    measureText(block) {
-      const { text, fontId, weight, letterSpacingEm, lineHeight, maxWidthEm } = block;
-      if (text.length > MAX_CACHED_TEXT_LENGTH) {
-        return computeMetrics(block);
-      }
-      const key = `${fontId}\n${weight} ${letterSpacingEm} ${lineHeight} ${maxWidthEm}\n${text}`;
-      return memoizeMetrics(key, () => computeMetrics(block));
-    },
-    createParagraph({ block, alignment, paragraphWidthEm }, color) {
-      const paragraph = buildParagraph(block, color, TEXT_ALIGNS[alignment], block.maxLines);
-      paragraph.layout(paragraphWidthEm * PARAGRAPH_FONT_SIZE);
-      return paragraph;
+    measureText: block =>
+      block.text.length > MAX_CACHED_TEXT_LENGTH
+        ? computeMetrics(block)
+        : memoizeMetrics(getBlockKey(block), () => computeMetrics(block)),
+    getParagraph({ block, alignment, paragraphWidthEm }, color, opacity) {
+      const key = `${color} ${opacity} ${alignment} ${paragraphWidthEm} ${block.maxLines} ${getBlockKey(block)}`;
+      return paragraphCache.getParagraph(key, () => {
+        const paragraph = buildParagraph(block, toSkiaColor(color, opacity), TEXT_ALIGNS[alignment], block.maxLines);
+        paragraph.layout(paragraphWidthEm * PARAGRAPH_FONT_SIZE);
+        return paragraph;
+      });
     },
     dispose() {
+      paragraphCache.dispose();
       providers.forEach(provider => provider.dispose());
       providers.clear();
     },

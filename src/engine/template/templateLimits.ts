@@ -66,6 +66,9 @@ function getRepeatCount(layer: JsonObject): number {
   return typeof count === 'number' ? Math.round(count) : MAX_SERIES_COUNT;
 }
 
+// An edit replaces only the changed layer and its ancestors, so the others need no second check.
+const layersWithinLimits = new WeakSet<JsonObject>();
+
 function findExceededLayerLimit(layer: JsonObject): TemplateLimit | null {
   const repeatCount = getRepeatCount(layer);
   if (repeatCount < 1 || repeatCount > MAX_SERIES_COUNT) {
@@ -95,10 +98,11 @@ function findExceededTreeLimit(rootLayers: readonly unknown[]): TemplateLimit | 
       return 'expandedLayerCount';
     }
     for (const layer of list.layers.map(toObject)) {
-      const limit = findExceededLayerLimit(layer);
+      const limit = layersWithinLimits.has(layer) ? null : findExceededLayerLimit(layer);
       if (limit) {
         return limit;
       }
+      layersWithinLimits.add(layer);
       const repeatCount = list.repeatCount * getRepeatCount(layer);
       expandedVariableCount += toArray(layer.variables).length * repeatCount;
       const children = toArray(toObject(layer.props).children);

@@ -6,5 +6,7 @@ const CITY_LIST_PATH = 'data/cities.json';
 
 /** The list is an asset and is not cached, so it takes memory only while the caller holds it. */
 export async function readCities(assetStore: AssetStore): Promise<City[]> {
-  return decodeCityList(JSON.parse(strFromU8(await assetStore.readAsset(CITY_LIST_PATH))) as CityListFile);
+  // The file is ASCII, and on Hermes, Latin-1 decodes many times faster than UTF-8.
+  const text = strFromU8(await assetStore.readAsset(CITY_LIST_PATH), true);
+  return decodeCityList(JSON.parse(text) as CityListFile);
 }

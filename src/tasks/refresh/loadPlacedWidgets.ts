@@ -1,11 +1,12 @@
 import { listUsedLocations } from '../../engine/locations/usedLocations';
 import { compileTemplate } from '../../engine/template/compileTemplate';
 import type { HostWidget } from '../../services/WidgetHost';
+import type { WidgetInstance } from '../../types/widgetInstance';
 import type { StorageRuntime } from '../runtime';
 import { readTemplate } from '../templates/readTemplate';
 import { applyHostChanges } from './applyHostChanges';
 import type { PlacedWidget } from './placedWidget';
-import { reconcileInstances } from './reconcileInstances';
+import { indexByHostId, reconcileInstances } from './reconcileInstances';
 
 export interface PlacedWidgetsResult {
   /** All are due. Clocks come first, so that drawing the others does not delay them. */
@@ -22,9 +23,9 @@ function isClock(widget: PlacedWidget): boolean {
 async function loadPlacedWidget(
   { services, repositories }: StorageRuntime,
   hostWidget: HostWidget,
+  instance: WidgetInstance | undefined,
   previousWidget: PlacedWidget | undefined,
 ): Promise<PlacedWidget | null> {
-  const instance = (await repositories.instances.readAll()).find(({ hostId }) => hostId === hostWidget.hostId);
   const template = instance && (await readTemplate(repositories, instance.templateId));
   if (!instance || !template) {
     await services.widgetHost.publishPlaceholder(hostWidget.hostId);
@@ -59,10 +60,13 @@ export async function loadPlacedWidgets(
     result.errors.push(error);
   }
 
-  for (const hostWidget of await runtime.services.widgetHost.listWidgets()) {
+  const hostWidgets = await runtime.services.widgetHost.listWidgets();
+  const instances = indexByHostId(await runtime.repositories.instances.readAll());
+  const widgetsByHostId = new Map(previousWidgets.map(widget => [widget.hostWidget.hostId, widget]));
+  for (const hostWidget of hostWidgets) {
     try {
-      const previousWidget = previousWidgets.find(widget => widget.hostWidget.hostId === hostWidget.hostId);
-      const widget = await loadPlacedWidget(runtime, hostWidget, previousWidget);
+      const { hostId } = hostWidget;
+      const widget = await loadPlacedWidget(runtime, hostWidget, instances.get(hostId), widgetsByHostId.get(hostId));
       if (widget) result.widgets.push(widget);
     } catch (error) {
       result.errors.push(error);

@@ -7,7 +7,7 @@ import type { WidgetInstance } from '../../types/widgetInstance';
 
 export interface PublishedVariant {
   readonly scene: Scene;
-  /** The scene of the last full image, which patches refer to; null if an earlier process published that image. */
+  /** The scene of the last full image, which patches refer to; null if the next image must be a full one. */
   readonly baseScene: Scene | null;
 }
 
@@ -16,6 +16,8 @@ export interface PublishedFrame {
   readonly variants: readonly PublishedVariant[];
   readonly density: number;
   readonly imageHash: number | null;
+  /** The local hour in which the frame was published, counted from the epoch. */
+  readonly epochHour: number;
   readonly backgroundTap: Frame['backgroundTap'];
 }
 

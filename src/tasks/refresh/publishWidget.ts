@@ -1,4 +1,6 @@
 import type { Scene } from '../../engine/layout/scene';
+import { MS_PER_HOUR } from '../../engine/time/timeUnits';
+import { toWallMs } from '../../engine/time/zones';
 import type { Frame, FrameVariant } from '../../types/frame';
 import type { Snapshot } from '../../types/snapshot';
 import type { WidgetInstance } from '../../types/widgetInstance';
@@ -87,6 +89,19 @@ function isFrameCurrent(
 }
 
 /**
+ * A patch covers all that differs from the last full image. Once a clock's hour has changed, that is every digit, so
+ * one full image an hour costs less than the larger patches.
+ */
+function listShownVariants(
+  widget: PlacedWidget,
+  frame: PublishedFrame,
+  epochHour: number,
+): readonly PublishedVariant[] {
+  const isBaseExpired = widget.dependencies.triggers.has('minute') && frame.epochHour !== epochHour;
+  return isBaseExpired ? frame.variants.map(({ scene }) => ({ scene, baseScene: null })) : frame.variants;
+}
+
+/**
  * Publishes nothing if nothing visible has changed. Images from an earlier process that are still right are published
  * as `unchanged`, which draws nothing and proves that the host still has them.
  */
@@ -108,8 +123,10 @@ export async function publishWidget(
 
   const imageHash = getImageHash(widget, scenes);
   const isShownAlready = imageHash !== null && imageHash === widget.storedImageHash;
-  const shownVariants =
-    shownFrame?.variants ?? (isShownAlready ? scenes.map(scene => ({ scene, baseScene: null })) : []);
+  const epochHour = Math.floor(toWallMs(snapshot.nowMs, snapshot.timeZone) / MS_PER_HOUR);
+  const storedVariants = isShownAlready ? scenes.map(scene => ({ scene, baseScene: null })) : [];
+  const shownVariants = shownFrame ? listShownVariants(widget, shownFrame, epochHour) : storedVariants;
   const { variants, isRedrawn } = await publishScenes(runtime, widget, scenes, shownVariants);
-  return { publishedFrame: { variants, density, imageHash, backgroundTap: getBackgroundTap(instance) }, isRedrawn };
+  const backgroundTap = getBackgroundTap(instance);
+  return { publishedFrame: { variants, density, imageHash, epochHour, backgroundTap }, isRedrawn };
 }

@@ -62,6 +62,15 @@ describe('images', () => {
     expect(encodeFrameImage.mock.calls.map(([, baseScene]) => baseScene?.description)).toEqual(['09:41', '09:41']);
   });
 
+  test('a clock gets a full image when the hour changes', async () => {
+    const runtime = createWidgetRuntime();
+    await placeText(runtime, CLOCK);
+    await advanceMinutes(runtime, 17);
+    const getImageTypes = recordImageTypes(runtime);
+    await advanceMinutes(runtime, 3);
+    expect(getImageTypes()).toEqual(['patch', 'full', 'patch']);
+  });
+
   test('a full image follows a patch whose base the host has lost', async () => {
     const runtime = createWidgetRuntime();
     const hostId = await placeText(runtime, CLOCK);

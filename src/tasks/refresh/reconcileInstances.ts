@@ -4,6 +4,11 @@ import type { WidgetInstance } from '../../types/widgetInstance';
 import type { StorageRuntime } from '../runtime';
 import { removeDetachedInstance } from '../widgets/detachedInstances';
 
+/** Of several items with one `hostId`, keeps the first. */
+export function indexByHostId<Item extends { readonly hostId: number }>(items: readonly Item[]): Map<number, Item> {
+  return new Map(items.map(item => [item.hostId, item] as const).reverse());
+}
+
 // Both moves write the destination first, so that an interruption cannot lose the record.
 async function detachInstance(repositories: Repositories, instance: WidgetInstance): Promise<void> {
   await repositories.hostRecords.update(records => ({
@@ -34,14 +39,17 @@ export async function reconcileInstances({ services, repositories }: StorageRunt
   // In the other order, a widget that is placed and assigned between the two reads would be detached.
   const instances = await repositories.instances.readAll();
   const hostWidgets = await services.widgetHost.listWidgets();
+  const instancesByHostId = indexByHostId(instances);
+  const hostWidgetsById = indexByHostId(hostWidgets);
 
   for (const instance of instances) {
-    if (!hostWidgets.some(({ hostId }) => hostId === instance.hostId)) await detachInstance(repositories, instance);
+    if (!hostWidgetsById.has(instance.hostId)) await detachInstance(repositories, instance);
   }
   for (const hostWidget of hostWidgets) {
     const instance =
-      instances.find(({ hostId }) => hostId === hostWidget.hostId) ??
-      (await reattachInstance(repositories, hostWidget.hostId));
-    if (instance) await repositories.instances.update(instance.id, stored => applyHostGeometry(stored, hostWidget));
+      instancesByHostId.get(hostWidget.hostId) ?? (await reattachInstance(repositories, hostWidget.hostId));
+    if (instance && applyHostGeometry(instance, hostWidget) !== instance) {
+      await repositories.instances.update(instance.id, stored => applyHostGeometry(stored, hostWidget));
+    }
   }
 }
