@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { createDeferred } from '../../test/support/createDeferred';
 import { createTestRuntime, unlockPro } from '../../test/support/createTestRuntime';
 import { placeText } from '../../test/support/placedWidgets';
 import { renderApp } from '../../test/support/renderApp';
@@ -25,10 +26,10 @@ test('ads are not initialised for a paid user', async () => {
 
 test('ads are not initialised for a buyer who has reinstalled the app', async () => {
   const { runtime, loadBanner } = await createRuntimeWithAds();
-  let answerQuery: (isPaid: boolean) => void;
-  jest.spyOn(runtime.services.billing, 'isPaid').mockReturnValue(new Promise(resolve => (answerQuery = resolve)));
+  const storeAnswer = createDeferred<boolean>();
+  jest.spyOn(runtime.services.billing, 'isPaid').mockReturnValue(storeAnswer.promise);
   await renderApp(runtime);
-  await act(async () => answerQuery(true));
+  await act(async () => storeAnswer.resolve(true));
   expect(loadBanner).not.toHaveBeenCalled();
 });
 

@@ -17,7 +17,7 @@ async function openPicker() {
 test('a second choice is ignored while the first is being assigned', async () => {
   const { runtime, finishAssignment } = await openPicker();
   await pressButton('Battery ring');
-  await pressButton('Analogue clock');
+  await pressButton('Dot matrix');
   await finishAssignment();
   expect(await runtime.repositories.instances.readAll()).toMatchObject([{ templateId: 'battery-ring' }]);
 });

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useEffect, useLayoutEffect, useMemo, useReducer, useRef } from 'react';
+import { createContext, useEffect, useMemo, useReducer } from 'react';
 import { applyPreviewState } from '../../engine/check/previewState';
 import type { BuildScene } from '../../engine/editing/layerPlacement';
 import type { Scene } from '../../engine/layout/scene';
@@ -12,6 +12,7 @@ import { useLiveSnapshot } from '../useLiveSnapshot';
 import { useReportFailure } from '../useReportFailure';
 import { useRequiredContext } from '../useRequiredContext';
 import { useRuntime } from '../useRuntime';
+import { useStableCallback } from '../useStableCallback';
 import { useStoredData } from '../useStoredData';
 import { useDraftTemplate } from './useEditorState';
 import { usePreviewState } from './usePreviewState';
@@ -87,12 +88,5 @@ export function useLivePreview(widgetSize: WidgetSize | null): EditorPreview | n
 /** Returns a function of constant identity that lays any template out with the latest `preview`'s values. */
 export function useSceneBuilder(preview: EditorPreview): BuildScene {
   const { renderer } = useRuntime();
-  const previewRef = useRef(preview);
-  useLayoutEffect(() => {
-    previewRef.current = preview;
-  });
-  return useCallback(
-    template => renderer.buildScene(template, previewRef.current.snapshot, previewRef.current.size),
-    [renderer],
-  );
+  return useStableCallback(template => renderer.buildScene(template, preview.snapshot, preview.size));
 }
