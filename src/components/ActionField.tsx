@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
-import { useActionTarget } from '../hooks/useActionTarget';
+import { useActionTarget } from '../hooks/actions/useActionTarget';
 import { usePaidGate } from '../hooks/usePaidGate';
 import type { Action } from '../types/action';
 import { describeAction } from '../utils/describeAction';

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { getSampleTemplate, SAMPLE_IDS } from '../storage/sampleTemplates';
 import { listDetachedTemplates } from '../tasks/widgets/listDetachedTemplates';
 import type { Template, TemplateSource } from '../types/template';
-import { useAssetRelease } from './useAssetRelease';
+import { useAssetRelease } from './assets/useAssetRelease';
 import { useReportFailure } from './useReportFailure';
 import { useRuntime } from './useRuntime';
 import { useStoredData } from './useStoredData';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useAssetCleanup } from '../hooks/assets/useAssetCleanup';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
-import { useAssetCleanup } from '../hooks/useAssetCleanup';
 import { useLaunchRequests } from '../hooks/useLaunchRequests';
 import type { RootStackParamList } from '../types/navigation';
 import { AutomationSettingsScreen } from './AutomationSettings/AutomationSettingsScreen';

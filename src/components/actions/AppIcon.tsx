@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { useAppIconUri } from '../../hooks/useAppIconUri';
+import { useAppIconUri } from '../../hooks/actions/useAppIconUri';
 import { IconTile } from '../IconTile';
 
 interface AppIconProps {

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RescanButton } from '../../components/RescanButton';
 import { SPACING } from '../../constants/theme';
-import type { FontDirectoryControls } from '../../hooks/useFontDirectory';
+import type { FontDirectoryControls } from '../../hooks/assets/useFontDirectory';
 import type { FontDirectoryState } from '../../types/fontDirectory';
 import { formatCount } from '../../utils/formatCount';
 

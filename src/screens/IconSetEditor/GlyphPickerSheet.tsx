@@ -5,7 +5,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { OptionGrid } from '../../components/OptionGrid';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
-import { useFontGlyphs } from '../../hooks/useFontGlyphs';
+import { useFontGlyphs } from '../../hooks/assets/useFontGlyphs';
 import type { Font } from '../../types/assets';
 
 const GLYPH_FONT_SIZE = 24;

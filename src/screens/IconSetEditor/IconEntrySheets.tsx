@@ -6,9 +6,9 @@ import { Sheet } from '../../components/Sheet';
 import { SYMBOL_FONT } from '../../constants/bundledFonts';
 import { SYMBOL_ICON_SET } from '../../engine/icons/bundledIconSets';
 import type { IconKey } from '../../engine/icons/iconKeys';
-import { useBitmapImport } from '../../hooks/useBitmapImport';
-import { useFonts } from '../../hooks/useFonts';
-import { useIconSetCommands } from '../../hooks/useIconSetCommands';
+import { useBitmapImport } from '../../hooks/assets/useBitmapImport';
+import { useFonts } from '../../hooks/assets/useFonts';
+import { useIconSetCommands } from '../../hooks/assets/useIconSetCommands';
 import type { IconSet } from '../../types/assets';
 import { GlyphPickerSheet } from './GlyphPickerSheet';
 

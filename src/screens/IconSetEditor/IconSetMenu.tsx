@@ -3,7 +3,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { RenameSheet } from '../../components/RenameSheet';
-import { useIconSetCommands } from '../../hooks/useIconSetCommands';
+import { useIconSetCommands } from '../../hooks/assets/useIconSetCommands';
 import type { IconSet } from '../../types/assets';
 
 interface IconSetMenuProps {

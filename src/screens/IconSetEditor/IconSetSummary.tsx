@@ -5,8 +5,8 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SYMBOL_FONT } from '../../constants/bundledFonts';
-import { useFonts } from '../../hooks/useFonts';
-import { useIconSetCommands } from '../../hooks/useIconSetCommands';
+import { useFonts } from '../../hooks/assets/useFonts';
+import { useIconSetCommands } from '../../hooks/assets/useIconSetCommands';
 import type { IconSet } from '../../types/assets';
 
 interface IconSetSummaryProps {

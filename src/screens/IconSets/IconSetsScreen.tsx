@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
+import { useAssetRelease } from '../../hooks/assets/useAssetRelease';
+import { useIconSets } from '../../hooks/assets/useIconSets';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAssetRelease } from '../../hooks/useAssetRelease';
-import { useIconSets } from '../../hooks/useIconSets';
 import { IconSetCard } from './IconSetCard';
 
 const SECTIONS = [

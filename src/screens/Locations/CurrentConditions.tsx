@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { WeatherSummary } from '../../engine/locations/locationSummary';
-import { useWeatherIconUri } from '../../hooks/useWeatherIconUri';
+import { useWeatherIconUri } from '../../hooks/weather/useWeatherIconUri';
 
 interface CurrentConditionsProps {
   weather: WeatherSummary;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { RescanButton } from '../../components/RescanButton';
 import { BUNDLED_FONTS } from '../../constants/bundledFonts';
+import { useFontDirectory } from '../../hooks/assets/useFontDirectory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFontDirectory } from '../../hooks/useFontDirectory';
 import { useStoredData } from '../../hooks/useStoredData';
 
 export function FontsRow(): ReactElement {

@@ -8,7 +8,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
-import { useWeatherStatus } from '../../hooks/useWeatherStatus';
+import { useWeatherStatus } from '../../hooks/weather/useWeatherStatus';
 import type { UnitSystem } from '../../types/settings';
 
 const UNIT_OPTIONS: readonly Option<UnitSystem>[] = [

@@ -7,7 +7,7 @@ import { TextField } from '../../components/TextField';
 import { WEATHER_FAILURE_TEXTS } from '../../constants/weatherFailureTexts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
-import type { ApiKeyState } from '../../hooks/useWeatherStatus';
+import type { ApiKeyState } from '../../hooks/weather/useWeatherStatus';
 import { extractOpenWeatherMapKey, hasOpenWeatherMapKeyFormat } from '../../utils/openWeatherMapKey';
 
 interface ApiKeySectionProps {

@@ -7,7 +7,7 @@ import { Section } from '../../components/Section';
 import { OPEN_WEATHER_MAP_KEYS_URL, WEATHER_CREDITS, WEATHER_PROVIDER_NAMES } from '../../constants/weatherProviders';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSettings } from '../../hooks/useSettings';
-import { useWeatherStatus } from '../../hooks/useWeatherStatus';
+import { useWeatherStatus } from '../../hooks/weather/useWeatherStatus';
 import { ApiKeySection } from './ApiKeySection';
 import { LastUpdateSection } from './LastUpdateSection';
 

@@ -4,7 +4,7 @@ import { LayerImage } from '../../../components/LayerImage';
 import { COLORS } from '../../../constants/theme';
 import { escapeText } from '../../../engine/editing/fieldValues';
 import { createLayer } from '../../../engine/template/createLayer';
-import { useBitmapImport } from '../../../hooks/useBitmapImport';
+import { useBitmapImport } from '../../../hooks/assets/useBitmapImport';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';

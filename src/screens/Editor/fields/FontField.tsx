@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { FontSample } from '../../../components/FontSample';
 import { Notice } from '../../../components/Notice';
+import { useFonts } from '../../../hooks/assets/useFonts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFonts } from '../../../hooks/useFonts';
 import type { ControlProps } from './controlProps';
 import { SelectControl } from './SelectControl';
 

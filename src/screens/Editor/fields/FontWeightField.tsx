@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FontSample } from '../../../components/FontSample';
 import { FONT_WEIGHT_NAMES } from '../../../constants/bundledFonts';
-import { useFonts } from '../../../hooks/useFonts';
+import { useFonts } from '../../../hooks/assets/useFonts';
 import type { ControlProps } from './controlProps';
 import { SelectControl } from './SelectControl';
 

@@ -3,7 +3,7 @@ import { IconPickerSheet } from '../../../components/IconPickerSheet';
 import { IconSample } from '../../../components/IconSample';
 import { DEFAULT_ICON_SET_IDS } from '../../../constants/defaultAssets';
 import { getIconLabel } from '../../../engine/icons/iconKeys';
-import { useIconSets } from '../../../hooks/useIconSets';
+import { useIconSets } from '../../../hooks/assets/useIconSets';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';

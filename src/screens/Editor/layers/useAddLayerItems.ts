@@ -1,8 +1,8 @@
 import type { MenuItem } from '../../../components/MenuSheet';
 import { createBitmapLayer, createDefaultLayer } from '../../../engine/editing/newLayers';
 import { LAYER_KIND_LABELS } from '../../../engine/template/layerProperties';
+import { useBitmapImport } from '../../../hooks/assets/useBitmapImport';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
-import { useBitmapImport } from '../../../hooks/useBitmapImport';
 import { LAYER_KIND_ICONS } from './layerKindIcons';
 
 const ADDABLE_KINDS = ['text', 'shape', 'bitmap', 'icon', 'progress', 'series'] as const;

@@ -1,9 +1,9 @@
 import { fromUint8Array } from 'js-base64';
-import { BUNDLED_ICON_SETS } from '../engine/icons/bundledIconSets';
-import { findIconKey } from '../engine/icons/iconKeys';
-import type { Runtime } from '../tasks/runtime';
-import { useLoadedValue } from './useLoadedValue';
-import { useReportFailure } from './useReportFailure';
+import { BUNDLED_ICON_SETS } from '../../engine/icons/bundledIconSets';
+import { findIconKey } from '../../engine/icons/iconKeys';
+import type { Runtime } from '../../tasks/runtime';
+import { useLoadedValue } from '../useLoadedValue';
+import { useReportFailure } from '../useReportFailure';
 
 function findIconPath(code: number, isDay: boolean): string | undefined {
   const iconSet = BUNDLED_ICON_SETS.find(({ mode, type }) => mode === 'weather' && type === 'png');

@@ -1,11 +1,11 @@
-import { chooseFontDirectory, scanFontDirectory, type FontScanResult } from '../tasks/assets/scanFontDirectory';
-import type { Runtime } from '../tasks/runtime';
-import type { FontDirectoryState } from '../types/fontDirectory';
-import { formatCount } from '../utils/formatCount';
-import { useExclusiveCommand } from './useExclusiveCommand';
-import { useRefreshedQuery, type RefreshedQuery } from './useRefreshedQuery';
-import { useRuntime } from './useRuntime';
-import { useToast } from './useToast';
+import { chooseFontDirectory, scanFontDirectory, type FontScanResult } from '../../tasks/assets/scanFontDirectory';
+import type { Runtime } from '../../tasks/runtime';
+import type { FontDirectoryState } from '../../types/fontDirectory';
+import { formatCount } from '../../utils/formatCount';
+import { useExclusiveCommand } from '../useExclusiveCommand';
+import { useRefreshedQuery, type RefreshedQuery } from '../useRefreshedQuery';
+import { useRuntime } from '../useRuntime';
+import { useToast } from '../useToast';
 
 export interface FontDirectoryControls {
   readonly isScanning: boolean;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import type { Action } from '../types/action';
+import type { Action } from '../../types/action';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useToast } from '../useToast';
 import { useInstalledApps } from './useInstalledApps';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useToast } from './useToast';
 
 interface ActionTarget {
   /** The name of the app that an `openApp` action opens, once it is known. */

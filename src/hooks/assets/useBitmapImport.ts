@@ -1,11 +1,11 @@
-import { describeBitmapRejection } from '../constants/assetRejectionTexts';
-import { runWithAssetLock } from '../tasks/assets/assetLock';
-import { setIconImage } from '../tasks/assets/iconSetEdits';
-import { pickImageBytes } from '../tasks/assets/pickImageBytes';
-import { storeBitmap, type Bitmap, type BitmapResult } from '../tasks/assets/storeBitmap';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useToast } from './useToast';
+import { describeBitmapRejection } from '../../constants/assetRejectionTexts';
+import { runWithAssetLock } from '../../tasks/assets/assetLock';
+import { setIconImage } from '../../tasks/assets/iconSetEdits';
+import { pickImageBytes } from '../../tasks/assets/pickImageBytes';
+import { storeBitmap, type Bitmap, type BitmapResult } from '../../tasks/assets/storeBitmap';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useToast } from '../useToast';
 
 /** Each command resolves to null if the user cancels or the image is refused; the hook shows the reason. */
 export interface BitmapImport {

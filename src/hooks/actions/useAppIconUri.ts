@@ -1,5 +1,5 @@
-import type { Runtime } from '../tasks/runtime';
-import { useLoadedValue } from './useLoadedValue';
+import type { Runtime } from '../../tasks/runtime';
+import { useLoadedValue } from '../useLoadedValue';
 
 function readAppIcon({ services }: Runtime, packageName: string): Promise<string | null> {
   return services.actionRunner.readAppIcon(packageName);

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { createBlankTemplate } from '../engine/template/createBlankTemplate';
-import { selectIsEditorOpen, type EditorState } from '../store/editorSlice';
-import { addAssetHolder, type AssetHolder } from '../tasks/assets/assetLock';
-import { removeUnusedAssets } from '../tasks/assets/removeUnusedAssets';
-import { useEditorSelector, useEditorStore } from './editor/useEditorState';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
+import { createBlankTemplate } from '../../engine/template/createBlankTemplate';
+import { selectIsEditorOpen, type EditorState } from '../../store/editorSlice';
+import { addAssetHolder, type AssetHolder } from '../../tasks/assets/assetLock';
+import { removeUnusedAssets } from '../../tasks/assets/removeUnusedAssets';
+import { useEditorSelector, useEditorStore } from '../editor/useEditorState';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
 
 /** Merges a run of changes into one cleanup, and keeps it out of the app's start. */
 export const ASSET_CLEANUP_DELAY_MS = 3000;

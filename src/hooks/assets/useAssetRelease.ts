@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { selectIsEditorOpen } from '../store/editorSlice';
-import { useEditorStore } from './editor/useEditorState';
-import { useRuntime } from './useRuntime';
+import { selectIsEditorOpen } from '../../store/editorSlice';
+import { useEditorStore } from '../editor/useEditorState';
+import { useRuntime } from '../useRuntime';
 
 /** Unloads the fonts and images of a screen's previews when it closes. An Editor below it does so on its own exit. */
 export function useAssetRelease(): void {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { InstalledApp } from '../services/ActionRunner';
-import { useIsAppActive } from './useIsAppActive';
-import { useRuntime } from './useRuntime';
+import type { InstalledApp } from '../../services/ActionRunner';
+import { useIsAppActive } from '../useIsAppActive';
+import { useRuntime } from '../useRuntime';
 
 interface InstalledApps {
   /** Null until the first read succeeds. */

@@ -1,10 +1,10 @@
-import { WEATHER_FAILURE_TEXTS } from '../constants/weatherFailureTexts';
-import { WEATHER_PROVIDER_NAMES } from '../constants/weatherProviders';
-import { listPlacedWeatherStatuses } from '../tasks/weather/listPlacedWeatherStatuses';
-import type { WeatherStatus } from '../types/weatherRequest';
-import { useLiveQuery, type LiveSource } from './useLiveQuery';
-import { useReportFailure } from './useReportFailure';
-import { useStoredData } from './useStoredData';
+import { WEATHER_FAILURE_TEXTS } from '../../constants/weatherFailureTexts';
+import { WEATHER_PROVIDER_NAMES } from '../../constants/weatherProviders';
+import { listPlacedWeatherStatuses } from '../../tasks/weather/listPlacedWeatherStatuses';
+import type { WeatherStatus } from '../../types/weatherRequest';
+import { useLiveQuery, type LiveSource } from '../useLiveQuery';
+import { useReportFailure } from '../useReportFailure';
+import { useStoredData } from '../useStoredData';
 
 /** `unchecked`: no request has been answered since the key was entered. */
 export type ApiKeyState = 'notNeeded' | 'missing' | 'unchecked' | 'accepted' | 'refused';

@@ -1,12 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { addBitmap, listBitmapFiles } from '../../test/support/assetFiles';
-import { createTestRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
-import { renderComponent } from '../../test/support/renderComponent';
-import { createTemplate } from '../../test/support/templates';
-import type { AppStore } from '../store/createAppStore';
-import { editorActions } from '../store/editorSlice';
-import { removeUnusedAssets } from '../tasks/assets/removeUnusedAssets';
-import { useEditorStore } from './editor/useEditorState';
+import { addBitmap, listBitmapFiles } from '../../../test/support/assetFiles';
+import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
+import { renderComponent } from '../../../test/support/renderComponent';
+import { createTemplate } from '../../../test/support/templates';
+import type { AppStore } from '../../store/createAppStore';
+import { editorActions } from '../../store/editorSlice';
+import { removeUnusedAssets } from '../../tasks/assets/removeUnusedAssets';
+import { useEditorStore } from '../editor/useEditorState';
 import { ASSET_CLEANUP_DELAY_MS, useAssetCleanup } from './useAssetCleanup';
 
 let runtime: TestRuntime;

@@ -1,19 +1,19 @@
-import { collectAssetNames } from '../engine/assets/assetReferences';
+import { collectAssetNames } from '../../engine/assets/assetReferences';
 import {
   deleteIconSet,
   duplicateIconSet,
   renameIconSet,
   setIconEntry,
   setIconSetFont,
-} from '../tasks/assets/iconSetEdits';
-import type { IconSet } from '../types/assets';
-import { formatCount } from '../utils/formatCount';
-import { useAppNavigation } from './useAppNavigation';
-import { useExclusiveCommand } from './useExclusiveCommand';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useStoredData } from './useStoredData';
-import { useToast } from './useToast';
+} from '../../tasks/assets/iconSetEdits';
+import type { IconSet } from '../../types/assets';
+import { formatCount } from '../../utils/formatCount';
+import { useAppNavigation } from '../useAppNavigation';
+import { useExclusiveCommand } from '../useExclusiveCommand';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useStoredData } from '../useStoredData';
+import { useToast } from '../useToast';
 
 export interface IconSetCommands {
   /** Returns null if no design uses the set. */
