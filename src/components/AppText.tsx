@@ -8,5 +8,13 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'textPrimary', style, ...textProps }: AppTextProps): ReactElement {
-  return <Text {...textProps} style={[TEXT_STYLES[variant], { color: COLORS[color] }, style]} />;
+  // On Android, `Text` ignores `aria-live`, and the alert role announces nothing.
+  const isAnnounced = textProps.role === 'alert' || textProps['aria-live'] === 'polite';
+  return (
+    <Text
+      accessibilityLiveRegion={isAnnounced ? 'polite' : undefined}
+      {...textProps}
+      style={[TEXT_STYLES[variant], { color: COLORS[color] }, style]}
+    />
+  );
 }

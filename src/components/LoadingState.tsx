@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS } from '../constants/theme';
 
 export function LoadingState(): ReactElement {
-  return <ActivityIndicator aria-label="Loading" size="large" color={COLORS.accent} style={styles.indicator} />;
+  return <ActivityIndicator accessibilityLabel="Loading" size="large" color={COLORS.accent} style={styles.indicator} />;
 }
 
 const styles = StyleSheet.create({

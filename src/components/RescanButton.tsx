@@ -10,7 +10,7 @@ interface RescanButtonProps {
 
 export function RescanButton({ isScanning, onPress }: RescanButtonProps): ReactElement {
   return isScanning ? (
-    <ActivityIndicator aria-label="Scanning fonts folder" color={COLORS.accent} style={styles.indicator} />
+    <ActivityIndicator accessibilityLabel="Scanning fonts folder" color={COLORS.accent} style={styles.indicator} />
   ) : (
     <IconButton icon="refresh" label="Rescan fonts folder" color="accent" onPress={onPress} />
   );

@@ -1,6 +1,6 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPRINGS } from '../constants/theme';
 
 interface SheetPanelProps {
@@ -10,6 +10,11 @@ interface SheetPanelProps {
   height?: number | `${number}%`;
   maxHeight?: number;
   children: ReactNode;
+}
+
+/** The library's background is a TalkBack stop, announced as a slider, although it does nothing. */
+function PanelBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, { pointerEvents }]} />;
 }
 
 /**
@@ -31,6 +36,7 @@ export function SheetPanel({ onClose, height, maxHeight, children }: SheetPanelP
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      backgroundComponent={PanelBackground}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
@@ -44,7 +50,6 @@ const styles = StyleSheet.create({
   background: {
     borderTopWidth: 1,
     borderColor: COLORS.border,
-    borderRadius: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.sheet,

@@ -29,7 +29,7 @@ export function SharingSection(): ReactElement {
       onPress: () => navigation.navigate('TemplatePicker', { source: 'user', firstTemplateId: id }),
     }),
   );
-  const busyIndicator = <ActivityIndicator aria-label="Working" color={COLORS.accent} />;
+  const busyIndicator = <ActivityIndicator accessibilityLabel="Working" color={COLORS.accent} />;
 
   return (
     <Section title={isPaid ? 'Sharing' : 'Sharing · Pro'}>

@@ -34,7 +34,7 @@ export function WidgetStatusScreen(): ReactElement {
   };
   const hasWidgets = report.widgets.length > 0;
   const refreshControl = status.isRefreshing ? (
-    <ActivityIndicator aria-label="Updating" color={COLORS.accent} style={styles.indicator} />
+    <ActivityIndicator accessibilityLabel="Updating" color={COLORS.accent} style={styles.indicator} />
   ) : (
     <IconButton icon="refresh" label="Update all widgets now" color="accent" onPress={status.refreshNow} />
   );
