@@ -15,6 +15,7 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +26,7 @@ export function Button({
   icon,
   isDisabled,
   isBusy,
+  maxFontScale,
   style,
 }: ButtonProps): ReactElement {
   const contentColor = variant === 'filled' ? 'textOnAccent' : 'textPrimary';
@@ -39,7 +41,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={COLORS[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={contentColor} />}
-      <AppText variant="button" color={contentColor} style={styles.label}>
+      <AppText variant="button" color={contentColor} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </AppText>
     </ScalePressable>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALES } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -20,11 +21,21 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
     <View style={styles.header}>
       <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />
       <View style={styles.texts}>
-        <AppText role="heading" variant={subtitle ? 'section' : 'title'} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={subtitle ? 'section' : 'title'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.singleLine}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textHint" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textHint"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.singleLine}
+          >
             {subtitle}
           </AppText>
         ) : null}

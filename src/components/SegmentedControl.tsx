@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SIZES } from '../constants/theme';
+import { COLORS, MAX_FONT_SCALES, RADII, SIZES } from '../constants/theme';
 import { AppText } from './AppText';
 import type { Option } from './option';
 
@@ -35,7 +35,12 @@ export function SegmentedControl<Value extends string | number>({
           >
             {({ pressed }) => (
               <View style={[styles.segment, isSelected && styles.selected, pressed && styles.pressed]}>
-                <AppText variant="label" color={isSelected ? 'textPrimary' : 'textHint'} numberOfLines={1}>
+                <AppText
+                  variant="label"
+                  color={isSelected ? 'textPrimary' : 'textHint'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.singleLine}
+                >
                   {option.label}
                 </AppText>
               </View>

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { Image, StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
-import { COLORS } from '../constants/theme';
+import { COLORS, MAX_FONT_SCALES } from '../constants/theme';
 import { useTemplateImage } from '../hooks/useTemplateImage';
 import type { WidgetSize } from '../types/geometry';
 import type { Template } from '../types/template';
@@ -45,7 +45,7 @@ export const TemplateThumbnail = memo(function TemplateThumbnail({
         <View style={displaySize}>
           <Image source={{ uri: image.uri }} alt={image.description} fadeDuration={0} style={displaySize} />
           {image.hasExampleData && exampleData === 'marked' && (
-            <AppText variant="small" style={styles.badge}>
+            <AppText variant="small" maxFontSizeMultiplier={MAX_FONT_SCALES.singleLine} style={styles.badge}>
               Example
             </AppText>
           )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SIZES } from '../constants/theme';
+import { MAX_FONT_SCALES, SIZES } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
@@ -17,7 +17,7 @@ export function ToolbarButton({ icon, label, accessibilityLabel = label, onPress
   return (
     <ScalePressable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} />
-      <AppText variant="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <AppText variant="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.toolbar}>
         {label}
       </AppText>
     </ScalePressable>

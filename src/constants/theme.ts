@@ -71,6 +71,9 @@ export const TEXT_STYLES = {
   smallCode: { fontFamily: FONT_FAMILIES.code, fontSize: 12, lineHeight: 17 },
 } as const satisfies Record<string, TextStyle>;
 
+/** For text that shares a single line with other controls. All other text follows the system's font size fully. */
+export const MAX_FONT_SCALES = { toolbar: 1.1, singleLine: 1.4 } as const;
+
 /** Reanimated skips each of these when the system asks for reduced motion. */
 export const SPRINGS = {
   press: { mass: 1, stiffness: 447, damping: 16 },

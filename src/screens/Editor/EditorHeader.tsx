@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { DEFAULT_TEMPLATE_NAME } from '../../constants/defaultTemplateName';
-import { SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../constants/theme';
 import { useDraftCommands } from '../../hooks/editor/useDraftCommands';
 import { DraftSaverContext } from '../../hooks/editor/useDraftSaver';
 import { useEditorSelector } from '../../hooks/editor/useEditorState';
@@ -36,7 +36,13 @@ export function EditorHeader({ widgetSize }: EditorHeaderProps): ReactElement {
     <ScreenHeader title={name.trim() || DEFAULT_TEMPLATE_NAME} subtitle={`${gridSize} · ${statusText}`}>
       <IconButton icon="undo" label="Undo" isDisabled={!canUndo} onPress={undoEdit} />
       <IconButton icon="redo" label="Redo" isDisabled={!canRedo} onPress={redoEdit} />
-      <Button label="Save" isDisabled={isSaving} onPress={requestSave} style={styles.saveButton} />
+      <Button
+        label="Save"
+        maxFontScale={MAX_FONT_SCALES.singleLine}
+        isDisabled={isSaving}
+        onPress={requestSave}
+        style={styles.saveButton}
+      />
     </ScreenHeader>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Toolbar } from '../../components/Toolbar';
 import { ToolbarButton } from '../../components/ToolbarButton';
-import { COLORS } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALES } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenThemes } from '../../hooks/useOpenThemes';
 
@@ -13,7 +13,13 @@ export function WidgetListToolbar(): ReactElement {
 
   return (
     <Toolbar>
-      <Button label="New widget" icon="plus" variant="filled" onPress={() => navigation.navigate('TemplatePicker')} />
+      <Button
+        label="New widget"
+        icon="plus"
+        variant="filled"
+        maxFontScale={MAX_FONT_SCALES.toolbar}
+        onPress={() => navigation.navigate('TemplatePicker')}
+      />
       <View style={styles.divider} />
       <ToolbarButton icon="map-marker-outline" label="Places" onPress={() => navigation.navigate('Locations')} />
       <ToolbarButton icon="palette-outline" label="Themes" onPress={openThemes} />
