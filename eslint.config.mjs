@@ -17,6 +17,12 @@ const IMPORT_TIERS = [
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const UI_DIRECTORIES = ['screens', 'components', 'hooks'];
 
+const EFFECT_EVENT_BAN = {
+  name: 'react',
+  importNames: ['useEffectEvent'],
+  message: 'Use useStableCallback: React 19.2 never updates an effect event inside memo().',
+};
+
 const SKIA_LOADER_BAN = {
   name: '@shopify/react-native-skia',
   importNames: ['useFont', 'useImage', 'Skia'],
@@ -49,7 +55,10 @@ function createImportRule(directory, tierIndex) {
     files: [`src/${directory}/**`],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { paths: directory === 'adapters' ? [] : [SKIA_LOADER_BAN], patterns }],
+      'no-restricted-imports': [
+        'error',
+        { paths: directory === 'adapters' ? [] : [SKIA_LOADER_BAN, EFFECT_EVENT_BAN], patterns },
+      ],
     },
   };
 }
