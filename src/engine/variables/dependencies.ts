@@ -40,21 +40,6 @@ function mergeSets<Item>(left: ReadonlySet<Item>, right: ReadonlySet<Item>): Rea
   return union;
 }
 
-function computeUnion(left: Dependencies, right: Dependencies): Dependencies {
-  const union = {
-    sources: mergeSets(left.sources, right.sources),
-    triggers: mergeSets(left.triggers, right.triggers),
-    permissions: mergeSets(left.permissions, right.permissions),
-    locationReferences: mergeSets(left.locationReferences, right.locationReferences),
-    weatherLocationReferences: mergeSets(left.weatherLocationReferences, right.weatherLocationReferences),
-  };
-  return Object.entries(union).every(([key, set]) => set === left[key as keyof Dependencies]) ? left : union;
-}
-
-// Fields share the dependencies of the paths that they read, so the same few pairs are merged again and again.
-const unions = new WeakMap<Dependencies, WeakMap<Dependencies, Dependencies>>();
-
-/** Returns `left` itself if it covers `right`. */
 export function mergeDependencyPair(left: Dependencies, right: Dependencies): Dependencies {
   if (left === NO_DEPENDENCIES || left === right) {
     return right;
@@ -62,12 +47,13 @@ export function mergeDependencyPair(left: Dependencies, right: Dependencies): De
   if (right === NO_DEPENDENCIES) {
     return left;
   }
-  let union = unions.get(left)?.get(right);
-  if (union === undefined) {
-    union = computeUnion(left, right);
-    unions.set(left, (unions.get(left) ?? new WeakMap()).set(right, union));
-  }
-  return union;
+  return {
+    sources: mergeSets(left.sources, right.sources),
+    triggers: mergeSets(left.triggers, right.triggers),
+    permissions: mergeSets(left.permissions, right.permissions),
+    locationReferences: mergeSets(left.locationReferences, right.locationReferences),
+    weatherLocationReferences: mergeSets(left.weatherLocationReferences, right.weatherLocationReferences),
+  };
 }
 
 export function mergeDependencies(dependenciesList: Iterable<Dependencies>): Dependencies {

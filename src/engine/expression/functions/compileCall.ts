@@ -43,23 +43,21 @@ function checkArgumentCount(declaration: FunctionDeclaration, argumentCount: num
 
 /** Calls with one or two arguments, which are nearly all, allocate no array. */
 function compileMathCall({ compute }: MathFunction, argumentNodes: readonly Node[]): NumberEvaluator {
-  const firstNode = argumentNodes[0];
-  const secondNode = argumentNodes[1];
-  if (firstNode === undefined || argumentNodes.length > 2) {
-    const evaluators = argumentNodes.map(toNumberEvaluator);
+  const evaluators = argumentNodes.map(toNumberEvaluator);
+  const evaluateFirst = evaluators[0];
+  const evaluateSecond = evaluators[1];
+  if (evaluateFirst === undefined || evaluators.length > 2) {
     return context => {
       const numbers = evaluators.map(evaluate => evaluate(context));
       return numbers.every(isFinite) ? compute(...numbers) : NaN;
     };
   }
-  const evaluateFirst = toNumberEvaluator(firstNode);
-  if (secondNode === undefined) {
+  if (evaluateSecond === undefined) {
     return context => {
       const first = evaluateFirst(context);
       return isFinite(first) ? compute(first) : NaN;
     };
   }
-  const evaluateSecond = toNumberEvaluator(secondNode);
   return context => {
     const first = evaluateFirst(context);
     const second = evaluateSecond(context);
