@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useActionTarget } from '../hooks/actions/useActionTarget';
-import { usePaidGate } from '../hooks/usePaidGate';
+import { usePaidGate } from '../hooks/billing/usePaidGate';
 import type { Action } from '../types/action';
 import { describeAction } from '../utils/describeAction';
 import { isDeepEqual } from '../utils/isDeepEqual';

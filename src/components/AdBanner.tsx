@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../constants/theme';
-import { useAdBanner } from '../hooks/useAdBanner';
+import { useAdBanner } from '../hooks/billing/useAdBanner';
 
 interface AdBannerProps {
   /** `anchored` is the last child of a screen, above the navigation bar. `inline` follows the items of a list. */

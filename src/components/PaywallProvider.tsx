@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { PaywallContext, type ShowPaywall } from '../hooks/usePaidGate';
+import { PaywallContext, type ShowPaywall } from '../hooks/billing/usePaidGate';
 import { useRuntime } from '../hooks/useRuntime';
 import { useToast } from '../hooks/useToast';
 import { PaywallSheet } from './PaywallSheet';

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../test/support/createTestRuntime';
 import { renderComponent } from '../../test/support/renderComponent';
 import { pressButton } from '../../test/support/userActions';
+import { usePaidGate } from '../hooks/billing/usePaidGate';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
-import { usePaidGate } from '../hooks/usePaidGate';
 import { Button } from './Button';
 
 function PaidFeature({ command }) {

@@ -1,8 +1,8 @@
 import { LAUNCHER_HOST_ID } from '../constants/hostIds';
 import type { Runtime } from '../tasks/runtime';
 import { readReservedHost, type ReservedHost } from '../tasks/widgets/readReservedHost';
+import { usePaidGate } from './billing/usePaidGate';
 import { useAppNavigation } from './useAppNavigation';
-import { usePaidGate } from './usePaidGate';
 import { type RefreshedQuery, useRefreshedQuery } from './useRefreshedQuery';
 import { useRuntime } from './useRuntime';
 

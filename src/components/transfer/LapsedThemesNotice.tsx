@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { usePaidGate } from '../../hooks/usePaidGate';
+import { usePaidGate } from '../../hooks/billing/usePaidGate';
 import { Notice } from '../Notice';
 
 /** Renders nothing for a paid user. */

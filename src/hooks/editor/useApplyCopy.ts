@@ -3,7 +3,7 @@ import { updateLayer, type LayerEdit } from '../../engine/editing/layerStructure
 import { findLayer, mapLayers } from '../../engine/template/layerTree';
 import type { Layer } from '../../types/layer';
 import type { Template } from '../../types/template';
-import { usePaidGate } from '../usePaidGate';
+import { usePaidGate } from '../billing/usePaidGate';
 import { useToast } from '../useToast';
 import { useApplyEdit } from './useApplyEdit';
 

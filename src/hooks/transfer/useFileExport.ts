@@ -3,9 +3,9 @@ import { exportTheme, type NewTheme } from '../../tasks/themes/exportTheme';
 import { exportTemplate } from '../../tasks/transfer/exportTemplate';
 import type { Template } from '../../types/template';
 import type { ExportResult, Refusal } from '../../types/transfer';
+import { usePaidGate } from '../billing/usePaidGate';
 import { describeFailure } from '../describeFailure';
 import { useExclusiveCommand } from '../useExclusiveCommand';
-import { usePaidGate } from '../usePaidGate';
 import { useRuntime } from '../useRuntime';
 import { useToast } from '../useToast';
 

@@ -4,9 +4,9 @@ import type { PickedDocument } from '../../services/DocumentPicker';
 import { installTheme, readThemeArchive } from '../../tasks/themes/installTheme';
 import { importTemplate, readTemplateFile } from '../../tasks/transfer/importTemplate';
 import type { Refusal, TemplateFile, ThemeArchive } from '../../types/transfer';
+import { usePaidGate } from '../billing/usePaidGate';
 import { describeFailure } from '../describeFailure';
 import { useExclusiveCommand } from '../useExclusiveCommand';
-import { usePaidGate } from '../usePaidGate';
 import { useRuntime } from '../useRuntime';
 
 export type ImportKind = 'template' | 'theme';

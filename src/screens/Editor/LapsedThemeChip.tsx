@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
+import { usePaidGate } from '../../hooks/billing/usePaidGate';
 import { useEditorSelector } from '../../hooks/editor/useEditorState';
-import { usePaidGate } from '../../hooks/usePaidGate';
 
 /** Says before the first edit that Save will ask for Pro. */
 export function LapsedThemeChip(): ReactElement | null {

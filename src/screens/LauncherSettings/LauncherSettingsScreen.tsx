@@ -12,8 +12,8 @@ import { StepList } from '../../components/StepList';
 import { SurfaceIllustration } from '../../components/SurfaceIllustration';
 import { Toggle } from '../../components/Toggle';
 import { LAUNCHER_HOST_ID } from '../../constants/hostIds';
+import { usePaidGate } from '../../hooks/billing/usePaidGate';
 import { useLauncherPlugin } from '../../hooks/useLauncherPlugin';
-import { usePaidGate } from '../../hooks/usePaidGate';
 
 const TITLE = 'Lawnchair';
 const INSTALL_STEP = 'Install Smartspacer, the free app that fills At a Glance.';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useAdPrivacy } from '../../hooks/useAdPrivacy';
+import { useAdPrivacy } from '../../hooks/billing/useAdPrivacy';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { RestorePurchaseRow } from './RestorePurchaseRow';

@@ -5,8 +5,8 @@ import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { PURCHASE_TEXTS } from '../../constants/purchaseTexts';
 import { COLORS } from '../../constants/theme';
-import { useIsPaymentPending } from '../../hooks/useIsPaymentPending';
-import { usePaidGate } from '../../hooks/usePaidGate';
+import { useIsPaymentPending } from '../../hooks/billing/useIsPaymentPending';
+import { usePaidGate } from '../../hooks/billing/usePaidGate';
 
 export function ProCard(): ReactElement {
   const { isPaid, showPaywall } = usePaidGate();

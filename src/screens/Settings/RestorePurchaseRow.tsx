@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { PURCHASE_TEXTS, type PurchaseProblem } from '../../constants/purchaseTexts';
-import { usePurchase } from '../../hooks/usePurchase';
+import { usePurchase } from '../../hooks/billing/usePurchase';
 import { useToast } from '../../hooks/useToast';
 
 export function RestorePurchaseRow(): ReactElement {

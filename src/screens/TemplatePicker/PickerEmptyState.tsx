@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useOpenThemes } from '../../hooks/useOpenThemes';
+import { useOpenThemes } from '../../hooks/themes/useOpenThemes';
 import type { TemplateSource } from '../../types/template';
 
 interface PickerEmptyStateProps {

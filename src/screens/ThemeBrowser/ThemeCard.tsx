@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { TemplateStrip } from '../../components/transfer/TemplateStrip';
-import type { InstalledTheme } from '../../hooks/useThemes';
+import type { InstalledTheme } from '../../hooks/themes/useThemes';
 import { describeThemeContent } from '../../utils/describeThemeContent';
 
 interface ThemeCardProps {

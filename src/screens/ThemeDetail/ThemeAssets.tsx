@@ -7,7 +7,7 @@ import { IconKeySample } from '../../components/IconKeySample';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SPACING } from '../../constants/theme';
-import type { InstalledTheme } from '../../hooks/useThemes';
+import type { InstalledTheme } from '../../hooks/themes/useThemes';
 import { formatCount } from '../../utils/formatCount';
 
 const MAX_ICON_SAMPLE_COUNT = 4;

@@ -3,9 +3,9 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { ImportSheet } from '../../components/transfer/ImportSheet';
+import { useRemoveTheme } from '../../hooks/themes/useRemoveTheme';
 import { useFileImport } from '../../hooks/transfer/useFileImport';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRemoveTheme } from '../../hooks/useRemoveTheme';
 import { useToast } from '../../hooks/useToast';
 import type { ThemeManifest } from '../../types/themePackage';
 

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { Toolbar } from '../../components/Toolbar';
 import { ToolbarButton } from '../../components/ToolbarButton';
 import { COLORS, MAX_FONT_SCALES } from '../../constants/theme';
+import { useOpenThemes } from '../../hooks/themes/useOpenThemes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOpenThemes } from '../../hooks/useOpenThemes';
 
 export function WidgetListToolbar(): ReactElement {
   const navigation = useAppNavigation();

@@ -5,9 +5,9 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Toggle } from '../../../components/Toggle';
+import { usePaidGate } from '../../../hooks/billing/usePaidGate';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftInstance } from '../../../hooks/editor/useEditorState';
-import { usePaidGate } from '../../../hooks/usePaidGate';
 import type { Action } from '../../../types/action';
 
 /** The settings of the placed widget, which its design does not carry. */

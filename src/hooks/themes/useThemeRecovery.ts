@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { reconcileThemeContent } from '../tasks/themes/reconcileThemeContent';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
+import { reconcileThemeContent } from '../../tasks/themes/reconcileThemeContent';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
 
 /** On mount, removes what an interrupted installation or removal left behind. */
 export function useThemeRecovery(): void {

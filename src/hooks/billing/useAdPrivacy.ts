@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
 import { usePaidGate } from './usePaidGate';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
 
 interface AdPrivacy {
   /** False for a paid user, who sees no ads. */

@@ -1,6 +1,6 @@
-import { useAppNavigation } from './useAppNavigation';
-import { usePaidGate } from './usePaidGate';
-import { useStoredData } from './useStoredData';
+import { usePaidGate } from '../billing/usePaidGate';
+import { useAppNavigation } from '../useAppNavigation';
+import { useStoredData } from '../useStoredData';
 
 /** Opens the Theme browser. It needs Pro unless a package is installed, which a lapsed user can still view and remove. */
 export function useOpenThemes(): () => void {

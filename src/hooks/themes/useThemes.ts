@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import type { Font, IconSet } from '../types/assets';
-import type { Template } from '../types/template';
-import type { ThemeManifest } from '../types/themePackage';
-import { useStoredData } from './useStoredData';
+import type { Font, IconSet } from '../../types/assets';
+import type { Template } from '../../types/template';
+import type { ThemeManifest } from '../../types/themePackage';
+import { useStoredData } from '../useStoredData';
 
 export interface InstalledTheme extends ThemeManifest {
   readonly templates: readonly Template[];

@@ -1,6 +1,6 @@
 import { createContext, useCallback } from 'react';
-import { useRequiredContext } from './useRequiredContext';
-import { useStoredData } from './useStoredData';
+import { useRequiredContext } from '../useRequiredContext';
+import { useStoredData } from '../useStoredData';
 
 /** Opens the paywall. `onUnlocked` runs after a purchase or restore. */
 export type ShowPaywall = (onUnlocked?: () => void) => void;

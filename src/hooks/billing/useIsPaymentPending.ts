@@ -1,4 +1,4 @@
-import { useLiveQuery, type LiveSource } from './useLiveQuery';
+import { useLiveQuery, type LiveSource } from '../useLiveQuery';
 
 const PENDING_PAYMENT_SOURCE: LiveSource<boolean> = {
   readValue: ({ services }) => services.billing.isPaymentPending(),

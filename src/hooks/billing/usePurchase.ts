@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import type { PurchaseProblem } from '../constants/purchaseTexts';
-import type { PurchaseOutcome } from '../services/Billing';
-import { purchasePro, restorePro } from '../tasks/billing/entitlement';
-import type { Runtime } from '../tasks/runtime';
-import { useRuntime } from './useRuntime';
+import type { PurchaseProblem } from '../../constants/purchaseTexts';
+import type { PurchaseOutcome } from '../../services/Billing';
+import { purchasePro, restorePro } from '../../tasks/billing/entitlement';
+import type { Runtime } from '../../tasks/runtime';
+import { useRuntime } from '../useRuntime';
 
 const PURCHASE_TASKS = { purchase: purchasePro, restore: restorePro } satisfies Record<
   string,

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useRuntime } from './useRuntime';
+import { useRuntime } from '../useRuntime';
 
 interface PriceQuery {
   /** Null while loading, and if the store did not answer. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType } from 'react';
+import { useRuntime } from '../useRuntime';
 import { usePaidGate } from './usePaidGate';
-import { useRuntime } from './useRuntime';
 
 /** Null for a paid user and for an empty slot. A covered screen loads nothing, so no consent form opens over another. */
 export function useAdBanner(): { Banner: ComponentType } | null {
