@@ -1,19 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Dependencies } from '../types/dependencies';
 import type { Snapshot } from '../types/snapshot';
 import { useLiveQuery, type LiveSource } from './useLiveQuery';
 import { useReportFailure } from './useReportFailure';
-
-function getDependencyKey({ sources, triggers, permissions, weatherLocationReferences }: Dependencies): string {
-  return JSON.stringify([[...sources], [...triggers], [...permissions], [...weatherLocationReferences]]);
-}
-
-/** Returns the previous object until `dependencies` asks for other data. */
-function useStableDependencies(dependencies: Dependencies): Dependencies {
-  const [stableDependencies, setStableDependencies] = useState(dependencies);
-  if (getDependencyKey(dependencies) !== getDependencyKey(stableDependencies)) setStableDependencies(dependencies);
-  return stableDependencies;
-}
+import { useStableDependencies } from './useStableDependencies';
 
 /**
  * The device's current values for `dependencies`; null until the first read. It follows the clock, the battery and

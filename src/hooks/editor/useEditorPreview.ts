@@ -3,7 +3,7 @@ import { applyPreviewState } from '../../engine/check/previewState';
 import type { BuildScene } from '../../engine/editing/layerPlacement';
 import type { Scene } from '../../engine/layout/scene';
 import { compileTemplate } from '../../engine/template/compileTemplate';
-import { applyExampleData } from '../../engine/variables/exampleData';
+import { applyExampleLocations } from '../../engine/variables/exampleData';
 import type { Dependencies } from '../../types/dependencies';
 import type { WidgetSize } from '../../types/geometry';
 import type { DataSource, Snapshot } from '../../types/snapshot';
@@ -13,6 +13,7 @@ import { useReportFailure } from '../useReportFailure';
 import { useRequiredContext } from '../useRequiredContext';
 import { useRuntime } from '../useRuntime';
 import { useStableCallback } from '../useStableCallback';
+import { useStableDependencies } from '../useStableDependencies';
 import { useStoredData } from '../useStoredData';
 import { useDraftTemplate } from './useEditorState';
 import { usePreviewState } from './usePreviewState';
@@ -65,10 +66,10 @@ export function useLivePreview(widgetSize: WidgetSize | null): EditorPreview | n
   const liveSize = useMemo(() => ({ widthDp, heightDp }), [widthDp, heightDp]);
   const previewState = usePreviewState();
   const size = previewState.size ?? liveSize;
-  const { dependencies } = compileTemplate(template);
+  const dependencies = useStableDependencies(compileTemplate(template).dependencies);
   const deviceSnapshot = useLiveSnapshot(dependencies);
   const data = useMemo(
-    () => deviceSnapshot && applyExampleData(deviceSnapshot, dependencies),
+    () => deviceSnapshot && applyExampleLocations(deviceSnapshot, dependencies),
     [deviceSnapshot, dependencies],
   );
   const liveSnapshot = data?.snapshot ?? null;
