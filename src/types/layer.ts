@@ -63,7 +63,7 @@ interface PaintEffects {
 }
 
 interface VariableDeclarations {
-  /** Formula variables visible to the descendants. A series evaluates them once per index. */
+  /** Variables visible to the descendants. A series evaluates them once per index. */
   readonly variables: readonly TemplateVariable[];
 }
 

@@ -1,7 +1,7 @@
 import { createTestRuntime } from '../../../test/support/createTestRuntime';
 import { createTemplateWith, getRoundedBounds } from '../../../test/support/editingFixtures';
 import type { WidgetSize } from '../../types/geometry';
-import type { Layer } from '../../types/layer';
+import type { Layer, SeriesLayer } from '../../types/layer';
 import { compileTemplate } from '../template/compileTemplate';
 import { parseTemplate } from '../template/templateSchema';
 import { applyExampleData } from '../variables/exampleData';
@@ -64,6 +64,19 @@ test('the week runs from the region’s first day', async () => {
 test('the month grid shows six whole weeks around the month', async () => {
   const days = await listDayNumbers('monthGrid');
   expect([days.length, days[0], days[4], days.at(-1)]).toEqual([42, 28, 1, 7]);
+});
+
+test('the month grid names the weekdays from the region’s first day', async () => {
+  const { scene } = await layOutAlone(createSeriesLayer('monthGrid', WIDE), WIDE);
+  const names = scene.boxes.map(box => box.summary).filter(summary => /^[A-Z][a-z]$/.test(summary));
+  expect(names).toEqual(['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su']);
+});
+
+test('the forecast depends only on the location in its variable', () => {
+  const forecast = createSeriesLayer('forecast', WIDE) as SeriesLayer;
+  const variables = [{ ...forecast.variables[0]!, value: 'loc2' }];
+  const { dependencies } = compileTemplate(createTemplateWith([{ ...forecast, variables }], WIDE));
+  expect([...dependencies.weatherLocationReferences]).toEqual(['loc2']);
 });
 
 test('a bitmap keeps its aspect ratio inside the widget', () => {

@@ -93,40 +93,61 @@ function createMonthSeries({ widthDp }: WidgetSize): Layer {
 
 function createForecastSeries({ widthDp, heightDp }: WidgetSize): Layer {
   const width = getCellLength(widthDp, 5);
-  const iconSize = Math.round(Math.min(width * 0.6, heightDp * 0.3));
+  const iconSize = Math.round(Math.min(width * 0.45, heightDp * 0.3));
   return createSeries(
-    { name: 'Forecast', props: { count: 5 } },
+    {
+      name: 'Forecast',
+      variables: [{ name: 'forecastPlace', label: 'Place', type: 'location', value: '' }],
+      props: { count: 5 },
+    },
     createGroup('Day', { layout: 'column', width, gap: Math.round(iconSize * 0.15) }, [
-      createText('Weekday', '{wx.date.d{i}:ddd}', iconSize * 0.38, SECONDARY_COLOR),
+      createText('Weekday', '{wx.{var.forecastPlace}.date.d{i}:ddd}', iconSize * 0.42, SECONDARY_COLOR),
       createLayer('icon', '', {
         name: 'Condition',
-        props: { mode: 'weather', set: DEFAULT_ICON_SET_IDS.weather, binding: '{wx.code.d{i}}', size: iconSize },
+        props: {
+          mode: 'weather',
+          set: DEFAULT_ICON_SET_IDS.weather,
+          binding: '{wx.{var.forecastPlace}.code.d{i}}',
+          size: iconSize,
+        },
       }),
-      createText('High', '{wx.max.d{i}:0}°', iconSize * 0.48),
+      createText('High', '{wx.{var.forecastPlace}.max.d{i}:0}°', iconSize * 0.52),
     ]),
   );
 }
 
 function createMonthGridSeries({ widthDp, heightDp }: WidgetSize): Layer {
   const width = getCellLength(widthDp, 7);
-  const height = getCellLength(heightDp, 6);
+  const height = getCellLength(heightDp, 7);
   const firstDate = 'getPeriodStart(getPeriodStart({time.today}, "month"), "week")';
   const day = createGroup(
     'Day',
     { width, height },
     createHighlightedText('Number', '{var.date:D}', Math.min(width, height)),
   );
-  return createSeries(
-    { name: 'Month grid', props: { count: 6, layout: 'column', indexName: 'row' } },
+  const weekdays = createSeries(
+    { name: 'Weekdays', props: { count: 7 } },
+    createGroup('Weekday', { width, height }, [
+      createText(
+        'Name',
+        '$formatDate(addTime(getPeriodStart({time.today}, "week"), {i} - 1, "day"), "dd")$',
+        Math.min(width, height) * 0.48,
+        SECONDARY_COLOR,
+      ),
+    ]),
+  );
+  const weeks = createSeries(
+    { name: 'Weeks', props: { count: 6, layout: 'column', indexName: 'row' } },
     createSeries(
       {
         name: 'Week',
         variables: declareDay(`addTime(${firstDate}, ({row} - 1) * 7 + {i} - 1, "day")`),
         props: { count: 7 },
       },
-      { ...day, opacity: '{var.date:M} == {time.month} ? 1 : 0.35' },
+      { ...day, opacity: '{var.date:M} == {time.month} ? 1 : 0.5' },
     ),
   );
+  return createGroup('Month grid', { layout: 'column' }, [weekdays, weeks]);
 }
 
 function createPlainSeries({ widthDp, heightDp }: WidgetSize): Layer {
@@ -147,7 +168,7 @@ const SERIES_FACTORIES = {
 
 export type SeriesPreset = keyof typeof SERIES_FACTORIES;
 
-/** Returns a series of ordinary layers that fits within `size`. `insertLayer` assigns their ids. */
+/** Returns ordinary layers, built around a series, that fit within `size`. `insertLayer` assigns their ids. */
 export function createSeriesLayer(preset: SeriesPreset, size: WidgetSize): Layer {
   return SERIES_FACTORIES[preset](size);
 }

@@ -12,7 +12,7 @@ const PRESETS: readonly (Omit<MenuItem, 'onPress'> & { readonly preset: SeriesPr
     label: 'Forecast days',
     description: 'The next five days’ weather',
   },
-  { preset: 'monthGrid', icon: 'calendar-month', label: 'Month grid', description: 'Six weeks of seven days' },
+  { preset: 'monthGrid', icon: 'calendar-month', label: 'Month grid', description: 'This month, with today marked' },
   { preset: 'plain', icon: 'repeat', label: 'Plain repeat', description: 'Any layers, up to 31 times' },
 ];
 

@@ -24,15 +24,17 @@ export function ContainerFormulas({ layer, environment }: ContainerFormulasProps
             : 'Worked out once. Layers inside read them as {var.name}.'}
         </AppText>
       </Section>
-      {declareContainer(environment.scope, layer).variableScopes.map(scope => (
-        <VariableField
-          key={scope.variable.name}
-          ownerId={layer.id}
-          scope={scope}
-          context={environment.context}
-          isEditable
-        />
-      ))}
+      {declareContainer(environment.scope, layer)
+        .variableScopes.filter(({ variable }) => variable.type === 'formula')
+        .map(scope => (
+          <VariableField
+            key={scope.variable.name}
+            ownerId={layer.id}
+            scope={scope}
+            context={environment.context}
+            isEditable
+          />
+        ))}
       <AddVariableButton ownerId={layer.id} />
     </>
   );

@@ -9,6 +9,7 @@ import { useDraftLayer } from '../../../hooks/editor/useEditorState';
 import { ChoiceControl } from '../fields/ChoiceControl';
 import { ToggleControl } from '../fields/ToggleControl';
 import { useFieldEnvironment } from '../fields/useFieldEnvironment';
+import { ContainerControls } from './ContainerControls';
 import { ContainerFormulas } from './ContainerFormulas';
 import { PropertyField } from './PropertyField';
 
@@ -66,12 +67,15 @@ export function SectionFields({ layerId, section }: SectionFieldsProps): ReactEl
     );
   }
 
-  return (
-    <>
-      {properties.map(renderField)}
-      {section === 'content' && isContainerLayer(layer) && (
+  if (section === 'content' && isContainerLayer(layer)) {
+    return (
+      <>
+        <ContainerControls layer={layer} environment={environment} />
+        {properties.map(renderField)}
         <ContainerFormulas layer={layer} environment={environment} />
-      )}
-    </>
-  );
+      </>
+    );
+  }
+
+  return <>{properties.map(renderField)}</>;
 }
