@@ -8,6 +8,7 @@ import { useCities } from '../hooks/useCities';
 import { useLiveSnapshot } from '../hooks/useLiveSnapshot';
 import { useLocations } from '../hooks/useLocations';
 import type { NewLocation } from '../types/location';
+import { Button } from './Button';
 import { Card } from './Card';
 import { ListRow } from './ListRow';
 import { LoadingState } from './LoadingState';
@@ -25,6 +26,8 @@ interface LocationPickerSheetProps {
   hasSavedLocations?: boolean;
   /** A new location is saved before this call. The sheet stays open until the parent unmounts it. */
   onSelect: (locationId: string) => void;
+  /** Adds a button that continues without a location. */
+  onSkip?: () => void;
   /** Called only when the user dismisses the sheet. */
   onClose: () => void;
 }
@@ -39,6 +42,7 @@ export function LocationPickerSheet({
   selectedLocationId,
   hasSavedLocations = true,
   onSelect,
+  onSkip,
   onClose,
 }: LocationPickerSheetProps): ReactElement {
   const { locations, addLocation, requestCurrentLocation } = useLocations();
@@ -128,6 +132,7 @@ export function LocationPickerSheet({
             onAddCity={handleAdd}
             onLocate={handleLocate}
           />
+          {onSkip && <Button label="Not now" variant="neutral" onPress={onSkip} />}
         </>
       )}
     </SearchSheet>

@@ -66,6 +66,14 @@ test('a template that needs a location asks for one', async () => {
   expect(await screen.findByText('Which place should it show?')).toBeOnTheScreen();
 });
 
+test('the question for a location can be skipped', async () => {
+  const layers = [createLayer('text', 'temperature', { props: { text: '{wx.temp}' } })];
+  await openUserTemplates(createTestRuntime(), { ...USER_TEMPLATE, layers });
+  await pressButton('Kitchen');
+  await pressButton('Not now');
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
 test('after a launcher restore, the previous template is offered first', async () => {
   const runtime = createTestRuntime();
   const { widgetHost } = runtime.services;

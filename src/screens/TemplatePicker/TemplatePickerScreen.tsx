@@ -125,7 +125,12 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
         onClose={() => setMenuTemplate(null)}
       />
       {templateAwaitingLocation && (
-        <LocationPickerSheet title="Which place should it show?" onSelect={resumeChoice} onClose={cancelChoice} />
+        <LocationPickerSheet
+          title="Which place should it show?"
+          onSelect={resumeChoice}
+          onSkip={resumeChoice}
+          onClose={cancelChoice}
+        />
       )}
     </Screen>
   );
