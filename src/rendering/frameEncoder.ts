@@ -19,8 +19,8 @@ export interface FrameEncoder extends Pick<Renderer, 'encodeScene' | 'encodeFram
 
 /** Above this fraction of the frame's area, a full image is sent, which also renews the base of later patches. */
 const MAX_PATCH_AREA_FRACTION = 0.4;
-/** A larger surface is released after use. This admits both orientations of a 4 × 2 widget at 3 pixels per dp. */
-const MAX_RETAINED_SURFACE_BYTES = 3.6e6;
+/** A larger surface is released after use. This admits a 4 × 2 widget at 3 pixels per dp. */
+const MAX_RETAINED_SURFACE_BYTES = 2.4e6;
 /** A patch cannot be empty. */
 const SINGLE_PIXEL: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);

@@ -118,7 +118,9 @@ export async function publishWidget(
 
   const shownFrame = widget.publishedFrame?.density === density ? widget.publishedFrame : null;
   if (shownFrame && isFrameCurrent(runtime, shownFrame, scenes, instance)) {
-    return { publishedFrame: shownFrame, isRedrawn: false };
+    // The renderer returns these scene objects until a value changes, so the next comparison is one of identity.
+    const variants = shownFrame.variants.map((variant, index) => ({ ...variant, scene: scenes[index] as Scene }));
+    return { publishedFrame: { ...shownFrame, variants }, isRedrawn: false };
   }
 
   const imageHash = getImageHash(widget, scenes);
