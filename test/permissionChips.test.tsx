@@ -4,6 +4,7 @@ import { PERMISSION_IDS } from '../src/types/permission';
 import { createTestRuntime } from './support/createTestRuntime';
 import { placeAndEdit } from './support/editorScreen';
 import { createTextWidgetTemplate } from './support/placedWidgets';
+import { pressButton, typeText } from './support/userActions';
 
 test.each([
   ['{wx.current.temp}', ['location']],
@@ -20,4 +21,23 @@ test.each([
     screen.queryByRole('button', { name: PERMISSION_TEXTS[id].label }),
   );
   expect(offeredPermissions).toEqual(expectedPermissions);
+});
+
+describe('a field', () => {
+  beforeEach(async () => {
+    await placeAndEdit(createTestRuntime({ deniedPermissions: ['calendar'] }), createTextWidgetTemplate('Hello'));
+    await pressButton('Add text');
+  });
+
+  test('shows -- until the chip below it grants the permission', async () => {
+    await typeText('Text', '{cal.next.title}');
+    expect(await screen.findByText('Shows --')).toBeOnTheScreen();
+    await pressButton('Allow calendar');
+    expect(await screen.findByText('Shows Brunch with Maya')).toBeOnTheScreen();
+  });
+
+  test('marks example weather as such', async () => {
+    await typeText('Text', '{wx.temp}');
+    expect(await screen.findByText(/^An example until/)).toBeOnTheScreen();
+  });
 });

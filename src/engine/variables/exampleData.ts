@@ -60,3 +60,8 @@ export function applyExampleData(snapshot: Snapshot, dependencies: Dependencies)
   const exampleSources = new Set(candidates.filter(source => filledSnapshot[source] !== snapshot[source]));
   return { snapshot: exampleSources.size === 0 ? snapshot : filledSnapshot, exampleSources };
 }
+
+/** Fills only locations and forecasts, which cannot be fetched before placement. A denied source stays null. */
+export function applyExampleLocations(snapshot: Snapshot, dependencies: Dependencies): ExampleData {
+  return applyExampleData(snapshot, { ...dependencies, sources: new Set(['weather']) });
+}

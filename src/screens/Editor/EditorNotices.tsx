@@ -118,8 +118,8 @@ const NoticeChips = memo(function NoticeChips({
         <ConfirmSheet
           title="Example data"
           message={
-            'Some values aren’t available yet, so the editor shows examples. Your widget only ever shows real values: ' +
-            'weather arrives once the design is saved on your home screen, and anything else needs its permission or place.'
+            'The editor shows examples until you have a place and its forecast. Your widget only ever shows real ' +
+            'values: the weather arrives once the design is saved on your home screen.'
           }
           cancelLabel="Done"
           onClose={() => setIsExampleExplained(false)}

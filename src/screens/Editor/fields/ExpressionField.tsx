@@ -18,6 +18,7 @@ import { FieldFrame } from './FieldFrame';
 import { useFieldScroll } from './fieldScroll';
 import { fieldStyles } from './fieldStyles';
 import { ResultLine } from './ResultLine';
+import { ResultNotes } from './ResultNotes';
 import { SourceInput } from './SourceInput';
 import { useSourceEditing } from './useSourceEditing';
 
@@ -40,10 +41,8 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const [isBrowserOpen, setIsBrowserOpen] = useState(false);
 
-  const result = useMemo(
-    () => describeResult(role, compileField(source, fieldType, scope).evaluate(context), context.snapshot),
-    [role, source, fieldType, scope, context],
-  );
+  const field = useMemo(() => compileField(source, fieldType, scope), [source, fieldType, scope]);
+  const result = useMemo(() => describeResult(role, field.evaluate(context), context.snapshot), [role, field, context]);
   const error = isExpressionError(result) ? result : null;
   const isActive = activeFieldId === fieldId;
   const completions = isActive
@@ -116,6 +115,7 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
         </AppText>
       )}
       {source !== '' && <ResultLine result={result} onApplyFix={handleApplyFix} />}
+      <ResultNotes dependencies={field.dependencies} />
       {completions.length > 0 && (
         <CompletionRow
           completions={completions}
