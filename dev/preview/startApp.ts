@@ -19,6 +19,7 @@ await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKitUrl }), loadInterfac
 const device = createObservableState(EXAMPLE_DEVICE_STATE);
 const services = createFakeServices(device, { skia: createSkia(CanvasKit), assetStore: createBrowserAssetStore() });
 await persistStates({ device: { state: device }, ...services });
+services.widgetHost.state.update({ density: window.devicePixelRatio });
 connectFileInputs(services);
 
 const runtime = registerApp(services);
