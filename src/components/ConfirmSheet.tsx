@@ -19,6 +19,7 @@ interface ConfirmSheetProps {
   choices?: readonly SheetChoice[];
   cancelLabel?: string;
   onClose: () => void;
+  onOpened?: () => void;
   children?: ReactNode;
 }
 
@@ -28,10 +29,11 @@ export function ConfirmSheet({
   choices = [],
   cancelLabel = 'Cancel',
   onClose,
+  onOpened,
   children,
 }: ConfirmSheetProps): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} onOpened={onOpened}>
       {message ? <AppText color="textSecondary">{message}</AppText> : null}
       {children}
       <View style={styles.buttons}>

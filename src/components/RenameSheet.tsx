@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { ConfirmSheet } from './ConfirmSheet';
 import { TextField } from './TextField';
@@ -13,6 +14,7 @@ interface RenameSheetProps {
 }
 
 export function RenameSheet({ title, initialName, onRename, onClose }: RenameSheetProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const [name, setName] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const trimmedName = name.trim();
@@ -25,15 +27,20 @@ export function RenameSheet({ title, initialName, onRename, onClose }: RenameShe
   };
 
   return (
-    <ConfirmSheet title={title} choices={[{ label: 'Rename', onPress: handleSubmit }]} onClose={onClose}>
+    <ConfirmSheet
+      title={title}
+      choices={[{ label: 'Rename', onPress: handleSubmit }]}
+      onClose={onClose}
+      onOpened={() => inputRef.current?.focus()}
+    >
       <TextField
+        ref={inputRef}
         label="Name"
         value={name}
         onChangeText={setName}
         onSubmitEditing={handleSubmit}
         error={wasSubmitted && trimmedName === '' ? 'Enter a name.' : null}
         maxLength={MAX_NAME_LENGTH}
-        autoFocus
         selectTextOnFocus
       />
     </ConfirmSheet>

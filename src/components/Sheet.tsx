@@ -14,6 +14,8 @@ interface SheetProps {
   title?: string;
   /** Called for the scrim, Back and a drag. The parent then unmounts the sheet. */
   onClose: () => void;
+  /** The time to focus a field: `autoFocus` acts before the modal's window can take the focus. */
+  onOpened?: () => void;
   /** `content` fits and scrolls the children. `list` is full height, and the children bring their own list. */
   layout?: 'content' | 'list';
   /** False leaves the screen behind undimmed, for a sheet whose changes show there. */
@@ -22,7 +24,14 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet, open for as long as it is mounted. It can be rendered anywhere, also in another sheet. */
-export function Sheet({ title, onClose, layout = 'content', hasScrim = true, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  onOpened,
+  layout = 'content',
+  hasScrim = true,
+  children,
+}: SheetProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const [containerHeight, setContainerHeight] = useState(useSafeAreaFrame().height);
   const maxHeight = Math.round(containerHeight * MAX_HEIGHT_FRACTION);
@@ -39,7 +48,7 @@ export function Sheet({ title, onClose, layout = 'content', hasScrim = true, chi
           <View style={styles.fill} onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}>
             <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.fill} />
             {layout === 'content' ? (
-              <SheetPanel maxHeight={maxHeight} onClose={onClose}>
+              <SheetPanel maxHeight={maxHeight} onClose={onClose} onOpened={onOpened}>
                 <BottomSheetScrollView
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={{ ...styles.content, paddingBottom }}
@@ -49,7 +58,7 @@ export function Sheet({ title, onClose, layout = 'content', hasScrim = true, chi
                 </BottomSheetScrollView>
               </SheetPanel>
             ) : (
-              <SheetPanel height={maxHeight} onClose={onClose}>
+              <SheetPanel height={maxHeight} onClose={onClose} onOpened={onOpened}>
                 <View style={[styles.fill, styles.content]}>
                   {heading}
                   {children}

@@ -6,6 +6,8 @@ import { COLORS, RADII, SPRINGS } from '../constants/theme';
 interface SheetPanelProps {
   /** Called after the user has dragged the panel down. */
   onClose: () => void;
+  /** Called when the panel has finished opening. */
+  onOpened?: () => void;
   /** Without it, the panel fits its content, which must then be a `BottomSheetScrollView`. */
   height?: number | `${number}%`;
   maxHeight?: number;
@@ -21,7 +23,11 @@ function PanelBackground({ style, pointerEvents }: BottomSheetBackgroundProps): 
  * A bottom sheet without a scrim, positioned in its parent. It is open for as long as it is mounted.
  * Only the handle drags it, so that sliders and colour pickers inside receive their gestures.
  */
-export function SheetPanel({ onClose, height, maxHeight, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({ onClose, onOpened, height, maxHeight, children }: SheetPanelProps): ReactElement {
+  const handleChange = (snapIndex: number): void => {
+    if (snapIndex === 0) onOpened?.();
+  };
+
   return (
     <BottomSheet
       snapPoints={height === undefined ? undefined : [height]}
@@ -30,6 +36,9 @@ export function SheetPanel({ onClose, height, maxHeight, children }: SheetPanelP
       enablePanDownToClose
       enableContentPanningGesture={false}
       enableOverDrag={false}
+      // Any other factor pads the panel beyond its container, which focusing a field can scroll into view.
+      overDragResistanceFactor={0}
+      onChange={handleChange}
       onClose={onClose}
       animationConfigs={SPRINGS.sheet}
       // An accessible container would hide the controls inside it from TalkBack.

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
@@ -20,6 +21,7 @@ export function IndexNameField({ label, seriesId }: IndexNameFieldProps): ReactE
   const template = useDraftTemplate();
   const series = useDraftLayer(seriesId);
   const { updateTemplate } = useDraftCommands();
+  const inputRef = useRef<TextInput>(null);
   // Null while the sheet is closed.
   const [typedName, setTypedName] = useState<string | null>(null);
   if (series?.kind !== 'series') return null;
@@ -46,8 +48,10 @@ export function IndexNameField({ label, seriesId }: IndexNameFieldProps): ReactE
           title="Rename counter"
           choices={[{ label: 'Rename', onPress: handleSubmit }]}
           onClose={() => setTypedName(null)}
+          onOpened={() => inputRef.current?.focus()}
         >
           <TextField
+            ref={inputRef}
             label="Name in formulas"
             value={typedName}
             onChangeText={setTypedName}
@@ -58,7 +62,6 @@ export function IndexNameField({ label, seriesId }: IndexNameFieldProps): ReactE
             isMonospaced
             autoCapitalize="none"
             autoCorrect={false}
-            autoFocus
             selectTextOnFocus
           />
         </ConfirmSheet>
