@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme';
 import { Chip } from './Chip';
 import type { Option } from './option';
@@ -17,8 +18,18 @@ export function ChipRow<Value extends string | number>({
   value,
   onChange,
 }: ChipRowProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const rowWidth = useSafeAreaFrame().width;
+
+  // The row may open with its selected chip beyond the edge.
+  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.x + layout.width <= rowWidth) return;
+    scrollViewRef.current?.scrollTo({ x: layout.x - (rowWidth - layout.width) / 2, animated: false });
+  };
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -27,12 +38,9 @@ export function ChipRow<Value extends string | number>({
       contentContainerStyle={styles.content}
     >
       {options.map(option => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.value} onLayout={option.value === value ? revealChip : undefined}>
+          <Chip label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        </View>
       ))}
     </ScrollView>
   );

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import type { Refusal } from '../../types/transfer';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Chip } from '../Chip';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 interface RefusalSheetProps {
@@ -12,21 +15,32 @@ interface RefusalSheetProps {
 }
 
 export function RefusalSheet({ refusal, onChooseFile, onClose }: RefusalSheetProps): ReactElement {
+  const [isDetailShown, setIsDetailShown] = useState(false);
+
   return (
     <ConfirmSheet
       title={refusal.title}
       message={refusal.message}
       choices={onChooseFile && [{ label: 'Choose another file', onPress: onChooseFile }]}
-      cancelLabel="Done"
+      cancelLabel={onChooseFile ? 'Cancel' : 'OK'}
       onClose={onClose}
     >
-      {refusal.detail ? (
+      {refusal.detail && !isDetailShown ? (
+        <View style={styles.chip}>
+          <Chip icon="chevron-down" label="Show details" onPress={() => setIsDetailShown(true)} />
+        </View>
+      ) : null}
+      {isDetailShown && (
         <Card variant="padded">
           <AppText selectable variant="smallCode" color="textSecondary">
             {refusal.detail}
           </AppText>
         </Card>
-      ) : null}
+      )}
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'flex-start', marginVertical: -SPACING.smallGap },
+});

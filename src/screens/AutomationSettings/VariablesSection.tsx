@@ -86,7 +86,7 @@ export function VariablesSection({ variables, nowMs, onCopy, onDelete }: Variabl
       {namesToDelete && (
         <ConfirmSheet
           title={`Delete ${namesToDelete.length === 1 ? namesToDelete[0] : formatCount(namesToDelete.length, 'variable')}?`}
-          message="Widgets show -- until your automation app sends a new value."
+          message="Widgets show “--” until your automation app sends a new value."
           choices={[{ label: 'Delete', variant: 'destructive', onPress: handleConfirm }]}
           onClose={() => setNamesToDelete(null)}
         />

@@ -8,6 +8,7 @@ import { useStoredData } from '../../hooks/useStoredData';
 import { useStoredDraft } from '../../hooks/useStoredDraft';
 import type { HostWidget } from '../../services/WidgetHost';
 import { formatCount } from '../../utils/formatCount';
+import { formatGridSize } from '../../utils/gridSize';
 
 interface WidgetListNoticesProps {
   unassignedWidgets: readonly HostWidget[];
@@ -51,12 +52,12 @@ export function WidgetListNotices({ unassignedWidgets }: WidgetListNoticesProps)
           actions={[{ label: 'OK', onPress: dismissDamagedFiles }]}
         />
       )}
-      {unassignedWidgets.map(({ hostId, surface }) => (
+      {unassignedWidgets.map(({ hostId, surface, sizes: [size] }) => (
         <Notice
           key={hostId}
           icon="widgets-outline"
           title="A widget is waiting for a design"
-          message={SURFACE_LABELS[surface]}
+          message={size ? `${formatGridSize(size)} · ${SURFACE_LABELS[surface]}` : SURFACE_LABELS[surface]}
           actions={[{ label: 'Choose a design', onPress: () => navigation.navigate('TemplatePicker', { hostId }) }]}
         />
       ))}

@@ -132,14 +132,14 @@ export function describeProblem(problem: WidgetProblem): ProblemText<FixId> {
       return {
         icon: 'shield-lock-outline',
         title: 'Permission needed',
-        message: 'Some values show -- until you allow it.',
+        message: 'Some values show “--” until you allow it.',
         fix: null,
       };
     case 'sourceFailed':
       return {
         icon: 'sync-alert',
         title: `Couldn’t read ${SOURCE_NAMES[problem.source]}`,
-        message: 'Its values show -- for now.',
+        message: 'Its values show “--” for now.',
         fix: RETRY_FIX,
       };
     case 'weather':
