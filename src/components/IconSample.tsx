@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { escapeText } from '../engine/editing/fieldValues';
+import { escapeText } from '../engine/editing/fields/fieldValues';
 import { createLayer } from '../engine/template/createLayer';
 import type { IconMode } from '../types/layer';
 import { LayerImage } from './LayerImage';

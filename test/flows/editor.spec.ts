@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getViewport, FITTED_CAMERA, toScreenPoint } from '../../src/engine/editing/viewport';
+import { getViewport, FITTED_CAMERA, toScreenPoint } from '../../src/engine/editing/canvas/viewport';
 import { getCanvasLayout } from '../../src/screens/Editor/canvas/canvasLayout';
 import { openApp, placeWidget, test } from './support/preview';
 import { dragFingers, getCenter } from './support/touch';

@@ -1,5 +1,5 @@
-import { findLayerBox } from '../../src/engine/editing/boxGeometry';
-import { withChildren } from '../../src/engine/editing/layerStructure';
+import { findLayerBox } from '../../src/engine/editing/canvas/boxGeometry';
+import { withChildren } from '../../src/engine/editing/layers/layerStructure';
 import { getBoxBounds } from '../../src/engine/layout/matrix';
 import type { Scene } from '../../src/engine/layout/scene';
 import { createBlankTemplate } from '../../src/engine/template/createBlankTemplate';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { updateLayer, type LayerEdit } from '../../engine/editing/layerStructure';
+import { updateLayer, type LayerEdit } from '../../engine/editing/layers/layerStructure';
 import { findLayer, mapLayers } from '../../engine/template/layerTree';
 import type { Layer } from '../../types/layer';
 import type { Template } from '../../types/template';

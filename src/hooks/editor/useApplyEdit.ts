@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import type { LayerEdit } from '../../engine/editing/layerStructure';
+import type { LayerEdit } from '../../engine/editing/layers/layerStructure';
 import { findLayer } from '../../engine/template/layerTree';
 import { checkTemplateLimits } from '../../engine/template/templateLimits';
 import { editorActions } from '../../store/editorSlice';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { updateLayer } from '../../engine/editing/layerStructure';
+import { updateLayer } from '../../engine/editing/layers/layerStructure';
 import { findProperty, setPropertyValue } from '../../engine/template/layerProperties';
 import type { PropertyValue } from '../../engine/template/propertyDefinition';
 import { editorActions } from '../../store/editorSlice';

@@ -1,6 +1,6 @@
 import { createContext, useEffect, useMemo, useReducer } from 'react';
 import { applyPreviewState } from '../../engine/check/previewState';
-import type { BuildScene } from '../../engine/editing/layerPlacement';
+import type { BuildScene } from '../../engine/editing/layers/layerPlacement';
 import type { Scene } from '../../engine/layout/scene';
 import { compileTemplate } from '../../engine/template/compileTemplate';
 import { applyExampleLocations } from '../../engine/variables/exampleData';

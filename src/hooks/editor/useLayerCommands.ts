@@ -1,22 +1,22 @@
 import { useMemo } from 'react';
-import { findLayerBox } from '../../engine/editing/boxGeometry';
-import { copyLayer, pasteLayer } from '../../engine/editing/layerClipboard';
+import { findLayerBox } from '../../engine/editing/canvas/boxGeometry';
+import { nudgeLayer } from '../../engine/editing/canvas/layerTransforms';
+import { copyLayer, pasteLayer } from '../../engine/editing/layers/layerClipboard';
 import {
   duplicateLayer,
   groupLayer,
   moveLayer,
   moveOutOfParent,
   ungroupLayer,
-} from '../../engine/editing/layerOperations';
-import { changeAnchor } from '../../engine/editing/layerPlacement';
+} from '../../engine/editing/layers/layerOperations';
+import { changeAnchor } from '../../engine/editing/layers/layerPlacement';
 import {
   deleteLayer,
   getFrontPosition,
   insertLayer,
   updateLayer,
   type LayerPosition,
-} from '../../engine/editing/layerStructure';
-import { nudgeLayer } from '../../engine/editing/layerTransforms';
+} from '../../engine/editing/layers/layerStructure';
 import { editorActions } from '../../store/editorSlice';
 import type { Point, WidgetSize } from '../../types/geometry';
 import type { Anchor, Layer } from '../../types/layer';

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { findLayerBox } from '../../engine/editing/boxGeometry';
-import { findDragTarget, findTapTarget, type Touch } from '../../engine/editing/hitTesting';
-import { updateLayer } from '../../engine/editing/layerStructure';
+import { findLayerBox } from '../../engine/editing/canvas/boxGeometry';
+import { findDragTarget, findTapTarget, type Touch } from '../../engine/editing/canvas/hitTesting';
 import {
   dragToMove,
   dragToResize,
@@ -9,10 +8,11 @@ import {
   listSnapTargets,
   type DragOrigin,
   type DragStep,
-} from '../../engine/editing/layerTransforms';
-import { findHandle, listHandles, type Handle } from '../../engine/editing/selectionHandles';
-import type { Guide } from '../../engine/editing/snapping';
-import { toWidgetPoint, type Viewport } from '../../engine/editing/viewport';
+} from '../../engine/editing/canvas/layerTransforms';
+import { findHandle, listHandles, type Handle } from '../../engine/editing/canvas/selectionHandles';
+import type { Guide } from '../../engine/editing/canvas/snapping';
+import { toWidgetPoint, type Viewport } from '../../engine/editing/canvas/viewport';
+import { updateLayer } from '../../engine/editing/layers/layerStructure';
 import { findLayer } from '../../engine/template/layerTree';
 import { editorActions } from '../../store/editorSlice';
 import type { Point, Rectangle } from '../../types/geometry';

@@ -10,7 +10,7 @@ import { recordRenders } from '../../../test/support/recordRenders';
 import { renderInProviders } from '../../../test/support/renderComponent';
 import { pressButton, pressControl } from '../../../test/support/userActions';
 import { Chip } from '../../components/Chip';
-import { toScreenPoint } from '../../engine/editing/viewport';
+import { toScreenPoint } from '../../engine/editing/canvas/viewport';
 import { createLayer } from '../../engine/template/createLayer';
 import { RootStack } from '../RootStack';
 import { SceneCanvas } from './canvas/SceneCanvas';

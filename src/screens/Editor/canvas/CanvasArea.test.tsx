@@ -5,7 +5,7 @@ import { createGroup, createRectangle, createTemplateWith } from '../../../../te
 import { openEditor, placeAndEdit, saveDesign } from '../../../../test/support/editorScreen';
 import { placeTemplate } from '../../../../test/support/placeTemplate';
 import { pressButton } from '../../../../test/support/userActions';
-import { toScreenPoint } from '../../../engine/editing/viewport';
+import { toScreenPoint } from '../../../engine/editing/canvas/viewport';
 import { getSampleTemplate } from '../../../storage/sampleTemplates';
 import type { Point } from '../../../types/geometry';
 import { SceneCanvas } from './SceneCanvas';

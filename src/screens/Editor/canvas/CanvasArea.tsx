@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Backdrop, type BackdropName } from '../../../components/Backdrop';
 import { RADII } from '../../../constants/theme';
-import { FITTED_CAMERA, getViewport } from '../../../engine/editing/viewport';
+import { FITTED_CAMERA, getViewport } from '../../../engine/editing/canvas/viewport';
 import { useEditorPreview } from '../../../hooks/editor/useEditorPreview';
 import { useLayerDrag } from '../../../hooks/editor/useLayerDrag';
 import { useIsPreviewActive } from '../../../hooks/editor/usePreviewState';

@@ -1,8 +1,8 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Guide } from '../../../engine/editing/snapping';
-import type { Viewport } from '../../../engine/editing/viewport';
+import type { Guide } from '../../../engine/editing/canvas/snapping';
+import type { Viewport } from '../../../engine/editing/canvas/viewport';
 import type { Scene } from '../../../engine/layout/scene';
 import { useSelectedLayerId } from '../../../hooks/editor/useEditorState';
 import { useRuntime } from '../../../hooks/useRuntime';

@@ -1,10 +1,10 @@
 import { Circle, DashPathEffect, Group, Line, Points } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { COLORS } from '../../../constants/theme';
-import { getBoxPoint } from '../../../engine/editing/boxGeometry';
-import { CORNERS, listHandles } from '../../../engine/editing/selectionHandles';
-import type { Guide } from '../../../engine/editing/snapping';
-import { toScreenPoint, type Viewport } from '../../../engine/editing/viewport';
+import { getBoxPoint } from '../../../engine/editing/canvas/boxGeometry';
+import { CORNERS, listHandles } from '../../../engine/editing/canvas/selectionHandles';
+import type { Guide } from '../../../engine/editing/canvas/snapping';
+import { toScreenPoint, type Viewport } from '../../../engine/editing/canvas/viewport';
 import type { Scene } from '../../../engine/layout/scene';
 import type { Box, Point, Rectangle } from '../../../types/geometry';
 

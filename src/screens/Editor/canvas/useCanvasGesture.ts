@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { getViewport, moveCamera, toWidgetPoint, type Camera } from '../../../engine/editing/viewport';
+import { getViewport, moveCamera, toWidgetPoint, type Camera } from '../../../engine/editing/canvas/viewport';
 import type { LayerDrag } from '../../../hooks/editor/useLayerDrag';
 import type { Point, Rectangle, WidgetSize } from '../../../types/geometry';
 

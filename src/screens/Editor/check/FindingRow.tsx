@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { COLORS } from '../../../constants/theme';
 import type { Finding, FindingType } from '../../../engine/check/finding';
-import { getLayerTitle } from '../../../engine/editing/layerTitle';
+import { getLayerTitle } from '../../../engine/editing/layers/layerTitle';
 import { findLayer } from '../../../engine/template/layerTree';
 import { useEditorSelector } from '../../../hooks/editor/useEditorState';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';

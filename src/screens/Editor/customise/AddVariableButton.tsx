@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { addVariable, createEmptyVariable, type VariableOwnerId } from '../../../engine/editing/variableLists';
+import {
+  addVariable,
+  createEmptyVariable,
+  type VariableOwnerId,
+} from '../../../engine/editing/variables/variableLists';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import type { TemplateVariable } from '../../../types/templateVariable';
 import { VariableFormSheet } from './VariableFormSheet';

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Notice } from '../../../components/Notice';
-import type { VariableOwnerId } from '../../../engine/editing/variableLists';
-import { deleteVariable, listVariableUsages, type VariableUsage } from '../../../engine/editing/variableReferences';
+import type { VariableOwnerId } from '../../../engine/editing/variables/variableLists';
+import {
+  deleteVariable,
+  listVariableUsages,
+  type VariableUsage,
+} from '../../../engine/editing/variables/variableReferences';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { TemplateVariable } from '../../../types/templateVariable';

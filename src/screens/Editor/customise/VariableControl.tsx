@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { getSliderStep } from '../../../engine/editing/fieldNumbers';
-import { getFieldLengthError } from '../../../engine/editing/fieldValues';
-import { getLiteralNumber } from '../../../engine/editing/trailingOffset';
-import { DEFAULT_NUMBER_RANGE } from '../../../engine/editing/variableLists';
+import { getSliderStep } from '../../../engine/editing/fields/fieldNumbers';
+import { getFieldLengthError } from '../../../engine/editing/fields/fieldValues';
+import { getLiteralNumber } from '../../../engine/editing/fields/trailingOffset';
+import { DEFAULT_NUMBER_RANGE } from '../../../engine/editing/variables/variableLists';
 import { parseColor } from '../../../engine/expression/colors';
 import { convertToCondition } from '../../../engine/expression/fieldResults';
 import { UNBOUNDED } from '../../../engine/template/propertyBuilders';

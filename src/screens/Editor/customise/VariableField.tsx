@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { formatVariableReference } from '../../../engine/editing/fieldValues';
-import { updateVariable, type VariableOwnerId } from '../../../engine/editing/variableLists';
+import { formatVariableReference } from '../../../engine/editing/fields/fieldValues';
+import { updateVariable, type VariableOwnerId } from '../../../engine/editing/variables/variableLists';
 import { createPreviewContext } from '../../../engine/expression/evaluationContext';
 import type { VariableScope } from '../../../engine/expression/scope';
 import type { EvaluationContext } from '../../../engine/expression/types';

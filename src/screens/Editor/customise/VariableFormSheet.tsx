@@ -5,14 +5,14 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import type { IconName } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/theme';
-import { formatVariableReference } from '../../../engine/editing/fieldValues';
-import { readVariableForm, type VariableForm } from '../../../engine/editing/variableForm';
+import { formatVariableReference } from '../../../engine/editing/fields/fieldValues';
+import { readVariableForm, type VariableForm } from '../../../engine/editing/variables/variableForm';
 import {
   createEmptyVariable,
   DEFAULT_NUMBER_RANGE,
   listOverlappingVariables,
   type VariableOwnerId,
-} from '../../../engine/editing/variableLists';
+} from '../../../engine/editing/variables/variableLists';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { TemplateVariable, TemplateVariableType } from '../../../types/templateVariable';
 import { fieldStyles } from '../fields/fieldStyles';

@@ -7,8 +7,8 @@ import {
   swapVariables,
   updateVariable,
   type VariableOwnerId,
-} from '../../../engine/editing/variableLists';
-import { doesVariableRead, renameVariable } from '../../../engine/editing/variableReferences';
+} from '../../../engine/editing/variables/variableLists';
+import { doesVariableRead, renameVariable } from '../../../engine/editing/variables/variableReferences';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { TemplateVariable } from '../../../types/templateVariable';

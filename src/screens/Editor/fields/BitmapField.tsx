@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { LayerImage } from '../../../components/LayerImage';
 import { COLORS } from '../../../constants/theme';
-import { escapeText } from '../../../engine/editing/fieldValues';
+import { escapeText } from '../../../engine/editing/fields/fieldValues';
 import { createLayer } from '../../../engine/template/createLayer';
 import { useBitmapImport } from '../../../hooks/assets/useBitmapImport';
 import type { ControlProps } from './controlProps';

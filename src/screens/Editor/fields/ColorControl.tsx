@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { PRESET_COLOR_NAMES } from '../../../constants/presetColors';
 import { COLORS, SIZES } from '../../../constants/theme';
-import { formatColor, listTemplateColors } from '../../../engine/editing/fieldColors';
+import { formatColor, listTemplateColors } from '../../../engine/editing/fields/fieldColors';
 import { useEditorStore } from '../../../hooks/editor/useEditorState';
 import { ColorPickerPanel } from './ColorPickerPanel';
 import { ColorSwatch } from './ColorSwatch';

@@ -9,7 +9,7 @@ import {
   convertToCssColor,
   formatColor,
   parseColorInput,
-} from '../../../engine/editing/fieldColors';
+} from '../../../engine/editing/fields/fieldColors';
 import type { ControlProps } from './controlProps';
 import { useTypedText, type ParseResult } from './useTypedText';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../../constants/theme';
-import { convertToCssColor } from '../../../engine/editing/fieldColors';
+import { convertToCssColor } from '../../../engine/editing/fields/fieldColors';
 
 interface ColorSwatchProps {
   /** `#AARRGGBB`. */

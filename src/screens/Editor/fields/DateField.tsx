@@ -5,7 +5,7 @@ import {
   describeDateChoice,
   formatDateTarget,
   parseDateChoice,
-} from '../../../engine/editing/fieldDates';
+} from '../../../engine/editing/fields/fieldDates';
 import { getWeekRule } from '../../../engine/time/weekRule';
 import { useEditorPreview } from '../../../hooks/editor/useEditorPreview';
 import type { ControlProps } from './controlProps';

@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { SIZES, SPACING } from '../../../constants/theme';
-import { clampDay, parseTimeInput, type DateChoice } from '../../../engine/editing/fieldDates';
+import { clampDay, parseTimeInput, type DateChoice } from '../../../engine/editing/fields/fieldDates';
 import { fieldStyles } from './fieldStyles';
 import { MonthCalendar } from './MonthCalendar';
 

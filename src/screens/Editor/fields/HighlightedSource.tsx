@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { COLORS } from '../../../constants/theme';
-import { listSourceSpans, type SourceSpan } from '../../../engine/editing/fieldSpans';
+import { listSourceSpans, type SourceSpan } from '../../../engine/editing/fields/fieldSpans';
 import type { SourceRange } from '../../../engine/expression/expressionError';
 import type { FieldType } from '../../../engine/expression/types';
 

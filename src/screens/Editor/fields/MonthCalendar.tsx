@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { COLORS, SIZES } from '../../../constants/theme';
-import { addMonths, listCalendarWeeks, type DateChoice } from '../../../engine/editing/fieldDates';
+import { addMonths, listCalendarWeeks, type DateChoice } from '../../../engine/editing/fields/fieldDates';
 import { fieldStyles } from './fieldStyles';
 
 const MONTHS_PER_YEAR = 12;

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Slider } from '../../../components/Slider';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
-import { parseNumberInput, roundNumber } from '../../../engine/editing/fieldNumbers';
+import { parseNumberInput, roundNumber } from '../../../engine/editing/fields/fieldNumbers';
 import type { NumberProperty } from '../../../engine/template/propertyDefinition';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';

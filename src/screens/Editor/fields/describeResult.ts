@@ -1,4 +1,4 @@
-import { formatColor } from '../../../engine/editing/fieldColors';
+import { formatColor } from '../../../engine/editing/fields/fieldColors';
 import { isExpressionError, type ExpressionError } from '../../../engine/expression/expressionError';
 import {
   convertToColor,

@@ -1,6 +1,6 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
-import { getFieldLengthError } from '../../../engine/editing/fieldValues';
+import { getFieldLengthError } from '../../../engine/editing/fields/fieldValues';
 import type { SourceRange } from '../../../engine/expression/expressionError';
 
 interface SourceEditing {

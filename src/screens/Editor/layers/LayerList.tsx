@@ -8,7 +8,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { SIZES } from '../../../constants/theme';
-import { listLayerRows } from '../../../engine/editing/layerRows';
+import { listLayerRows } from '../../../engine/editing/layers/layerRows';
 import type { Scene } from '../../../engine/layout/scene';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';

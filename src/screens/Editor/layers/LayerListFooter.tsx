@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { getLayerTitle } from '../../../engine/editing/layerTitle';
+import { getLayerTitle } from '../../../engine/editing/layers/layerTitle';
 import { useEditorSelector } from '../../../hooks/editor/useEditorState';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import type { Layer } from '../../../types/layer';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { RenameSheet } from '../../../components/RenameSheet';
-import { listDestinations } from '../../../engine/editing/layerOperations';
-import { isListedFrontFirst } from '../../../engine/editing/layerRows';
-import { findParent, getChildren, getLayerPosition } from '../../../engine/editing/layerStructure';
-import { getLayerTitle } from '../../../engine/editing/layerTitle';
+import { listDestinations } from '../../../engine/editing/layers/layerOperations';
+import { isListedFrontFirst } from '../../../engine/editing/layers/layerRows';
+import { findParent, getChildren, getLayerPosition } from '../../../engine/editing/layers/layerStructure';
+import { getLayerTitle } from '../../../engine/editing/layers/layerTitle';
 import { findLayer, isContainerLayer } from '../../../engine/template/layerTree';
 import { useDraftTemplate, useEditorSelector } from '../../../hooks/editor/useEditorState';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';

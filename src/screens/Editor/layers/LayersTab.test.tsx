@@ -6,7 +6,7 @@ import { listRowTitles, placeAndEdit } from '../../../../test/support/editorScre
 import { placeTemplate } from '../../../../test/support/placeTemplate';
 import { pressButton } from '../../../../test/support/userActions';
 import * as iconTileModule from '../../../components/IconTile';
-import { withChildren } from '../../../engine/editing/layerStructure';
+import { withChildren } from '../../../engine/editing/layers/layerStructure';
 import { createLayer } from '../../../engine/template/createLayer';
 
 const template = createTemplateWith([

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { createSeriesLayer, type SeriesPreset } from '../../../engine/editing/seriesPresets';
+import { createSeriesLayer, type SeriesPreset } from '../../../engine/editing/layers/seriesPresets';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 
 const PRESETS: readonly (Omit<MenuItem, 'onPress'> & { readonly preset: SeriesPreset })[] = [

@@ -1,5 +1,5 @@
-import type { LayerRow } from '../../../engine/editing/layerRows';
-import { getLayerTitle } from '../../../engine/editing/layerTitle';
+import type { LayerRow } from '../../../engine/editing/layers/layerRows';
+import { getLayerTitle } from '../../../engine/editing/layers/layerTitle';
 import type { Scene } from '../../../engine/layout/scene';
 import { isContainerLayer } from '../../../engine/template/layerTree';
 import { getLayerIcon } from './layerKindIcons';

@@ -1,5 +1,5 @@
 import type { MenuItem } from '../../../components/MenuSheet';
-import { createBitmapLayer, createDefaultLayer } from '../../../engine/editing/newLayers';
+import { createBitmapLayer, createDefaultLayer } from '../../../engine/editing/layers/newLayers';
 import { LAYER_KIND_LABELS } from '../../../engine/template/layerProperties';
 import { useBitmapImport } from '../../../hooks/assets/useBitmapImport';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';

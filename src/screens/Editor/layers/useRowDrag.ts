@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { findDropTarget, type DropTarget, type LayerRow } from '../../../engine/editing/layerRows';
+import { findDropTarget, type DropTarget, type LayerRow } from '../../../engine/editing/layers/layerRows';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import type { Point } from '../../../types/geometry';
 

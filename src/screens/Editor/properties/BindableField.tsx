@@ -8,9 +8,9 @@ import {
   findLinkedVariable,
   getLiteralValue,
   hasDirectControl,
-} from '../../../engine/editing/fieldValues';
-import type { PropertyDefinition, PropertyValue } from '../../../engine/template/propertyDefinition';
+} from '../../../engine/editing/fields/fieldValues';
 import { findLayer } from '../../../engine/template/layerTree';
+import type { PropertyDefinition, PropertyValue } from '../../../engine/template/propertyDefinition';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useEditorSelector } from '../../../hooks/editor/useEditorState';
 import type { ResultRole } from '../fields/describeResult';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { evaluateToLiteral, getFieldLengthError } from '../../../engine/editing/fieldValues';
+import { evaluateToLiteral, getFieldLengthError } from '../../../engine/editing/fields/fieldValues';
 import type { FieldEnvironment } from '../../../engine/template/fieldEnvironment';
 import { findProperty, getPropertyValue } from '../../../engine/template/layerProperties';
 import { findLayer } from '../../../engine/template/layerTree';

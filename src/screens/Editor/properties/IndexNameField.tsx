@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Icon } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
-import { getIndexNameError, renameIndex } from '../../../engine/editing/fieldIndexNames';
+import { getIndexNameError, renameIndex } from '../../../engine/editing/fields/fieldIndexNames';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftLayer, useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import { FieldFrame } from '../fields/FieldFrame';

@@ -4,7 +4,7 @@ import { ActionField } from '../../../components/ActionField';
 import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SheetPanel } from '../../../components/SheetPanel';
-import { getLayerTitle } from '../../../engine/editing/layerTitle';
+import { getLayerTitle } from '../../../engine/editing/layers/layerTitle';
 import { LAYER_KIND_LABELS } from '../../../engine/template/layerProperties';
 import { findLayer } from '../../../engine/template/layerTree';
 import type { PropertySection } from '../../../engine/template/propertyDefinition';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { changeIconMode } from '../../../engine/editing/fieldIconModes';
+import { changeIconMode } from '../../../engine/editing/fields/fieldIconModes';
 import type { FieldEnvironment } from '../../../engine/template/fieldEnvironment';
 import { setPropertyValue } from '../../../engine/template/layerProperties';
 import type { PropertyDefinition, PropertyValue } from '../../../engine/template/propertyDefinition';

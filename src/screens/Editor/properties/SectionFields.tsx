@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { setGradientEnabled, setShadowEnabled } from '../../../engine/editing/fields/fieldEffects';
+import { labelIconBinding } from '../../../engine/editing/fields/fieldIconModes';
 import { getApplicableProperties, getPropertyValue } from '../../../engine/template/layerProperties';
 import { isContainerLayer } from '../../../engine/template/layerTree';
 import type { PropertyDefinition, PropertySection } from '../../../engine/template/propertyDefinition';
-import { setGradientEnabled, setShadowEnabled } from '../../../engine/editing/fieldEffects';
-import { labelIconBinding } from '../../../engine/editing/fieldIconModes';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftLayer } from '../../../hooks/editor/useEditorState';
 import { ChoiceControl } from '../fields/ChoiceControl';

@@ -9,8 +9,8 @@ import {
   evaluateToLiteral,
   formatVariableReference,
   getLinkableType,
-} from '../../../engine/editing/fieldValues';
-import { linkNewVariable } from '../../../engine/editing/variableLinks';
+} from '../../../engine/editing/fields/fieldValues';
+import { linkNewVariable } from '../../../engine/editing/variables/variableLinks';
 import { parseColor } from '../../../engine/expression/colors';
 import type { PropertyValue } from '../../../engine/template/propertyDefinition';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';

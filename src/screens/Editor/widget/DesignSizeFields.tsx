@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/theme';
-import { parseNumberInput } from '../../../engine/editing/fieldNumbers';
+import { parseNumberInput } from '../../../engine/editing/fields/fieldNumbers';
 import { MAX_TEMPLATE_SIDE_DP } from '../../../engine/template/templateSchema';
 import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
