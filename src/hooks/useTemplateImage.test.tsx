@@ -20,3 +20,18 @@ test('an unchanged image returns after a failed draw', async () => {
   await act(runtime.widgetRefresher.refreshAfterChange);
   await waitFor(() => expect(getImage()).toMatchObject({ description: 'Hello' }));
 });
+
+test('other tasks run between the encodings of two images', async () => {
+  const runtime = createTestRuntime();
+  const events: string[] = [];
+  jest.spyOn(runtime.renderer, 'encodeScene').mockImplementation(() => {
+    events.push('encoding');
+    setTimeout(() => events.push('other task'));
+    return '';
+  });
+  await renderAppHook(runtime, () => [
+    useTemplateImage(TEMPLATE, { size: TEMPLATE, displayWidthDp: 100, allowsExampleData: false }),
+    useTemplateImage(TEMPLATE, { size: TEMPLATE, displayWidthDp: 200, allowsExampleData: false }),
+  ]);
+  await waitFor(() => expect(events).toEqual(['encoding', 'other task', 'encoding', 'other task']));
+});
