@@ -1,5 +1,5 @@
 import { findLayerBox } from '../../src/engine/editing/canvas/boxGeometry';
-import { withChildren } from '../../src/engine/editing/layers/layerStructure';
+import { setChildren } from '../../src/engine/editing/layers/layerStructure';
 import { getBoxBounds } from '../../src/engine/layout/matrix';
 import type { Scene } from '../../src/engine/layout/scene';
 import { createBlankTemplate } from '../../src/engine/template/createBlankTemplate';
@@ -30,7 +30,7 @@ export function createRectangle(id: string, overrides: LayerOverrides<'shape'> =
 }
 
 export function createGroup(id: string, children: Layer[], overrides: LayerOverrides<'group'> = {}) {
-  return withChildren(createLayer('group', id, { name: id, anchor: 'topLeft', ...overrides }), children);
+  return setChildren(createLayer('group', id, { name: id, anchor: 'topLeft', ...overrides }), children);
 }
 
 /** Resolves to a function that lays a template out at its own size. It loads no font, so measure shapes only. */

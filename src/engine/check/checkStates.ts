@@ -4,8 +4,8 @@ import type { Template } from '../../types/template';
 import { convertDpToCells } from '../../utils/gridSize';
 import { compileTemplate } from '../template/compileTemplate';
 import { convertToCelsius } from '../variables/units';
-import { findLongestDate, findSixWeekMonthEnd, getLocalTimeMs } from './hardDates';
 import type { PreviewState } from './previewState';
+import { findLongestDate, findSixWeekMonthEnd, getLocalTimeMs } from './worstCaseDates';
 
 export interface CheckState {
   readonly id: string;
@@ -76,7 +76,7 @@ function createSmallestState(template: Template): CheckState {
   return { id: 'smallestSize', label: 'Smallest size', previewState: { size: getSmallestSize(template) } };
 }
 
-/** Returns `LIVE_CHECK_STATE`, then each hard state that can change the template's layout or colours. */
+/** Returns `LIVE_CHECK_STATE`, then each worst-case state that can change the template's layout or colours. */
 export function listCheckStates(template: Template, snapshot: Snapshot): CheckState[] {
   const { triggers, sources, locationReferences } = compileTemplate(template).dependencies;
   // A day-level value, such as a sunrise, and the next alarm are also shown as times of day.

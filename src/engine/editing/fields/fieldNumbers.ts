@@ -1,3 +1,4 @@
+import { roundDecimal } from '../../expression/numberFormats';
 import { getLiteralNumber } from './trailingOffset';
 
 const MAX_FRACTIONAL_SPAN = 3;
@@ -8,13 +9,13 @@ export type NumberInputResult = { readonly value: number } | { readonly error: s
 
 /** Removes the binary noise of a slider step or a unit conversion. */
 export function roundNumber(value: number): number {
-  return Number(value.toFixed(4));
+  return roundDecimal(value, 4);
 }
 
 /** Accepts a decimal comma and either minus sign. The error is in the user's words. */
 export function parseNumberInput(text: string, [min, max]: NumberBounds): NumberInputResult {
   const value = getLiteralNumber(text);
-  if (value === null || !Number.isFinite(value)) return { error: 'Enter a number.' };
+  if (value === null) return { error: 'Enter a number.' };
   return value < min || value > max ? { error: `Enter a number from ${min} to ${max}.` } : { value };
 }
 

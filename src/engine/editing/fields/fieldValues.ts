@@ -3,6 +3,7 @@ import type { Layer } from '../../../types/layer';
 import type { TemplateVariable, TemplateVariableType } from '../../../types/templateVariable';
 import { parseColor } from '../../expression/colors';
 import { compileField } from '../../expression/compileField';
+import { roundDecimal } from '../../expression/numberFormats';
 import { findVariable, type Scope } from '../../expression/scope';
 import type { FieldEnvironment } from '../../template/fieldEnvironment';
 import { getFieldType, type PropertyDefinition, type PropertyValue } from '../../template/propertyDefinition';
@@ -91,7 +92,7 @@ export function evaluateToLiteral(
 ): PropertyValue {
   const result = compileField(value, getFieldType(property), scope).evaluate(context);
   const literal = convertToPropertyValue(result, property, context.snapshot);
-  if (typeof literal === 'number') return Number(literal.toFixed(2));
+  if (typeof literal === 'number') return roundDecimal(literal, 2);
   if (typeof literal !== 'object') return literal;
   return property.type === 'condition' ? true : property.defaultValue;
 }

@@ -1,5 +1,6 @@
 import type { NumberField } from '../../../types/layer';
 import { parseDecimal, toFiniteOrNull } from '../../expression/conversions';
+import { roundDecimal } from '../../expression/numberFormats';
 
 const TRAILING_OFFSET = /^(.*[^\s+\-−*×/÷%^,(!])\s*([+\-−])\s*(\d+(?:\.\d+)?)$/s;
 const TRAILING_FACTOR = /^(.*\S)\s*\*\s*(\d+(?:\.\d+)?)$/s;
@@ -7,11 +8,6 @@ const REFERENCE_OR_STRING = /\{(?:[^{}]|\{[^{}]*\})*\}|["“”](?:\\.|[^"“”
 const INNERMOST_PARENTHESES = /\([^()]*\)/;
 const OPERATOR_BELOW_SUM = /[?|&=≠<>≤≥]/;
 const OPERATOR_BELOW_PRODUCT = /[?|&=≠<>≤≥+\-−]/;
-
-/** Adding 0 turns -0 into 0. */
-function roundToDecimals(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount)) + 0;
-}
 
 /** Returns null if `field` is a formula. */
 export function getLiteralNumber(field: NumberField): number | null {
@@ -43,13 +39,13 @@ function parenthesizeIfNeeded(formula: string, looserOperator: RegExp): string {
  * `{i} * 20` becomes `{i} * 20 + 5`.
  */
 export function addOffset(field: NumberField, delta: number): NumberField {
-  if (roundToDecimals(delta, 1) === 0) return field;
+  if (roundDecimal(delta, 1) === 0) return field;
   const literal = getFormula(field) === '' ? 0 : getLiteralNumber(field);
-  if (literal !== null) return roundToDecimals(literal + delta, 1);
+  if (literal !== null) return roundDecimal(literal + delta, 1);
   return editFormula(field, formula => {
     const sum = parenthesizeIfNeeded(formula, OPERATOR_BELOW_SUM);
     const [, base = sum, sign = '+', magnitude = '0'] = TRAILING_OFFSET.exec(sum) ?? [];
-    const offset = roundToDecimals((sign === '+' ? 1 : -1) * Number(magnitude) + roundToDecimals(delta, 1), 6);
+    const offset = roundDecimal((sign === '+' ? 1 : -1) * Number(magnitude) + roundDecimal(delta, 1), 6);
     return offset === 0 ? base : `${base} ${offset < 0 ? '-' : '+'} ${Math.abs(offset)}`;
   });
 }
@@ -58,7 +54,7 @@ export function addOffset(field: NumberField, delta: number): NumberField {
 export function applyFactor(field: NumberField, factor: number): NumberField {
   if (factor === 1 || getFormula(field) === '') return field;
   const literal = getLiteralNumber(field);
-  if (literal !== null) return roundToDecimals(literal * factor, Math.abs(literal * factor) < 10 ? 1 : 0);
+  if (literal !== null) return roundDecimal(literal * factor, Math.abs(literal * factor) < 10 ? 1 : 0);
   return editFormula(field, formula => {
     const product = parenthesizeIfNeeded(formula, OPERATOR_BELOW_PRODUCT);
     const [, base = product, previousFactor = '1'] = TRAILING_FACTOR.exec(product) ?? [];

@@ -1,5 +1,6 @@
 import type { GroupLayer, Layer, NumberField } from '../../../types/layer';
 import type { Template } from '../../../types/template';
+import { roundDecimal } from '../../expression/numberFormats';
 import { createLayer } from '../../template/createLayer';
 import { findLayer, findLayerPath, flattenLayers, isContainerLayer } from '../../template/layerTree';
 import { applyFactor, getFormula, getLiteralNumber } from '../fields/trailingOffset';
@@ -12,7 +13,7 @@ import {
   insertLayer,
   reorderLayer,
   spliceLayers,
-  withChildren,
+  setChildren,
   type LayerEdit,
   type LayerPosition,
 } from './layerStructure';
@@ -34,7 +35,7 @@ export function groupLayer(template: Template, layerId: string): LayerEdit {
   if (!layer) return { template };
   const { anchor, x, y } = layer;
   const emptyGroup = createLayer('group', createIdAllocator(template)('group'), { anchor, x, y });
-  const group = withChildren(emptyGroup, [{ ...layer, x: 0, y: 0 }]);
+  const group = setChildren(emptyGroup, [{ ...layer, x: 0, y: 0 }]);
   return {
     template: spliceLayers(template, getLayerPosition(template, layerId), 1, [group]),
     selectedLayerId: group.id,
@@ -82,7 +83,7 @@ export function moveOutOfParent(template: Template, layerId: string, buildScene:
 
 function multiplyFields(first: NumberField, second: NumberField): NumberField {
   const [firstLiteral = null, secondLiteral = null] = [first, second].map(getLiteralNumber);
-  if (firstLiteral !== null && secondLiteral !== null) return Number((firstLiteral * secondLiteral).toFixed(2));
+  if (firstLiteral !== null && secondLiteral !== null) return roundDecimal(firstLiteral * secondLiteral, 2);
   if (firstLiteral !== null) return applyFactor(second, firstLiteral);
   return secondLiteral !== null
     ? applyFactor(first, secondLiteral)

@@ -43,7 +43,7 @@ export function updateLayer(template: Template, layerId: string, getNextLayer: (
   return layers === template.layers ? template : { ...template, layers };
 }
 
-export function withChildren<Type extends ContainerLayer>(container: Type, children: readonly Layer[]): Type {
+export function setChildren<Type extends ContainerLayer>(container: Type, children: readonly Layer[]): Type {
   return { ...container, props: { ...container.props, children: renumberLayers(children) } };
 }
 
@@ -61,9 +61,7 @@ export function spliceLayers(
   const children = [...getChildren(template, parentId)];
   children.splice(index, deleteCount, ...insertedLayers);
   if (parentId === null) return { ...template, layers: renumberLayers(children) };
-  return updateLayer(template, parentId, parent =>
-    isContainerLayer(parent) ? withChildren(parent, children) : parent,
-  );
+  return updateLayer(template, parentId, parent => (isContainerLayer(parent) ? setChildren(parent, children) : parent));
 }
 
 /** Returns a function that yields ids (`text1`, `text2`) which neither `template` nor an earlier call uses. */

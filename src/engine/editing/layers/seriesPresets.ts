@@ -3,7 +3,7 @@ import type { WidgetSize } from '../../../types/geometry';
 import type { ContainerLayer, Layer } from '../../../types/layer';
 import type { TemplateVariable } from '../../../types/templateVariable';
 import { createLayer, type LayerOverrides } from '../../template/createLayer';
-import { withChildren } from './layerStructure';
+import { setChildren } from './layerStructure';
 import { NEW_LAYER_ACCENT_COLOR } from './newLayers';
 
 const PRIMARY_COLOR = '#FFFFFFFF';
@@ -21,11 +21,11 @@ function createText(name: string, text: string, size: number, color = PRIMARY_CO
 }
 
 function createGroup(name: string, props: LayerOverrides<'group'>['props'], children: Layer[]): ContainerLayer {
-  return withChildren(createLayer('group', '', { name, props }), children);
+  return setChildren(createLayer('group', '', { name, props }), children);
 }
 
 function createSeries(overrides: LayerOverrides<'series'>, child: Layer): ContainerLayer {
-  return withChildren(createLayer('series', '', overrides), [child]);
+  return setChildren(createLayer('series', '', overrides), [child]);
 }
 
 function getCellLength(totalLength: number, cellCount: number): number {

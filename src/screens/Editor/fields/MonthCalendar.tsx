@@ -5,9 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { COLORS, SIZES } from '../../../constants/theme';
 import { addMonths, listCalendarWeeks, type DateChoice } from '../../../engine/editing/fields/fieldDates';
+import { MONTHS_PER_YEAR } from '../../../engine/time/timeUnits';
 import { fieldStyles } from './fieldStyles';
 
-const MONTHS_PER_YEAR = 12;
 const DAY_SIZE = 40;
 
 interface MonthCalendarProps {

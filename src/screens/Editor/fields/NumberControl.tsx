@@ -5,6 +5,7 @@ import { Slider } from '../../../components/Slider';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 import { parseNumberInput, roundNumber } from '../../../engine/editing/fields/fieldNumbers';
 import type { NumberProperty } from '../../../engine/template/propertyDefinition';
+import { clamp } from '../../../utils/clamp';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
@@ -51,7 +52,7 @@ export function NumberControl(props: NumberControlProps): ReactElement {
         <View style={fieldStyles.fill}>
           <Slider
             label={`${label} slider`}
-            value={Math.min(Math.max(value, range.min), range.max) - sliderOrigin}
+            value={clamp(value, range.min, range.max) - sliderOrigin}
             min={range.min - sliderOrigin}
             max={range.max - sliderOrigin}
             step={range.step}

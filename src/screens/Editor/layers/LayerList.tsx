@@ -14,6 +14,7 @@ import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Layer } from '../../../types/layer';
+import { clamp } from '../../../utils/clamp';
 import { describeLayerRows, type RowDescription } from './describeLayerRows';
 import { DraggedRowPreview } from './DraggedRowPreview';
 import type { LayerRowHandlers } from './LayerListRow';
@@ -67,7 +68,7 @@ export const LayerList = memo(function LayerList({
 
   const scrollToLayer = useStableCallback((layerId: string | null) => {
     const top = rows.findIndex(row => row.layer.id === layerId) * rowHeight;
-    const offset = Math.min(Math.max(getScrollOffset(), top + rowHeight - visibleHeight), top);
+    const offset = clamp(getScrollOffset(), top + rowHeight - visibleHeight, top);
     if (top >= 0 && offset !== getScrollOffset()) scrollTo(offset);
   });
   useEffect(() => scrollToLayer(selectedLayerId), [selectedLayerId, scrollToLayer]);

@@ -6,7 +6,7 @@ import { listRowTitles, placeAndEdit } from '../../../../test/support/editorScre
 import { placeTemplate } from '../../../../test/support/placeTemplate';
 import { pressButton } from '../../../../test/support/userActions';
 import * as iconTileModule from '../../../components/IconTile';
-import { withChildren } from '../../../engine/editing/layers/layerStructure';
+import { setChildren } from '../../../engine/editing/layers/layerStructure';
 import { createLayer } from '../../../engine/template/createLayer';
 
 const template = createTemplateWith([
@@ -72,8 +72,8 @@ test('a copied layer can be pasted into another design', async () => {
 });
 
 test('an edit past a limit is refused with the limit’s name', async () => {
-  const createSeries = (id: string, children: Parameters<typeof withChildren>[1]) =>
-    withChildren(createLayer('series', id, { name: id, props: { count: 31 } }), children);
+  const createSeries = (id: string, children: Parameters<typeof setChildren>[1]) =>
+    setChildren(createLayer('series', id, { name: id, props: { count: 31 } }), children);
   await placeAndEdit(runtime, createTemplateWith([createSeries('Rows', [createSeries('Columns', [])])]));
   await chooseFromMenu('Columns', 'Add a layer inside', 'Series', /^Plain repeat/);
   expect(screen.getByText(/at most 4096 layers/)).toBeOnTheScreen();

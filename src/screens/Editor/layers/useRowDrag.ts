@@ -2,6 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react
 import { findDropTarget, type DropTarget, type LayerRow } from '../../../engine/editing/layers/layerRows';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
 import type { Point } from '../../../types/geometry';
+import { clamp } from '../../../utils/clamp';
 
 /** The sideways distance that moves the drop one level in or out. */
 const DEPTH_STEP_DP = 32;
@@ -92,7 +93,7 @@ export function useRowDrag(metrics: ListMetrics): RowDrag {
       if (!dragRef.current) return;
       const { rows, rowHeight, visibleHeight, scrollTo } = metricsRef.current;
       const maxOffset = Math.max(rows.length * rowHeight - visibleHeight, dragRef.current.startOffset);
-      const offset = Math.min(Math.max(dragRef.current.offset + scrollDirection * AUTO_SCROLL_STEP_DP, 0), maxOffset);
+      const offset = clamp(dragRef.current.offset + scrollDirection * AUTO_SCROLL_STEP_DP, 0, maxOffset);
       scrollTo(offset);
       storeDrag({ ...dragRef.current, offset });
     }, AUTO_SCROLL_INTERVAL_MS);

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { ChipRow } from '../../../components/ChipRow';
 import type { Option } from '../../../components/option';
-import { getLocalTimeMs } from '../../../engine/check/hardDates';
 import type { PreviewState } from '../../../engine/check/previewState';
+import { getLocalTimeMs } from '../../../engine/check/worstCaseDates';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../../engine/time/timeUnits';
 import { getEpochDay, toWallMs } from '../../../engine/time/zones';
 import { resolveLocationReference } from '../../../engine/variables/locationReferences';
