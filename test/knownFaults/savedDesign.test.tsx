@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { createTestRuntime, restartRuntime } from '../support/createTestRuntime';
 import { openEditor, saveDesign } from '../support/editorScreen';
@@ -23,7 +23,8 @@ test('a saved design is listed with its name and preview', async () => {
   const { device } = await saveDesignAndOpenMine();
   const thumbnail = within(screen.getByRole('button', { name: 'Kitchen' })).getByTestId('thumbnail');
   await fireEventAsync(thumbnail, 'layout', { nativeEvent: { layout: { width: 170, height: 170 } } });
-  expect(within(thumbnail).UNSAFE_getByType(Image).props.alt).toContain(`${device.get().battery!.percent}`);
+  const image = await waitFor(() => within(thumbnail).UNSAFE_getByType(Image));
+  expect(image.props.alt).toContain(`${device.get().battery!.percent}`);
 });
 
 test('a saved design is ready to place', async () => {

@@ -115,7 +115,6 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
         </AppText>
       )}
       {source !== '' && <ResultLine result={result} onApplyFix={handleApplyFix} />}
-      <ResultNotes dependencies={field.dependencies} />
       {completions.length > 0 && (
         <CompletionRow
           completions={completions}
@@ -123,6 +122,7 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
         />
       )}
       {isActive && <ExpressionKeyRow onKeyPress={handleKeyPress} />}
+      <ResultNotes dependencies={field.dependencies} />
       {isBrowserOpen && (
         <Modal
           transparent
