@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { Image, View } from 'react-native';
 import { createBlankTemplate } from '../engine/template/createBlankTemplate';
-import { useTemplateImage } from '../hooks/useTemplateImage';
+import { useTemplateImage } from '../hooks/templates/useTemplateImage';
 import type { Layer } from '../types/layer';
 
 interface LayerImageProps {

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { Image, StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { COLORS, MAX_FONT_SCALES } from '../constants/theme';
-import { useTemplateImage } from '../hooks/useTemplateImage';
+import { useTemplateImage } from '../hooks/templates/useTemplateImage';
 import type { WidgetSize } from '../types/geometry';
 import type { Template } from '../types/template';
 import { AppText } from './AppText';

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { formatLocalTime } from '../../engine/locations/locationSummary';
 import { formatTimeZoneName, listNearbyTimeZones, searchTimeZones } from '../../engine/locations/timeZoneSearch';
 import { NO_DEPENDENCIES } from '../../engine/variables/dependencies';
-import { useCities } from '../../hooks/useCities';
+import { useCities } from '../../hooks/locations/useCities';
 import { useLiveSnapshot } from '../../hooks/useLiveSnapshot';
 import type { NewLocation } from '../../types/location';
 import { Card } from '../Card';

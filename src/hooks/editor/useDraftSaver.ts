@@ -5,9 +5,9 @@ import { saveDraft, type SaveScope } from '../../tasks/templates/saveDraft';
 import type { Template } from '../../types/template';
 import { createId } from '../../utils/createId';
 import { describeFailure } from '../describeFailure';
-import { usePinTemplate } from '../usePinTemplate';
+import { usePinTemplate } from '../templates/usePinTemplate';
+import { useTemplateGate } from '../templates/useTemplateGate';
 import { useRuntime } from '../useRuntime';
-import { useTemplateGate } from '../useTemplateGate';
 import { useToast } from '../useToast';
 import { useEditorStore } from './useEditorState';
 

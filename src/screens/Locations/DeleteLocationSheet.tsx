@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useLocations } from '../../hooks/useLocations';
+import { useLocations } from '../../hooks/locations/useLocations';
 import { useReportFailure } from '../../hooks/useReportFailure';
 import type { Location } from '../../types/location';
 import { formatCount } from '../../utils/formatCount';

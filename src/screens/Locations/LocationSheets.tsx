@@ -7,7 +7,7 @@ import { RenameSheet } from '../../components/RenameSheet';
 import { Sheet } from '../../components/Sheet';
 import { formatCoordinates } from '../../engine/locations/coordinates';
 import { formatTimeZoneName } from '../../engine/locations/timeZoneSearch';
-import { useLocations } from '../../hooks/useLocations';
+import { useLocations } from '../../hooks/locations/useLocations';
 import { useReportFailure } from '../../hooks/useReportFailure';
 import type { Location } from '../../types/location';
 import { DeleteLocationSheet } from './DeleteLocationSheet';

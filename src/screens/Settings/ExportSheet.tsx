@@ -4,9 +4,9 @@ import { AppText } from '../../components/AppText';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { TemplateOptionList } from '../../components/transfer/TemplateOptionList';
+import { useTemplateLibrary } from '../../hooks/templates/useTemplateLibrary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { useTemplateLibrary } from '../../hooks/useTemplateLibrary';
 import type { Template } from '../../types/template';
 
 interface ExportSheetProps {

@@ -4,10 +4,10 @@ import { ManualPlacementSheet } from '../../components/ManualPlacementSheet';
 import { MenuSheet } from '../../components/MenuSheet';
 import { RenameSheet } from '../../components/RenameSheet';
 import { RefusalSheet } from '../../components/transfer/RefusalSheet';
+import { usePinTemplate } from '../../hooks/templates/usePinTemplate';
+import { useTemplateCommands } from '../../hooks/templates/useTemplateCommands';
+import { useTemplateGate } from '../../hooks/templates/useTemplateGate';
 import { useFileExport } from '../../hooks/transfer/useFileExport';
-import { usePinTemplate } from '../../hooks/usePinTemplate';
-import { useTemplateCommands } from '../../hooks/useTemplateCommands';
-import { useTemplateGate } from '../../hooks/useTemplateGate';
 import type { Template } from '../../types/template';
 
 interface TemplateMenuProps {

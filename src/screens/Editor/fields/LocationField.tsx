@@ -3,7 +3,7 @@ import { Icon } from '../../../components/Icon';
 import { LocationPickerSheet } from '../../../components/LocationPickerSheet';
 import { CURRENT_LOCATION_NAME } from '../../../constants/locationTexts';
 import { resolveLocationReference } from '../../../engine/variables/locationReferences';
-import { useLocations } from '../../../hooks/useLocations';
+import { useLocations } from '../../../hooks/locations/useLocations';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';

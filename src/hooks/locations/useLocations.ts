@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { discardPositionAttempt, requestCurrentLocation, type LocateResult } from '../tasks/locations/currentLocation';
+import { discardPositionAttempt, requestCurrentLocation, type LocateResult } from '../../tasks/locations/currentLocation';
 import {
   addLocation,
   countWidgetsUsingLocation,
@@ -7,10 +7,10 @@ import {
   moveLocation,
   updateLocation,
   type DeleteLocationResult,
-} from '../tasks/locations/savedLocations';
-import type { Location, NewLocation, PositionAttempt } from '../types/location';
-import { useRuntime } from './useRuntime';
-import { useStoredData } from './useStoredData';
+} from '../../tasks/locations/savedLocations';
+import type { Location, NewLocation, PositionAttempt } from '../../types/location';
+import { useRuntime } from '../useRuntime';
+import { useStoredData } from '../useStoredData';
 
 /** Each command rejects if storage fails. */
 interface LocationCommands {

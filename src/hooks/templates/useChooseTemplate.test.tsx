@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { createDeferred } from '../../test/support/createDeferred';
-import { createTestRuntime } from '../../test/support/createTestRuntime';
-import { renderApp } from '../../test/support/renderApp';
-import { pressButton } from '../../test/support/userActions';
+import { createDeferred } from '../../../test/support/createDeferred';
+import { createTestRuntime } from '../../../test/support/createTestRuntime';
+import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/userActions';
 
 /** Opens the Template picker for a new widget. An assignment is pending until `finishAssignment` is called. */
 async function openPicker() {

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { createTestRuntime } from '../../test/support/createTestRuntime';
-import { renderAppHook } from '../../test/support/renderAppHook';
-import { createTemplate } from '../../test/support/templates';
+import { createTestRuntime } from '../../../test/support/createTestRuntime';
+import { renderAppHook } from '../../../test/support/renderAppHook';
+import { createTemplate } from '../../../test/support/templates';
 import { useTemplateImage } from './useTemplateImage';
 
 const TEMPLATE = createTemplate([{ id: 'text', kind: 'text', props: { text: 'Hello' } }]);

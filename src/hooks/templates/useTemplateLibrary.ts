@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { getSampleTemplate, SAMPLE_IDS } from '../storage/sampleTemplates';
-import { listDetachedTemplates } from '../tasks/widgets/listDetachedTemplates';
-import type { Template, TemplateSource } from '../types/template';
-import { useAssetRelease } from './assets/useAssetRelease';
-import { useThemes } from './themes/useThemes';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useStoredData } from './useStoredData';
+import { getSampleTemplate, SAMPLE_IDS } from '../../storage/sampleTemplates';
+import { listDetachedTemplates } from '../../tasks/widgets/listDetachedTemplates';
+import type { Template, TemplateSource } from '../../types/template';
+import { useAssetRelease } from '../assets/useAssetRelease';
+import { useThemes } from '../themes/useThemes';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useStoredData } from '../useStoredData';
 
 interface TemplateLibrary {
   /** User templates are newest first. */

@@ -1,10 +1,10 @@
-import { deleteTemplate, duplicateTemplate, renameTemplate } from '../tasks/templates/templateLibrary';
-import type { Template } from '../types/template';
-import { formatCount } from '../utils/formatCount';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useStoredData } from './useStoredData';
-import { useToast } from './useToast';
+import { deleteTemplate, duplicateTemplate, renameTemplate } from '../../tasks/templates/templateLibrary';
+import type { Template } from '../../types/template';
+import { formatCount } from '../../utils/formatCount';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useStoredData } from '../useStoredData';
+import { useToast } from '../useToast';
 
 /** No command rejects: a failure is shown in a toast. */
 interface TemplateCommands {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { compileTemplate } from '../engine/template/compileTemplate';
-import { assignTemplate } from '../tasks/widgets/assignTemplate';
-import type { Template } from '../types/template';
-import { useAppNavigation } from './useAppNavigation';
-import { useExclusiveCommand } from './useExclusiveCommand';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useStoredData } from './useStoredData';
+import { compileTemplate } from '../../engine/template/compileTemplate';
+import { assignTemplate } from '../../tasks/widgets/assignTemplate';
+import type { Template } from '../../types/template';
+import { useAppNavigation } from '../useAppNavigation';
+import { useExclusiveCommand } from '../useExclusiveCommand';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useStoredData } from '../useStoredData';
 
 interface TemplateChoice {
   /** Null chooses Blank. */

@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
-import type { Scene } from '../engine/layout/scene';
-import { compileTemplate } from '../engine/template/compileTemplate';
-import { applyExampleData } from '../engine/variables/exampleData';
-import type { Renderer } from '../rendering/Renderer';
-import type { WidgetSize } from '../types/geometry';
-import type { Template } from '../types/template';
-import { createSerialQueue, type EnqueueOperation } from '../utils/createSerialQueue';
-import { useLiveSnapshot } from './useLiveSnapshot';
-import { useRuntime } from './useRuntime';
+import type { Scene } from '../../engine/layout/scene';
+import { compileTemplate } from '../../engine/template/compileTemplate';
+import { applyExampleData } from '../../engine/variables/exampleData';
+import type { Renderer } from '../../rendering/Renderer';
+import type { WidgetSize } from '../../types/geometry';
+import type { Template } from '../../types/template';
+import { createSerialQueue, type EnqueueOperation } from '../../utils/createSerialQueue';
+import { useLiveSnapshot } from '../useLiveSnapshot';
+import { useRuntime } from '../useRuntime';
 
 interface TemplateImageOptions {
   readonly size: WidgetSize;

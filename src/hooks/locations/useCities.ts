@@ -1,7 +1,7 @@
-import type { City } from '../engine/locations/cities';
-import { readCities } from '../tasks/locations/readCities';
-import type { Runtime } from '../tasks/runtime';
-import { useLoadedValue } from './useLoadedValue';
+import type { City } from '../../engine/locations/cities';
+import { readCities } from '../../tasks/locations/readCities';
+import type { Runtime } from '../../tasks/runtime';
+import { useLoadedValue } from '../useLoadedValue';
 
 interface CityList {
   readonly status: 'loading' | 'loaded' | 'failed';
