@@ -38,6 +38,11 @@ export function HomeScreen({ preview: { device, services } }: HomeScreenProps): 
           </button>
         ))}
       </div>
+      {widgets.length === 0 && (
+        <p className="hint">
+          Choose a size above, then a design in Inlay. The widget appears here, and follows the controls beside it.
+        </p>
+      )}
       {widgets.map(widget => (
         <div key={widget.hostId}>
           <PlacedWidget widget={widget} onTap={point => widgetHost.tapWidget(widget.hostId, point)} />

@@ -16,9 +16,18 @@ function Preview(): ReactElement {
 
   return (
     <>
-      <iframe title="Inlay" src="./app.html" className="phone" />
-      {preview && <HomeScreen preview={preview} />}
-      {preview && <DeviceControls preview={preview} />}
+      <div>
+        <h2>Inlay</h2>
+        <iframe title="Inlay" src="./app.html" className="phone" />
+      </div>
+      <div>
+        <h2>Simulated home screen</h2>
+        {preview ? <HomeScreen preview={preview} /> : <div className="phone home-screen" />}
+      </div>
+      <div className="controls-column">
+        <h2>Simulated phone</h2>
+        {preview && <DeviceControls preview={preview} />}
+      </div>
     </>
   );
 }

@@ -4,7 +4,8 @@
   background: #222;
   color: #fff;
   font:
-    14px system-ui,
+    14px Roboto,
+    system-ui,
     sans-serif;
 }
 body {
@@ -15,12 +16,21 @@ body {
   flex-wrap: wrap;
   justify-content: center;
   align-items: flex-start;
-  gap: 20px;
+  gap: 24px;
+}
+h2 {
+  margin: 0;
+  color: #aaa;
+  font-size: 13px;
+  font-weight: 500;
+  line-height: 44px;
+  text-align: center;
 }
 .phone {
+  display: block;
   box-sizing: border-box;
   width: 412px;
-  height: min(915px, 100vh);
+  height: min(915px, 100vh - 64px);
   border: 0;
   border-radius: 28px;
 }
@@ -43,6 +53,10 @@ body {
 .home-screen > .actions {
   width: 100%;
   margin: 0;
+}
+.home-screen > .hint {
+  color: #ccc;
+  line-height: 1.5;
 }
 .actions {
   display: flex;
@@ -67,16 +81,18 @@ body {
   border-radius: 24px;
   background: #141414;
 }
+.controls-column {
+  width: 280px;
+}
 .controls {
   display: grid;
   gap: 10px;
-  width: 280px;
-  padding: 16px 0;
 }
 .controls fieldset {
   display: grid;
-  gap: 8px;
+  gap: 6px;
   min-width: 0;
+  margin: 0;
   border: 1px solid #444;
   border-radius: 12px;
 }
@@ -91,8 +107,9 @@ select,
 input {
   font: inherit;
 }
-button {
-  padding: 4px 10px;
+button,
+select {
+  padding: 3px 10px;
   border: 1px solid #707070;
   border-radius: 8px;
   background: #1a1a1a;
