@@ -51,7 +51,7 @@ export function TemplateTile({ tile, backdropName, onPress, onMenuPress }: Templ
             />
           </Backdrop>
         )}
-        <View style={styles.caption}>
+        <View style={[styles.caption, tile && styles.captionBesideMenu]}>
           <AppText variant="label" numberOfLines={1}>
             {name}
           </AppText>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.accent,
     backgroundColor: COLORS.sheet,
   },
-  caption: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingLeft: 2, paddingRight: 36 },
+  caption: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingLeft: 2 },
+  captionBesideMenu: { paddingRight: 36 },
   menuButton: { position: 'absolute', right: -SPACING.gap, bottom: 0 },
 });

@@ -71,9 +71,9 @@ export function WidgetStatusScreen(): ReactElement {
         <EmptyState
           icon="heart-pulse"
           title="No widgets yet"
-          message="Once you place one, you’ll see here when it updates and what it costs."
+          message="Once you place one, you’ll see here when it updates and whether anything is wrong."
         >
-          <Button label="Browse designs" onPress={() => navigation.navigate('TemplatePicker')} />
+          <Button label="Browse designs" variant="secondary" onPress={() => navigation.navigate('TemplatePicker')} />
         </EmptyState>
       )}
       <SchedulerSection
