@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useOpenWidget } from '../hooks/useOpenWidget';
+import { useOpenWidget } from '../hooks/widgets/useOpenWidget';
 import type { ReservedHost } from '../tasks/widgets/readReservedHost';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';

@@ -13,7 +13,7 @@ import { SurfaceIllustration } from '../../components/SurfaceIllustration';
 import { Toggle } from '../../components/Toggle';
 import { LAUNCHER_HOST_ID } from '../../constants/hostIds';
 import { usePaidGate } from '../../hooks/billing/usePaidGate';
-import { useLauncherPlugin } from '../../hooks/useLauncherPlugin';
+import { useLauncherPlugin } from '../../hooks/widgets/useLauncherPlugin';
 
 const TITLE = 'Lawnchair';
 const INSTALL_STEP = 'Install Smartspacer, the free app that fills At a Glance.';

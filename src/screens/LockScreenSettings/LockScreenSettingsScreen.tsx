@@ -9,8 +9,8 @@ import { Section } from '../../components/Section';
 import { SurfaceIllustration } from '../../components/SurfaceIllustration';
 import { Toggle } from '../../components/Toggle';
 import { NOTIFICATION_HOST_ID } from '../../constants/hostIds';
-import { useLockScreen } from '../../hooks/useLockScreen';
 import { useSettings } from '../../hooks/useSettings';
+import { useLockScreen } from '../../hooks/widgets/useLockScreen';
 
 const TITLE = 'Lock screen';
 

@@ -5,9 +5,9 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { Section } from '../../components/Section';
 import { Toggle } from '../../components/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLockScreen } from '../../hooks/useLockScreen';
 import { useSettings } from '../../hooks/useSettings';
-import { useWidgetStatus } from '../../hooks/useWidgetStatus';
+import { useLockScreen } from '../../hooks/widgets/useLockScreen';
+import { useWidgetStatus } from '../../hooks/widgets/useWidgetStatus';
 import { formatCount } from '../../utils/formatCount';
 
 function formatInterval(minutes: number): string {

@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { TemplateThumbnail } from '../../components/TemplateThumbnail';
 import { SURFACE_LABELS } from '../../constants/surfaceLabels';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import type { AssignedWidget } from '../../hooks/usePlacedWidgets';
+import type { AssignedWidget } from '../../hooks/widgets/usePlacedWidgets';
 import { formatGridSize } from '../../utils/gridSize';
 
 const MAX_PREVIEW_HEIGHT_DP = 280;

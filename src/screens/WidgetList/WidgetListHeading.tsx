@@ -6,7 +6,7 @@ import { SIZES } from '../../constants/theme';
 import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import { MS_PER_MINUTE } from '../../engine/time/timeUnits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useWidgetStatus } from '../../hooks/useWidgetStatus';
+import { useWidgetStatus } from '../../hooks/widgets/useWidgetStatus';
 import type { StatusReport } from '../../tasks/status/readStatusReport';
 
 const CAPTION_HEIGHT_DP = 18;

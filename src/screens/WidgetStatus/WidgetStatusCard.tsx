@@ -11,7 +11,7 @@ import { SURFACE_LABELS } from '../../constants/surfaceLabels';
 import { RADII, SPACING } from '../../constants/theme';
 import { formatElapsedTime } from '../../engine/time/formatElapsedTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOpenWidget } from '../../hooks/useOpenWidget';
+import { useOpenWidget } from '../../hooks/widgets/useOpenWidget';
 import type { PermissionId } from '../../types/permission';
 import type { WidgetStatus } from '../../types/widgetStatus';
 import { capitalize } from '../../utils/capitalize';

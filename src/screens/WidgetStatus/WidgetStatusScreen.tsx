@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { COLORS, SIZES } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useWidgetStatus } from '../../hooks/useWidgetStatus';
+import { useWidgetStatus } from '../../hooks/widgets/useWidgetStatus';
 import { ProblemRow } from './ProblemRow';
 import { SCHEDULER_PROBLEM_TEXTS, type SchedulerFixId } from './problemTexts';
 import { SchedulerSection } from './SchedulerSection';

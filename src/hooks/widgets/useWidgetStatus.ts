@@ -1,11 +1,11 @@
-import type { Scheduler } from '../services/Scheduler';
-import { requestPermission } from '../tasks/permissions/requestPermission';
-import { readStatusReport, type StatusReport } from '../tasks/status/readStatusReport';
-import type { PermissionId } from '../types/permission';
-import { formatCount } from '../utils/formatCount';
-import { useExclusiveCommand } from './useExclusiveCommand';
-import { type RefreshedQuery, useRefreshedQuery } from './useRefreshedQuery';
-import { useRuntime } from './useRuntime';
+import type { Scheduler } from '../../services/Scheduler';
+import { requestPermission } from '../../tasks/permissions/requestPermission';
+import { readStatusReport, type StatusReport } from '../../tasks/status/readStatusReport';
+import type { PermissionId } from '../../types/permission';
+import { formatCount } from '../../utils/formatCount';
+import { useExclusiveCommand } from '../useExclusiveCommand';
+import { type RefreshedQuery, useRefreshedQuery } from '../useRefreshedQuery';
+import { useRuntime } from '../useRuntime';
 
 export interface WidgetStatusApi {
   readonly query: RefreshedQuery<StatusReport>;

@@ -1,11 +1,11 @@
-import { NOTIFICATION_HOST_ID } from '../constants/hostIds';
-import type { Runtime } from '../tasks/runtime';
-import { readReservedHost, type ReservedHost } from '../tasks/widgets/readReservedHost';
-import { setLockScreenEnabled } from '../tasks/widgets/setLockScreenEnabled';
-import { useAppNavigation } from './useAppNavigation';
-import { type RefreshedQuery, useRefreshedQuery } from './useRefreshedQuery';
-import { useRuntime } from './useRuntime';
-import { useToast } from './useToast';
+import { NOTIFICATION_HOST_ID } from '../../constants/hostIds';
+import type { Runtime } from '../../tasks/runtime';
+import { readReservedHost, type ReservedHost } from '../../tasks/widgets/readReservedHost';
+import { setLockScreenEnabled } from '../../tasks/widgets/setLockScreenEnabled';
+import { useAppNavigation } from '../useAppNavigation';
+import { type RefreshedQuery, useRefreshedQuery } from '../useRefreshedQuery';
+import { useRuntime } from '../useRuntime';
+import { useToast } from '../useToast';
 
 export interface LockScreenState extends ReservedHost {
   readonly canPostNotifications: boolean;

@@ -1,10 +1,10 @@
-import { LAUNCHER_HOST_ID } from '../constants/hostIds';
-import type { Runtime } from '../tasks/runtime';
-import { readReservedHost, type ReservedHost } from '../tasks/widgets/readReservedHost';
-import { usePaidGate } from './billing/usePaidGate';
-import { useAppNavigation } from './useAppNavigation';
-import { type RefreshedQuery, useRefreshedQuery } from './useRefreshedQuery';
-import { useRuntime } from './useRuntime';
+import { LAUNCHER_HOST_ID } from '../../constants/hostIds';
+import type { Runtime } from '../../tasks/runtime';
+import { readReservedHost, type ReservedHost } from '../../tasks/widgets/readReservedHost';
+import { usePaidGate } from '../billing/usePaidGate';
+import { useAppNavigation } from '../useAppNavigation';
+import { type RefreshedQuery, useRefreshedQuery } from '../useRefreshedQuery';
+import { useRuntime } from '../useRuntime';
 
 const SMARTSPACER_PACKAGE_NAME = 'com.kieronquinn.app.smartspacer';
 const SMARTSPACER_URL = 'https://github.com/KieronQuinn/Smartspacer';

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import type { HostWidget } from '../services/WidgetHost';
-import { getSampleTemplate } from '../storage/sampleTemplates';
-import type { Template } from '../types/template';
-import type { WidgetInstance } from '../types/widgetInstance';
-import { useLiveQuery, type LiveSource } from './useLiveQuery';
-import { useReportFailure } from './useReportFailure';
-import { useRuntime } from './useRuntime';
-import { useStoredData } from './useStoredData';
+import type { HostWidget } from '../../services/WidgetHost';
+import { getSampleTemplate } from '../../storage/sampleTemplates';
+import type { Template } from '../../types/template';
+import type { WidgetInstance } from '../../types/widgetInstance';
+import { useLiveQuery, type LiveSource } from '../useLiveQuery';
+import { useReportFailure } from '../useReportFailure';
+import { useRuntime } from '../useRuntime';
+import { useStoredData } from '../useStoredData';
 
 export interface AssignedWidget {
   readonly instance: WidgetInstance;

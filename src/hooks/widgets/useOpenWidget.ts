@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import type { WidgetInstance } from '../types/widgetInstance';
-import { useAppNavigation } from './useAppNavigation';
+import type { WidgetInstance } from '../../types/widgetInstance';
+import { useAppNavigation } from '../useAppNavigation';
 
 /** Opens the Editor or the Template picker for a widget; for a locked widget, its unlock prompt instead. */
 export function useOpenWidget(): (instance: WidgetInstance, screen: 'Editor' | 'TemplatePicker') => void {
