@@ -22,6 +22,8 @@ const sharedConfig = {
 const reactNativeConfig = {
   ...sharedConfig,
   preset: '@react-native/jest-preset',
+  // The preset resolves React Native's iOS files.
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
   testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
   resolver: '<rootDir>/test/support/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],

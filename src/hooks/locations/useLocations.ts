@@ -1,5 +1,9 @@
 import { useMemo } from 'react';
-import { discardPositionAttempt, requestCurrentLocation, type LocateResult } from '../../tasks/locations/currentLocation';
+import {
+  discardPositionAttempt,
+  requestCurrentLocation,
+  type LocateResult,
+} from '../../tasks/locations/currentLocation';
 import {
   addLocation,
   countWidgetsUsingLocation,

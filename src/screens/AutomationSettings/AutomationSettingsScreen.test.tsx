@@ -30,7 +30,7 @@ test('the token can be copied', async () => {
 });
 
 test('the token is replaced only after a confirmation', async () => {
-  const { runtime, automation } = await renderEnabled();
+  const { automation } = await renderEnabled();
   const oldToken = automation.state.get().token;
   await pressControl('radio', 'Broadcast');
   await pressButton('New token');
@@ -61,7 +61,7 @@ test('deleting a variable removes it from the list and from widgets', async () =
 });
 
 test('deleting all includes the variables beyond the first page', async () => {
-  const { runtime, automation } = await renderEnabled(Array.from({ length: 25 }, (_, index) => `value${index}`));
+  const { automation } = await renderEnabled(Array.from({ length: 25 }, (_, index) => `value${index}`));
   await pressButton('Delete all');
   await pressButton('Delete');
   expect(await automation.listVariables()).toEqual([]);
