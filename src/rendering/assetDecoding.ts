@@ -1,5 +1,6 @@
 import type { SkImage, SkTypeface } from '@shopify/react-native-skia';
 import type { ImageExtension } from '../engine/assets/imageHeader';
+import { createSurface } from './createSurface';
 import { FilterMode, ImageFormat, MipmapMode, type Skia } from './skiaTypes';
 
 const JPEG_QUALITY = 88;
@@ -33,8 +34,7 @@ export function encodeScaledImage(skia: Skia, image: SkImage, scale: number, ext
   const source = { x: 0, y: 0, width: image.width(), height: image.height() };
   const width = Math.max(Math.round(source.width * scale), 1);
   const height = Math.max(Math.round(source.height * scale), 1);
-  const surface = skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Surface.Make failed for an image of ${width} × ${height} px`);
+  const surface = createSurface(skia, width, height);
 
   const paint = skia.Paint();
   const destination = { x: 0, y: 0, width, height };

@@ -6,7 +6,7 @@ import { drawWithPaint, type FigureContext } from './paints';
 import { ClipOp, FilterMode, MipmapMode } from './skiaTypes';
 
 const OPAQUE_COLOR = '#FF000000';
-// Mid grey is visible on both light and dark designs.
+// Mid grey is visible on both light and dark backgrounds.
 const PLACEHOLDER_BACKGROUND_COLOR = '#40808080';
 const PLACEHOLDER_SYMBOL_COLOR = '#FF909090';
 const PLACEHOLDER_MAX_SYMBOL_SIZE = 40;

@@ -7,6 +7,7 @@ import type { FrameImage } from '../types/frame';
 import type { Rectangle } from '../types/geometry';
 import { isDeepEqual } from '../utils/isDeepEqual';
 import { findChangedBounds } from './compareScenes';
+import { createSurface } from './createSurface';
 import { drawCommand } from './drawCommand';
 import type { DrawingResources } from './paints';
 import { BYTES_PER_PIXEL, findDifferingBounds, toPixelBounds } from './pixels';
@@ -73,10 +74,7 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
       return target;
     }
     releaseSurface();
-    const surface = skia.Surface.Make(Math.max(currentWidth, frame.width), Math.max(currentHeight, frame.height));
-    if (!surface) {
-      throw new Error(`Surface.Make failed for a frame of ${frame.width} × ${frame.height} px`);
-    }
+    const surface = createSurface(skia, Math.max(currentWidth, frame.width), Math.max(currentHeight, frame.height));
     target = { surface, canvas: surface.getCanvas() };
     return target;
   }

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkColor, SkPaint, SkShader } from '@shopify/react-native-skia';
+import { RADIANS_PER_DEGREE } from '../constants/angles';
 import type { DrawCommand, Fill, LinearGradient } from '../engine/layout/drawCommand';
-import { RADIANS_PER_DEGREE } from '../engine/layout/matrix';
 import type { AssetCache } from './assetCache';
 import { type Skia, TileMode } from './skiaTypes';
 import type { Typesetter } from './typesetter';

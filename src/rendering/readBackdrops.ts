@@ -4,6 +4,7 @@ import type { DrawCommand } from '../engine/layout/drawCommand';
 import { uniteRectangles } from '../engine/layout/rectangles';
 import type { Scene } from '../engine/layout/scene';
 import type { Point } from '../types/geometry';
+import { createSurface } from './createSurface';
 import { drawCommand } from './drawCommand';
 import type { DrawingResources } from './paints';
 import { BYTES_PER_PIXEL } from './pixels';
@@ -36,10 +37,7 @@ export function readBackdrops(
 ): Map<DrawCommand, string[]> {
   const width = Math.ceil(size.widthDp);
   const height = Math.ceil(size.heightDp);
-  const surface = resources.skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(`Surface.Make failed for a backdrop of ${width} × ${height} px`);
-  }
+  const surface = createSurface(resources.skia, width, height);
 
   const colorsByCommand = new Map<DrawCommand, string[]>();
   try {

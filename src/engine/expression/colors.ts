@@ -1,3 +1,5 @@
+import { clamp } from '../../utils/clamp';
+
 const COLOR_PATTERN = /^#([0-9A-F]{2})?([0-9A-F]{6})$/;
 const CHANNEL_MAX = 255;
 const CHANNEL_INDICES = [0, 1, 2, 3];
@@ -22,18 +24,14 @@ export function formatChannels(channels: readonly number[]): string {
   return `#${channels.map(formatChannel).join('')}`;
 }
 
-function clampFraction(value: number): number {
-  return Math.min(Math.max(value, 0), 1);
-}
-
 /** `color` is `#AARRGGBB`. `opacity` is clamped to the range 0 to 1. */
 export function setAlpha(color: string, opacity: number): string {
-  return `#${formatChannel(clampFraction(opacity) * CHANNEL_MAX)}${color.slice(3)}`;
+  return `#${formatChannel(clamp(opacity, 0, 1) * CHANNEL_MAX)}${color.slice(3)}`;
 }
 
 /** Interpolates each channel of two `#AARRGGBB` colours. `fraction` is clamped to the range 0 to 1. */
 export function mixColors(from: string, to: string, fraction: number): string {
-  const weight = clampFraction(fraction);
+  const weight = clamp(fraction, 0, 1);
   return formatChannels(
     CHANNEL_INDICES.map(index => readChannel(from, index) * (1 - weight) + readChannel(to, index) * weight),
   );

@@ -100,8 +100,8 @@ test('the current location needs the location permission', () => {
 test.each([
   ['{var.warmth}', true],
   ['{wx.tempUnit}', false],
-])('readsWeather of %s is %s', (source, expected) => {
-  expect(compileField(source, 'text', scope).readsWeather).toBe(expected);
+])('whether %s depends on a forecast is %s', (source, expected) => {
+  expect(compileField(source, 'text', scope).dependencies.weatherLocationReferences.size > 0).toBe(expected);
 });
 
 test('a field with an error has no dependencies', () => {

@@ -31,7 +31,6 @@ export function createConstantField(result: FieldResult): CompiledField {
     dateDependencies: null,
     isConstant: true,
     constantValue: result instanceof ExpressionError ? undefined : result,
-    readsWeather: false,
     evaluate: () => result,
   };
 }
@@ -85,7 +84,6 @@ function createField(compilation: Compilation, node: Node): CompiledField {
     dependencies,
     dateDependencies: node.isRunningClock ? collectDependencies(compilation) : null,
     isConstant: false,
-    readsWeather: dependencies.weatherLocationReferences.size > 0,
     evaluate: context => {
       try {
         return evaluate(context);

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import { getDecimalSeparator } from '../locale/decimalSeparator';
 import { getLanguage } from '../locale/languages';
 
@@ -27,7 +28,7 @@ export function roundDecimal(value: number, digitCount = 0): number {
   if (digitCount === 0 || (digitCount > 0 && Number.isInteger(value))) {
     return Math.round(value);
   }
-  const shift = Math.max(-MAX_ROUNDING_DIGITS, Math.min(Math.trunc(digitCount), MAX_ROUNDING_DIGITS));
+  const shift = clamp(Math.trunc(digitCount), -MAX_ROUNDING_DIGITS, MAX_ROUNDING_DIGITS);
   return shiftDecimalPoint(Math.round(shiftDecimalPoint(value, shift)), -shift);
 }
 

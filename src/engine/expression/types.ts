@@ -30,8 +30,6 @@ export interface CompiledField {
   readonly isConstant: boolean;
   /** The value of a constant field that has no error. */
   readonly constantValue?: Value;
-  /** True if the field reads a forecast, directly or through a template variable. */
-  readonly readsWeather: boolean;
   /** Never throws. An empty source gives empty text in a text field, true in a condition, and otherwise null. */
   readonly evaluate: (context: EvaluationContext) => FieldResult;
 }

@@ -1,3 +1,6 @@
+import { capitalize } from '../../utils/capitalize';
+import { clamp } from '../../utils/clamp';
+import { NULL_TEXT } from '../expression/displayText';
 import type { ProgressValues, ShapeValues } from '../template/resolvedLayer';
 import type { Figure, Fill } from './drawCommand';
 import type { LayerContent } from './layerContent';
@@ -7,7 +10,7 @@ const DEFAULT_LINE_THICKNESS = 2;
 
 export function layoutShape(values: ShapeValues, fill: Fill): LayerContent {
   const { type, width, height, cornerRadius, strokeWidth, startAngle, sweepAngle } = values;
-  const summary = type.charAt(0).toUpperCase() + type.slice(1);
+  const summary = capitalize(type);
   const thickness = strokeWidth || DEFAULT_LINE_THICKNESS;
   if (type === 'line') {
     const figure: Figure = { type: 'rectangle', cornerRadius: thickness / 2, fill, stroke: null };
@@ -26,7 +29,7 @@ export function getProgressFraction({ min, max, value }: Pick<ProgressValues, 'm
   if (min === null || max === null || value === null || min === max) {
     return 0;
   }
-  return Math.min(Math.max((value - min) / (max - min), 0), 1) || 0;
+  return clamp((value - min) / (max - min), 0, 1) || 0;
 }
 
 function createProgressFigure(values: ProgressValues, fraction: number, fill: Fill): Figure {
@@ -42,7 +45,7 @@ function createProgressFigure(values: ProgressValues, fraction: number, fill: Fi
 }
 
 function formatProgressNumber(value: number | null): string {
-  return value === null ? '--' : String(Math.round(value * 100) / 100);
+  return value === null ? NULL_TEXT : String(Math.round(value * 100) / 100);
 }
 
 export function layoutProgress(values: ProgressValues, fill: Fill): LayerContent {

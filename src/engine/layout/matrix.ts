@@ -1,6 +1,5 @@
+import { RADIANS_PER_DEGREE } from '../../constants/angles';
 import type { Box, Matrix, Point, Rectangle } from '../../types/geometry';
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the transform that applies `inner`, then `outer`. */
 export function multiplyMatrices(outer: Matrix, inner: Matrix): Matrix {

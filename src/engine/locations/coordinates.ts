@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../../constants/angles';
 import type { Coordinates } from '../../types/location';
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function roundCoordinates({ lat, lon }: Coordinates, decimalCount: number): Coordinates {
   // Adding zero turns -0 into 0.

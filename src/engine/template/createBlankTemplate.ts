@@ -1,3 +1,4 @@
+import { DEFAULT_TEMPLATE_NAME } from '../../constants/defaultTemplateName';
 import type { WidgetSize } from '../../types/geometry';
 import type { Template } from '../../types/template';
 import { createLayer } from './createLayer';
@@ -13,7 +14,7 @@ export function createBlankTemplate(id: string, size: WidgetSize, nowMs: number)
   });
   return {
     id,
-    name: 'Untitled',
+    name: DEFAULT_TEMPLATE_NAME,
     source: 'user',
     themeId: null,
     category: '',

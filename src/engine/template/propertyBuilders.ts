@@ -1,6 +1,6 @@
 import type { EnumProperty, NumberProperty, PropertySection } from './propertyDefinition';
 
-export const MAX_LENGTH_DP = 10_000;
+const MAX_LENGTH_DP = 10_000;
 export const UNBOUNDED = [-Infinity, Infinity] as const;
 
 export function declareLength(

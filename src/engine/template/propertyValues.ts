@@ -1,4 +1,5 @@
 import type { Snapshot } from '../../types/snapshot';
+import { clamp } from '../../utils/clamp';
 import { type ExpressionError, isExpressionError } from '../expression/expressionError';
 import { convertToColor, convertToCondition, convertToDisplayText, convertToNumber } from '../expression/fieldResults';
 import type { FieldResult } from '../expression/types';
@@ -24,7 +25,7 @@ export function convertToPropertyValue(
       if (value === null) {
         return property.isNullable ? null : property.defaultValue;
       }
-      return typeof value === 'number' ? Math.min(Math.max(value, property.bounds[0]), property.bounds[1]) : value;
+      return typeof value === 'number' ? clamp(value, property.bounds[0], property.bounds[1]) : value;
     }
     case 'color':
       return convertToColor(result) ?? property.defaultValue;

@@ -1,16 +1,14 @@
+import type { TimeRange } from '../../services/DeviceDataSource';
 import type { TrafficPeriod } from '../../types/snapshot';
 import { toCalendarDate, toClampedEpochDay, toEpochDay } from '../time/calendarDates';
 import { DAYS_PER_WEEK } from '../time/timeUnits';
 import { getWeekRule, getWeekStartDay } from '../time/weekRule';
 import { getDayStartMs, getEpochDay } from '../time/zones';
 
-export interface TimeRange {
-  readonly startMs: number;
-  /** Exclusive; in the future for a period that is still running. */
-  readonly endMs: number;
-}
-
-/** A `billingDay` past the end of a month starts the cycle on that month's last day. */
+/**
+ * A period that is still running ends in the future. A `billingDay` past the end of a month starts the cycle on that
+ * month's last day.
+ */
 export function getTrafficPeriodRanges(
   nowMs: number,
   timeZone: string,

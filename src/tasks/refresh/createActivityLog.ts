@@ -4,7 +4,7 @@ import type { Snapshot } from '../../types/snapshot';
 import type { WidgetActivity } from '../../types/widgetStatus';
 import type { StorageRuntime } from '../runtime';
 
-export const SAVE_INTERVAL_MS = 15 * MS_PER_MINUTE;
+const SAVE_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 type LocalTime = Pick<Snapshot, 'nowMs' | 'timeZone'>;
 

@@ -21,7 +21,7 @@ export interface PublishedFrame {
   readonly backgroundTap: Frame['backgroundTap'];
 }
 
-/** A host widget with a design, and what the refresh task remembers about it while the process lives. */
+/** A host widget with a template, and what the refresh task remembers about it while the process lives. */
 export interface PlacedWidget extends WidgetSchedule {
   readonly hostWidget: HostWidget;
   readonly instance: WidgetInstance;

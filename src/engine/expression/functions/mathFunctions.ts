@@ -1,7 +1,8 @@
+import { RADIANS_PER_DEGREE } from '../../../constants/angles';
+import { clamp } from '../../../utils/clamp';
 import { roundDecimal } from '../numberFormats';
 import type { MathFunction } from './functionDeclaration';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const TRIGONOMETRY_SCALE = 1e15;
 
 /** Removes the error in the last bit, so that `sin(30)` equals 0.5 and `tan(90)` divides by zero. */
@@ -36,9 +37,7 @@ export const MATH_FUNCTIONS: readonly MathFunction[] = [
   defineMathFunction('abs', ['number'], 'Drop the minus sign', 'abs(-3)', Math.abs),
   defineMathFunction('sqrt', ['number'], 'Square root', 'sqrt(16)', Math.sqrt),
   defineMathFunction('log', ['number'], 'Logarithm to base 10', 'log(1000)', Math.log10),
-  defineMathFunction('clamp', ['number', 'min', 'max'], 'Keep within a range', 'clamp(140, 0, 100)', (x, min, max) =>
-    Math.min(Math.max(x, min), max),
-  ),
+  defineMathFunction('clamp', ['number', 'min', 'max'], 'Keep within a range', 'clamp(140, 0, 100)', clamp),
   defineMathFunction('sin', ['degrees'], 'Sine', 'sin(30)', computeSine),
   defineMathFunction('cos', ['degrees'], 'Cosine', 'cos(60)', computeCosine),
   defineMathFunction(

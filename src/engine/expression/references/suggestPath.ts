@@ -1,3 +1,4 @@
+import { clamp } from '../../../utils/clamp';
 import { VARIABLES } from '../../variables/catalog';
 import { formatPath, readIndices, splitLocation } from '../../variables/variablePaths';
 import type { Compilation } from '../compilation';
@@ -18,7 +19,7 @@ export function suggestPath(path: string, scope: Scope): string | null {
   const typedIndices = readIndices(key);
   const catalogPaths = VARIABLES.map(definition => {
     const indices = definition.indexRanges?.map(({ min, max }, position) =>
-      Math.min(Math.max(typedIndices[position] ?? min, min), max),
+      clamp(typedIndices[position] ?? min, min, max),
     );
     return formatPath(definition, { locationReference, indices });
   });
