@@ -13,7 +13,7 @@ export interface CheckState {
   readonly previewState: PreviewState;
 }
 
-export const LIVE_CHECK_STATE: CheckState = { id: 'live', label: 'Right now', previewState: {} };
+const LIVE_CHECK_STATE: CheckState = { id: 'live', label: 'Right now', previewState: {} };
 
 /** In the user's unit. */
 const COLD_TEMPERATURE = -25;

@@ -7,7 +7,7 @@ import {
 } from '../../constants/limits';
 import { findProperty } from './layerProperties';
 
-export const MAX_VARIABLE_COUNT = 200;
+const MAX_VARIABLE_COUNT = 200;
 const MAX_EXPANDED_VARIABLE_COUNT = 16_384;
 
 const LIMIT_MESSAGES = {
