@@ -3,7 +3,7 @@ import type { Point, WidgetSize } from '../../src/types/geometry';
 
 export interface DisplayedVariant extends WidgetSize {
   /** The last full image. */
-  readonly pngBase64: string;
+  readonly webpBase64: string;
   /** Replaces, and does not blend with, its rectangle of the full image. */
   readonly patch: Extract<FrameImage, { type: 'patch' }> | null;
   readonly tapRegions: readonly TapRegion[];
@@ -17,7 +17,7 @@ export interface DisplayedFrame extends Omit<Frame, 'variants'> {
 function applyVariant(previousFrame: DisplayedFrame | null, variant: FrameVariant): DisplayedVariant | null {
   const { widthDp, heightDp, image, tapRegions } = variant;
   if (image.type === 'full') {
-    return { widthDp, heightDp, pngBase64: image.pngBase64, patch: null, tapRegions };
+    return { widthDp, heightDp, webpBase64: image.webpBase64, patch: null, tapRegions };
   }
   const previousVariant = previousFrame?.variants.find(size => size.widthDp === widthDp && size.heightDp === heightDp);
   if (!previousVariant) {

@@ -3,9 +3,9 @@ import type { Point } from '../../src/types/geometry';
 import type { FakeWidget } from '../fakes/createFakeWidgetHost';
 import type { DisplayedFrame } from '../fakes/displayedFrame';
 
-async function decodePng(pngBase64: string): Promise<HTMLImageElement> {
+async function decodeWebp(webpBase64: string): Promise<HTMLImageElement> {
   const image = new Image();
-  image.src = `data:image/png;base64,${pngBase64}`;
+  image.src = `data:image/webp;base64,${webpBase64}`;
   await image.decode();
   return image;
 }
@@ -13,10 +13,10 @@ async function decodePng(pngBase64: string): Promise<HTMLImageElement> {
 /** Composites as Kotlin does: the patch replaces its rectangle of the last full image. */
 async function drawVariant(
   canvas: HTMLCanvasElement,
-  { pngBase64, patch }: DisplayedFrame['variants'][number],
+  { webpBase64, patch }: DisplayedFrame['variants'][number],
   signal: AbortSignal,
 ): Promise<void> {
-  const [fullImage, patchImage] = await Promise.all([decodePng(pngBase64), patch && decodePng(patch.pngBase64)]);
+  const [fullImage, patchImage] = await Promise.all([decodeWebp(webpBase64), patch && decodeWebp(patch.webpBase64)]);
   if (signal.aborted) return;
   const context = Object.assign(canvas, { width: fullImage.width, height: fullImage.height }).getContext('2d')!;
   context.drawImage(fullImage, 0, 0);

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { decodePng, findPixels } from '../../test/support/pixels';
+import { decodePixels, findPixels } from '../../test/support/pixels';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'inlay-render-'));
 
@@ -28,14 +28,14 @@ test('draws the state at the given size and 3 pixels per dp', () => {
   });
   const bar = { id: 'bar', kind: 'progress', props: { value: '{batt.pct}', width: 100, isRounded: false } };
   const { outputPath } = runRender('bar', [bar], '--state', statePath, '--size', '200x40');
-  expect(findPixels(decodePng(readFileSync(outputPath, 'base64')))).toMatchObject({ left: 0, right: 240 });
+  expect(findPixels(decodePixels(readFileSync(outputPath, 'base64')))).toMatchObject({ left: 0, right: 240 });
 });
 
 test('draws several templates side by side in a gallery', () => {
   const secondPath = writeJson('second.json', { id: 'second', name: 'Second', widthDp: 170, heightDp: 75, layers: [] });
   const { outputPath } = runRender('first', [], secondPath);
   // Three cells by one, with a margin of 36 dp, at 1.5 pixels per dp.
-  expect(decodePng(readFileSync(outputPath, 'base64'))).toMatchObject({ width: 506, height: 221 });
+  expect(decodePixels(readFileSync(outputPath, 'base64'))).toMatchObject({ width: 506, height: 221 });
 });
 
 test('prints a field error and still draws the frame', () => {

@@ -1,5 +1,5 @@
 import { createTestRenderer } from '../../test/support/createTestRenderer';
-import { decodePng, findPixels, getPixel } from '../../test/support/pixels';
+import { decodePixels, findPixels, getPixel } from '../../test/support/pixels';
 import { createSnapshot, createTemplate } from '../../test/support/templates';
 import { BUNDLED_FONTS } from '../constants/bundledFonts';
 
@@ -10,7 +10,7 @@ const { renderer, fileStore } = createTestRenderer();
 /** Draws one layer, centred in a 200 × 100 frame. */
 async function drawLayer(layer: object, snapshot = createSnapshot()) {
   const template = createTemplate([{ id: 'layer', ...layer }]);
-  return decodePng(renderer.encodeScene(await renderer.loadScene(template, snapshot, template), 1));
+  return decodePixels(renderer.encodeScene(await renderer.loadScene(template, snapshot, template), 1));
 }
 
 describe('shapes', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createTestRenderer } from '../../test/support/createTestRenderer';
-import { decodePng, type Pixels } from '../../test/support/pixels';
+import { decodePixels, type Pixels } from '../../test/support/pixels';
 import { createBattery, createSnapshot, createTemplate, NOW_MS } from '../../test/support/templates';
 import { getSampleTemplate } from '../storage/sampleTemplates';
 import type { FrameImage } from '../types/frame';
@@ -10,9 +10,9 @@ const { renderer } = createTestRenderer();
 /** Does what the widget host does: a patch replaces its rectangle. */
 function applyImage(base: Pixels, image: FrameImage) {
   if (image.type !== 'patch') {
-    return image.type === 'full' ? decodePng(image.pngBase64).bytes : base.bytes;
+    return image.type === 'full' ? decodePixels(image.webpBase64).bytes : base.bytes;
   }
-  const patch = decodePng(image.pngBase64);
+  const patch = decodePixels(image.webpBase64);
   const bytes = base.bytes.slice();
   for (let row = 0; row < patch.height; row++) {
     const rowBytes = patch.bytes.subarray(row * patch.width * 4, (row + 1) * patch.width * 4);
@@ -82,10 +82,10 @@ test('a full frame plus its patch equals a full redraw', async () => {
         renderer.loadScene(template, createSnapshot({ battery: createBattery(percent) }), template);
       const baseScene = await loadScene(percents[0]);
       const scene = await loadScene(percents[1]);
-      const base = decodePng(renderer.encodeScene(baseScene, density));
+      const base = decodePixels(renderer.encodeScene(baseScene, density));
       const image = renderer.encodeFrameImage(scene, baseScene, density);
       patchCount += Number(image.type === 'patch');
-      return Buffer.compare(applyImage(base, image), decodePng(renderer.encodeScene(scene, density)).bytes) === 0;
+      return Buffer.compare(applyImage(base, image), decodePixels(renderer.encodeScene(scene, density)).bytes) === 0;
     },
   );
   await fc.assert(property, { seed: 11, numRuns: 80 });
@@ -97,7 +97,7 @@ test("a clock's next minute is a patch of under 5% of the frame", async () => {
   const baseScene = await renderer.loadScene(template, createSnapshot({ nowMs: NOW_MS + 60_000 }), template);
   const scene = await renderer.loadScene(template, createSnapshot({ nowMs: NOW_MS + 120_000 }), template);
   const image = renderer.encodeFrameImage(scene, baseScene, 1);
-  const { width, height } = decodePng(image.type === 'patch' ? image.pngBase64 : '');
+  const { width, height } = decodePixels(image.type === 'patch' ? image.webpBase64 : '');
   expect(width * height).toBeLessThan(0.05 * 360 * 170);
 });
 

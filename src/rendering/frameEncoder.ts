@@ -12,7 +12,7 @@ import { drawCommand } from './drawCommand';
 import type { DrawingResources } from './paints';
 import { BYTES_PER_PIXEL, findDifferingBounds, toPixelBounds } from './pixels';
 import type { Renderer } from './Renderer';
-import { AlphaType, ClipOp, ColorType, type Skia } from './skiaTypes';
+import { AlphaType, ClipOp, ColorType, ImageFormat, type Skia } from './skiaTypes';
 
 export interface FrameEncoder extends Pick<Renderer, 'encodeScene' | 'encodeFrameImage' | 'getRetainedBytes'> {
   releaseSurface(): void;
@@ -24,6 +24,8 @@ const MAX_PATCH_AREA_FRACTION = 0.4;
 const MAX_RETAINED_SURFACE_BYTES = 2.4e6;
 /** A patch cannot be empty. */
 const SINGLE_PIXEL: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
+/** Makes WebP lossless, which Skia encodes faster than PNG. PNG ignores it. */
+const LOSSLESS_QUALITY = 100;
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
 
 function getFrameBounds({ size }: Scene, density: number): Rectangle {
@@ -114,19 +116,19 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
     return new Int32Array(bytes.buffer, bytes.byteOffset, width * height);
   }
 
-  function encodeRegion(frame: Rectangle, region: Rectangle): string {
+  function encodeRegion(frame: Rectangle, region: Rectangle, format: ImageFormat): string {
     const image = getTarget(frame).surface.makeImageSnapshot(region);
-    const pngBase64 = image.encodeToBase64();
+    const imageBase64 = image.encodeToBase64(format, LOSSLESS_QUALITY);
     image.dispose();
-    return pngBase64;
+    return imageBase64;
   }
 
-  function encodeScene(scene: Scene, density: number): string {
+  function encodeFullImage(scene: Scene, density: number, format: ImageFormat): string {
     const frame = getFrameBounds(scene, density);
     drawRegion(scene, density, frame);
-    const pngBase64 = encodeRegion(frame, frame);
+    const imageBase64 = encodeRegion(frame, frame, format);
     releaseLargeSurface();
-    return pngBase64;
+    return imageBase64;
   }
 
   function canRedraw(scene: Scene): boolean {
@@ -148,16 +150,16 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
       return null;
     }
     const patch = { ...difference, x: region.x + difference.x, y: region.y + difference.y };
-    return { type: 'patch', pngBase64: encodeRegion(frame, patch), leftPx: patch.x, topPx: patch.y };
+    return { type: 'patch', webpBase64: encodeRegion(frame, patch, ImageFormat.WEBP), leftPx: patch.x, topPx: patch.y };
   }
 
   return {
-    encodeScene,
+    encodeScene: (scene, density) => encodeFullImage(scene, density, ImageFormat.PNG),
     encodeFrameImage(scene, baseScene, density) {
       const canPatch = baseScene !== null && isDeepEqual(baseScene.size, scene.size) && canRedraw(baseScene);
       const patch = canPatch ? encodePatch(scene, baseScene, density) : null;
       releaseLargeSurface();
-      return patch ?? { type: 'full', pngBase64: encodeScene(scene, density) };
+      return patch ?? { type: 'full', webpBase64: encodeFullImage(scene, density, ImageFormat.WEBP) };
     },
     releaseSurface,
     getRetainedBytes,

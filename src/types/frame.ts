@@ -8,10 +8,11 @@ export interface TapRegion {
   readonly action: Action;
 }
 
+/** Images are lossless WebP. */
 export type FrameImage =
-  | { readonly type: 'full'; readonly pngBase64: string }
+  | { readonly type: 'full'; readonly webpBase64: string }
   /** Replaces the pixels at `leftPx`, `topPx` of the last full image of this size. Patches do not accumulate. */
-  | { readonly type: 'patch'; readonly pngBase64: string; readonly leftPx: number; readonly topPx: number }
+  | { readonly type: 'patch'; readonly webpBase64: string; readonly leftPx: number; readonly topPx: number }
   /** The image that the host last displayed for this size. */
   | { readonly type: 'unchanged' };
 

@@ -1,6 +1,6 @@
 import { EXAMPLE_DEVICE_STATE } from '../../dev/fakes/deviceState';
 import { createTestRuntime } from '../support/createTestRuntime';
-import { decodePng, findPixels } from '../support/pixels';
+import { decodePixels, findPixels } from '../support/pixels';
 import { placeTemplate } from '../support/placeTemplate';
 import { createTemplate } from '../support/templates';
 
@@ -12,7 +12,7 @@ test('a progress bar from 0 to 100 that shows a battery level of 40 is 40% fille
     createTemplate([{ id: 'bar', kind: 'progress', color: '#FF00FF00', props }]),
   );
 
-  const pixels = decodePng(runtime.services.widgetHost.getWidget(hostId).frame!.variants[0]!.pngBase64);
+  const pixels = decodePixels(runtime.services.widgetHost.getWidget(hostId).frame!.variants[0]!.webpBase64);
   const filledCount = findPixels(pixels, ([, green, , alpha]) => alpha > 127 && green > 127).count;
   expect(filledCount / findPixels(pixels).count).toBeCloseTo(0.4, 2);
 });

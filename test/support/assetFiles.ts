@@ -4,7 +4,7 @@ import { BITMAP_DIRECTORY } from '../../src/constants/directories';
 import { getBitmapPath, storeBitmap } from '../../src/tasks/assets/storeBitmap';
 import { storeFont, type FontSource } from '../../src/tasks/assets/storeFont';
 import type { TestRuntime } from './createTestRuntime';
-import { decodePng } from './pixels';
+import { decodePixels } from './pixels';
 
 export function readFontFile(name: string) {
   return Uint8Array.from(readFileSync(join(__dirname, '../../src/assets/fonts', `${name}.ttf`)));
@@ -56,5 +56,5 @@ export function listBitmapFiles(runtime: TestRuntime) {
 
 export async function readBitmapPixels(runtime: TestRuntime, file: string) {
   const bytes = await runtime.services.fileStore.readBytes(getBitmapPath(file));
-  return decodePng(Buffer.from(bytes!).toString('base64'));
+  return decodePixels(Buffer.from(bytes!).toString('base64'));
 }

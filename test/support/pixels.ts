@@ -1,7 +1,7 @@
-/** Decodes a PNG to unpremultiplied RGBA. */
-export function decodePng(pngBase64: string) {
+/** Decodes an image file to unpremultiplied RGBA. */
+export function decodePixels(imageBase64: string) {
   const canvasKit = global.CanvasKit;
-  const image = canvasKit.MakeImageFromEncoded(Uint8Array.from(Buffer.from(pngBase64, 'base64')))!;
+  const image = canvasKit.MakeImageFromEncoded(Uint8Array.from(Buffer.from(imageBase64, 'base64')))!;
   const width = image.width();
   const height = image.height();
   const bytes = image.readPixels(0, 0, {
@@ -15,7 +15,7 @@ export function decodePng(pngBase64: string) {
   return { width, height, bytes };
 }
 
-export type Pixels = ReturnType<typeof decodePng>;
+export type Pixels = ReturnType<typeof decodePixels>;
 export type Rgba = readonly [red: number, green: number, blue: number, alpha: number];
 
 export function getPixel({ width, bytes }: Pixels, x: number, y: number): Rgba {

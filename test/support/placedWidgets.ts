@@ -8,7 +8,7 @@ import { createId } from '../../src/utils/createId';
 import { createTestRuntime, waitForRefresh, type TestRuntime } from './createTestRuntime';
 import { placeTemplate } from './placeTemplate';
 
-/** A runtime whose host has one pixel per dp, which keeps PNG encoding quick. */
+/** A runtime whose host has one pixel per dp, which keeps image encoding quick. */
 export function createWidgetRuntime(deviceChanges: Partial<DeviceState> = {}) {
   const runtime = createTestRuntime(deviceChanges);
   runtime.services.widgetHost.state.update({ density: 1 });
