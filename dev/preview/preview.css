@@ -90,7 +90,7 @@ h2 {
 }
 .controls fieldset {
   display: grid;
-  gap: 6px;
+  gap: 5px;
   min-width: 0;
   margin: 0;
   border: 1px solid #444;

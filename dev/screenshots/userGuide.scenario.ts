@@ -48,5 +48,6 @@ scenario('two cities', async ({ page, app }) => {
   await app.tap('Save');
   await app.tap('Add to home screen');
   await app.tap('Back');
+  await app.tap('Back');
   await app.capture('guide-forecast-placed');
 });
