@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import type { LayerEdit } from '../../engine/editing/layers/layerStructure';
+import { RefusedEditError } from '../../engine/editing/refusedEditError';
 import { findLayer } from '../../engine/template/layerTree';
 import { checkTemplateLimits } from '../../engine/template/templateLimits';
 import { editorActions } from '../../store/editorSlice';
@@ -10,6 +11,15 @@ import { useEditorStore } from './useEditorState';
 /** Returns whether the draft changed. */
 export type ApplyEdit = (createEdit: (template: Template) => LayerEdit, mergeKey?: string) => boolean;
 
+function runEdit(createEdit: (template: Template) => LayerEdit, template: Template): LayerEdit | RefusedEditError {
+  try {
+    return createEdit(template);
+  } catch (error) {
+    if (error instanceof RefusedEditError) return error;
+    throw error;
+  }
+}
+
 /** Every template change passes through here, so a draft never exceeds a limit or selects a missing layer. */
 export function useApplyEdit(): ApplyEdit {
   const store = useEditorStore();
@@ -18,7 +28,12 @@ export function useApplyEdit(): ApplyEdit {
   return useCallback(
     (createEdit, mergeKey) => {
       const { draft, selectedLayerId: previousLayerId } = store.getState().editor;
-      const { template, selectedLayerId: layerId = previousLayerId } = createEdit(draft.template);
+      const edit = runEdit(createEdit, draft.template);
+      if (edit instanceof RefusedEditError) {
+        showToast(edit.message);
+        return false;
+      }
+      const { template, selectedLayerId: layerId = previousLayerId } = edit;
       if (template === draft.template) return false;
 
       const limitError = checkTemplateLimits(template);

@@ -1,5 +1,6 @@
 import { createRectangle, createTemplateWith } from '../../../../test/support/editingFixtures';
 import type { TemplateVariable } from '../../../types/templateVariable';
+import { RefusedEditError } from '../refusedEditError';
 import { copyLayer, pasteLayer } from './layerClipboard';
 
 const accent: TemplateVariable = { name: 'accent', label: 'Accent', type: 'color', value: '#FFFF0000' };
@@ -39,4 +40,20 @@ test('pasting renames a variable whose name is taken by another type', () => {
 
 test('a pasted layer refers to its renamed formula', () => {
   expect(pasteInto([{ ...faded, value: '$1$' }]).layers[0]?.color).toBe('{var.faded2}');
+});
+
+describe('a layer with a computed reference', () => {
+  const colors = [1, 2].map(number => ({ ...accent, name: `color${number}` }));
+  const choice = { ...unused, name: 'choice' };
+  const layer = createRectangle('a', { color: '{var.color{var.choice}}' });
+  const clipboard = copyLayer(createTemplateWith([layer], { variables: [...colors, unused, choice] }), 'a')!;
+
+  test('is copied with every variable that it can select', () => {
+    expect(clipboard.variables).toEqual([...colors, choice]);
+  });
+
+  test('is not pasted where one of those variables would be renamed', () => {
+    const destination = createTemplateWith([], { variables: [{ ...unused, name: 'color1' }] });
+    expect(() => pasteLayer(destination, clipboard, { parentId: null, index: 0 })).toThrow(RefusedEditError);
+  });
 });

@@ -3,9 +3,10 @@ import type { Layer } from '../../../types/layer';
 import type { Template } from '../../../types/template';
 import type { TemplateVariable } from '../../../types/templateVariable';
 import { findLayer, findLayerPath, isContainerLayer } from '../../template/layerTree';
+import { RefusedEditError } from '../refusedEditError';
 import { addVariable, hasName } from '../variables/variableLists';
 import { createVariableName } from '../variables/variableNames';
-import { listVariableUsages, renameVariable } from '../variables/variableReferences';
+import { isVariableUsed, listComputedUsages, renameVariable } from '../variables/variableReferences';
 import { getLayerPosition, insertLayer, type LayerEdit, type LayerPosition } from './layerStructure';
 
 /** The variables that a child of `parentId` can read, in evaluation order. */
@@ -21,7 +22,7 @@ export function copyLayer(template: Template, layerId: string): LayerClipboard |
   let variables = listVisibleVariables(template, getLayerPosition(template, layerId).parentId);
   // A formula reads only earlier variables, so one pass from the end removes every unused chain.
   for (const variable of [...variables].reverse()) {
-    if (listVariableUsages({ ...template, variables, layers: [layer] }, null, variable).length === 0) {
+    if (!isVariableUsed({ ...template, variables, layers: [layer] }, null, variable)) {
       variables = variables.filter(other => other !== variable);
     }
   }
@@ -35,7 +36,7 @@ function canShareVariable(existing: TemplateVariable, copied: TemplateVariable):
 
 /**
  * Declares the clipboard's variables that a child of `parentId` could not read yet. One whose name is taken is
- * renamed, in the returned layer too.
+ * renamed, in the returned layer too; if a computed reference selects it, `RefusedEditError` is thrown instead.
  */
 export function declareClipboardVariables(
   template: Template,
@@ -50,6 +51,9 @@ export function declareClipboardVariables(
     const visibleVariables = listVisibleVariables(destination, parentId);
     const existing = visibleVariables.filter(candidate => hasName(candidate, variable.name)).pop();
     if (existing && canShareVariable(existing, variable)) continue;
+    if (existing && listComputedUsages(source, null, variable).length > 0) {
+      throw new RefusedEditError(`There is already a different variable called ${existing.name}. Rename it first.`);
+    }
 
     const name = existing
       ? createVariableName(variable.name, [...visibleVariables, ...source.variables])

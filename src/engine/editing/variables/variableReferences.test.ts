@@ -4,7 +4,14 @@ import { createBlankTemplate } from '../../template/createBlankTemplate';
 import { createLayer } from '../../template/createLayer';
 import { findLayer } from '../../template/layerTree';
 import { addVariable, listOverlappingVariables } from './variableLists';
-import { deleteVariable, listVariableUsages, renameVariable } from './variableReferences';
+import {
+  deleteVariable,
+  doesVariableRead,
+  getRenameError,
+  listComputedUsages,
+  listVariableUsages,
+  renameVariable,
+} from './variableReferences';
 
 const greeting: TemplateVariable = { name: 'hi', label: 'Greeting', type: 'text', value: 'Costs $5' };
 const createFormula = (name: string, value: string): TemplateVariable => ({
@@ -33,9 +40,12 @@ describe('renameVariable', () => {
     expect(getText(renameVariable(createTemplate([createText(source)]), null, greeting, 'hello'))).toBe(expected);
   });
 
-  test.each(['var.hi', '\\{var.hi}', '$"{var.hi}"$', '{var.high}', '{time.now:[var.hi]}'])('leaves %s', source => {
-    expect(getText(renameVariable(createTemplate([createText(source)]), null, greeting, 'hello'))).toBe(source);
-  });
+  test.each(['var.hi', '\\{var.hi}', '$"{var.hi}"$', '{var.high}', '{var.hi{i}}', '{time.now:[var.hi]}'])(
+    'leaves %s',
+    source => {
+      expect(getText(renameVariable(createTemplate([createText(source)]), null, greeting, 'hello'))).toBe(source);
+    },
+  );
 
   test('rewrites a later formula variable', () => {
     const template = createTemplate([], [greeting, createFormula('loud', '$toUpperCase({var.hi})$')]);
@@ -81,6 +91,33 @@ test('listVariableUsages tells links from formulas', () => {
     { description: 'var.loud', keepsValue: false },
     { description: 'Title · Text', keepsValue: true },
   ]);
+});
+
+describe('a computed reference', () => {
+  const photo = { ...greeting, name: 'photo2' };
+  const createReader = (source: string) => createTemplate([createText(source)], [photo]);
+
+  test.each(['{var.photo{i}}', '{ VAR.Photo{ i }}', '{var.{var.kind}2}', '$toUpperCase({var.photo{i}})$'])(
+    '%s is a usage of photo2',
+    source => {
+      expect(listComputedUsages(createReader(source), null, photo)).toMatchObject([{ description: 'Title · Text' }]);
+    },
+  );
+
+  test.each(['{var.photo2}', '{var.pho{i}}', '{var.photo{i}x}', '$"{var.photo{i}}"$', '{auto.photo{i}}'])(
+    '%s is no computed usage of photo2',
+    source => {
+      expect(listComputedUsages(createReader(source), null, photo)).toEqual([]);
+    },
+  );
+
+  test('permits a change of letter case', () => {
+    expect(getRenameError(createReader('{var.photo{i}}'), null, photo, 'Photo2')).toBeNull();
+  });
+
+  test('makes a formula a reader of the variable', () => {
+    expect(doesVariableRead(createFormula('shown', '{var.photo{var.page}}'), photo)).toBe(true);
+  });
 });
 
 test('addVariable puts a literal before the formulas, so that they can read it', () => {

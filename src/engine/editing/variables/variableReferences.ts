@@ -1,7 +1,13 @@
 import type { Template } from '../../../types/template';
 import type { TemplateVariable } from '../../../types/templateVariable';
 import { mapFieldSources, visitFieldSources, type FieldSite } from '../../template/fieldSources';
-import { getSiteFieldType, hasReference, listEnclosingContainers, replaceReferences } from '../fields/fieldReferences';
+import {
+  getSiteFieldType,
+  hasComputedReference,
+  hasReference,
+  listEnclosingContainers,
+  replaceReferences,
+} from '../fields/fieldReferences';
 import { convertToFixedValue, findLinkedName } from '../fields/fieldValues';
 import { getLayerTitle } from '../layers/layerTitle';
 import { getVariables, hasName, setVariables, updateVariable, type VariableOwnerId } from './variableLists';
@@ -34,7 +40,9 @@ function canInline(variable: TemplateVariable, source: string, site: FieldSite):
 }
 
 export function doesVariableRead(reader: TemplateVariable, variable: TemplateVariable): boolean {
-  return reader.type === 'formula' && hasReference(String(reader.value), 'text', `var.${variable.name}`);
+  if (reader.type !== 'formula') return false;
+  const source = String(reader.value);
+  return hasReference(source, 'text', `var.${variable.name}`) || hasComputedReference(source, 'text', variable.name);
 }
 
 export interface VariableUsage {
@@ -44,6 +52,12 @@ export interface VariableUsage {
   readonly keepsValue: boolean;
 }
 
+function describeSite({ layer, property, variable }: FieldSite): string {
+  const fieldName = property?.label ?? `var.${variable?.name}`;
+  return layer ? `${getLayerTitle(layer)} · ${fieldName}` : fieldName;
+}
+
+/** The fields that spell out the name of `variable`. */
 export function listVariableUsages(
   template: Template,
   ownerId: VariableOwnerId,
@@ -52,14 +66,45 @@ export function listVariableUsages(
   const usages: VariableUsage[] = [];
   visitFieldSources(template, (source, site) => {
     if (!isUsedAt(template, ownerId, variable.name, source, site)) return;
-    const fieldName = site.property?.label ?? `var.${site.variable?.name}`;
-    const description = site.layer ? `${getLayerTitle(site.layer)} · ${fieldName}` : fieldName;
-    usages.push({ description, keepsValue: canInline(variable, source, site) });
+    usages.push({ description: describeSite(site), keepsValue: canInline(variable, source, site) });
   });
   return usages;
 }
 
-/** Renames `variable` and rewrites every reference to it. */
+/** The fields that can select `variable` with a computed reference, which no rename can rewrite. */
+export function listComputedUsages(
+  template: Template,
+  ownerId: VariableOwnerId,
+  { name }: TemplateVariable,
+): VariableUsage[] {
+  const usages: VariableUsage[] = [];
+  visitFieldSources(template, (source, site) => {
+    if (!hasComputedReference(source, getSiteFieldType(site), name)) return;
+    if (findDeclaringOwnerId(template, site, name) !== ownerId) return;
+    usages.push({ description: describeSite(site), keepsValue: false });
+  });
+  return usages;
+}
+
+export function isVariableUsed(template: Template, ownerId: VariableOwnerId, variable: TemplateVariable): boolean {
+  return (
+    listVariableUsages(template, ownerId, variable).length > 0 ||
+    listComputedUsages(template, ownerId, variable).length > 0
+  );
+}
+
+/** Returns the reason, in the user's words, why `variable` must keep its name; null if it can take `newName`. */
+export function getRenameError(
+  template: Template,
+  ownerId: VariableOwnerId,
+  variable: TemplateVariable,
+  newName: string,
+): string | null {
+  const [usage] = hasName(variable, newName) ? [] : listComputedUsages(template, ownerId, variable);
+  return usage ? `${usage.description} builds the name ${variable.name} from parts. Change that formula first.` : null;
+}
+
+/** Renames `variable` and rewrites its references. Call it only if `getRenameError` returns null. */
 export function renameVariable(
   template: Template,
   ownerId: VariableOwnerId,

@@ -136,3 +136,28 @@ describe('a variable’s menu', () => {
     expect(screen.getByText('1 formula will show an error')).toBeOnTheScreen();
   });
 });
+
+describe('a variable that a computed reference selects', () => {
+  const VARIABLES = [
+    { ...ACCENT, name: 'accent1' },
+    { name: 'choice', label: 'Choice', type: 'number', value: 1 },
+    { name: 'accent', type: 'formula', value: '{var.accent{var.choice}}' },
+  ];
+
+  test('keeps its name', async () => {
+    const { getTemplate } = await renderTab(VARIABLES);
+    await openVariableMenu('Accent');
+    await pressButton('Rename');
+    await typeText('Name in formulas', 'tint');
+    await pressButton('Apply');
+    expect(screen.getByText(/^var.accent builds the name accent1 from parts/)).toBeOnTheScreen();
+    expect(getTemplate().variables[0]!.name).toBe('accent1');
+  });
+
+  test('names that formula before it is deleted', async () => {
+    await renderTab(VARIABLES);
+    await openVariableMenu('Accent');
+    await pressButton('Delete');
+    expect(screen.getByText('1 formula may lose a value')).toBeOnTheScreen();
+  });
+});

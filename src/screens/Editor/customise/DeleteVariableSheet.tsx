@@ -4,6 +4,7 @@ import { Notice } from '../../../components/Notice';
 import type { VariableOwnerId } from '../../../engine/editing/variables/variableLists';
 import {
   deleteVariable,
+  listComputedUsages,
   listVariableUsages,
   type VariableUsage,
 } from '../../../engine/editing/variables/variableReferences';
@@ -28,7 +29,9 @@ function describeUsages(usages: readonly VariableUsage[]): string {
 }
 
 export function DeleteVariableSheet({ title, ownerId, variable, onClose }: DeleteVariableSheetProps): ReactElement {
-  const usages = listVariableUsages(useDraftTemplate(), ownerId, variable);
+  const draftTemplate = useDraftTemplate();
+  const usages = listVariableUsages(draftTemplate, ownerId, variable);
+  const computedUsages = listComputedUsages(draftTemplate, ownerId, variable);
   const { updateTemplate } = useDraftCommands();
   const links = usages.filter(usage => usage.keepsValue);
   const formulas = usages.filter(usage => !usage.keepsValue);
@@ -41,7 +44,7 @@ export function DeleteVariableSheet({ title, ownerId, variable, onClose }: Delet
   return (
     <ConfirmSheet
       title={`Delete ${title}?`}
-      message={usages.length === 0 ? 'Nothing uses it.' : undefined}
+      message={usages.length + computedUsages.length === 0 ? 'Nothing uses it.' : undefined}
       choices={[{ label: 'Delete', variant: 'destructive', onPress: handleDelete }]}
       onClose={onClose}
     >
@@ -57,6 +60,13 @@ export function DeleteVariableSheet({ title, ownerId, variable, onClose }: Delet
           tone="warning"
           title={`${formatCount(formulas.length, 'formula')} will show an error`}
           message={describeUsages(formulas)}
+        />
+      )}
+      {computedUsages.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(computedUsages.length, 'formula')} may lose a value`}
+          message={describeUsages(computedUsages)}
         />
       )}
     </ConfirmSheet>

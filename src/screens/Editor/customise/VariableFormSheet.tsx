@@ -13,6 +13,7 @@ import {
   listOverlappingVariables,
   type VariableOwnerId,
 } from '../../../engine/editing/variables/variableLists';
+import { getRenameError } from '../../../engine/editing/variables/variableReferences';
 import { useDraftTemplate } from '../../../hooks/editor/useEditorState';
 import type { TemplateVariable, TemplateVariableType } from '../../../types/templateVariable';
 import { fieldStyles } from '../fields/fieldStyles';
@@ -49,7 +50,8 @@ export function VariableFormSheet({
   onSubmit,
   onClose,
 }: VariableFormSheetProps): ReactElement {
-  const otherVariables = listOverlappingVariables(useDraftTemplate(), ownerId).filter(
+  const template = useDraftTemplate();
+  const otherVariables = listOverlappingVariables(template, ownerId).filter(
     ({ name }) => name !== initialVariable.name,
   );
   const [base, setBase] = useState(initialVariable);
@@ -60,12 +62,14 @@ export function VariableFormSheet({
     max: String(base.max ?? DEFAULT_NUMBER_RANGE.max),
   });
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { variable, errors, isValid } = readVariableForm(form, base, otherVariables);
+  const { variable, errors: formErrors, isValid } = readVariableForm(form, base, otherVariables);
+  const renameError = mode === 'edit' ? getRenameError(template, ownerId, initialVariable, variable.name) : null;
+  const errors = { ...formErrors, name: formErrors.name ?? renameError };
   const reference = formatVariableReference(variable.name || 'name');
 
   const handleSubmit = (): void => {
     setWasSubmitted(true);
-    if (!isValid) return;
+    if (!isValid || renameError !== null) return;
     onClose();
     onSubmit(variable);
   };
