@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { ManualPlacementProvider } from './components/ManualPlacementProvider';
 import { PaywallProvider } from './components/PaywallProvider';
 import { ToastProvider } from './components/ToastProvider';
 import { COLORS } from './constants/theme';
@@ -25,7 +26,9 @@ function DataProviders({ runtime, children }: AppProvidersProps): ReactElement {
     <RuntimeContext value={runtime}>
       <StoreProvider store={store}>
         <ToastProvider>
-          <PaywallProvider>{children}</PaywallProvider>
+          <PaywallProvider>
+            <ManualPlacementProvider>{children}</ManualPlacementProvider>
+          </PaywallProvider>
         </ToastProvider>
       </StoreProvider>
     </RuntimeContext>

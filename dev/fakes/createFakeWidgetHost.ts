@@ -164,6 +164,8 @@ export function createFakeWidgetHost(scheduler: FakeScheduler): FakeWidgetHost {
     getSurfaceSupport: async () => state.get().surfaceSupport,
 
     async takeLaunchRequest() {
+      // As on a device, every subscriber is notified before the request is cleared.
+      await Promise.resolve();
       const { launchRequest } = state.get();
       if (launchRequest) {
         state.update({ launchRequest: null });

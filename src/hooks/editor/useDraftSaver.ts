@@ -13,9 +13,7 @@ import { useEditorStore } from './useEditorState';
 
 export type SavePrompt =
   | { readonly type: 'scope'; readonly otherWidgetCount: number; readonly saveWithScope: (scope: SaveScope) => void }
-  | { readonly type: 'failure'; readonly message: string; readonly retrySave: () => void }
-  /** The launcher does not take pin requests. */
-  | { readonly type: 'manualPlacement'; readonly templateName: string };
+  | { readonly type: 'failure'; readonly message: string; readonly retrySave: () => void };
 
 export interface DraftSaver {
   readonly isSaving: boolean;
@@ -36,7 +34,7 @@ export function useDraftSaver(): DraftSaver {
   const [isSaving, setIsSaving] = useState(false);
   const [prompt, setPrompt] = useState<SavePrompt | null>(null);
   const copyIdRef = useRef<string | null>(null);
-  const requestPin = usePinTemplate(({ name }) => setPrompt({ type: 'manualPlacement', templateName: name }));
+  const requestPin = usePinTemplate();
 
   async function runSave(onSaved: (template: Template) => void, scope?: SaveScope): Promise<void> {
     const { target, draft } = store.getState().editor;

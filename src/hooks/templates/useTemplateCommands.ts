@@ -10,9 +10,9 @@ import { useToast } from '../useToast';
 interface TemplateCommands {
   /** `Used by 2 widgets`, or null if no widget uses the template. */
   describeUsage: (template: Template) => string | null;
-  duplicate: (template: Template) => void;
-  rename: (template: Template, name: string) => void;
-  remove: (template: Template) => void;
+  duplicateTemplate: (template: Template) => void;
+  renameTemplate: (template: Template, name: string) => void;
+  deleteTemplate: (template: Template) => void;
 }
 
 const formatUsage = (widgetCount: number): string => `Used by ${formatCount(widgetCount, 'widget')}`;
@@ -28,9 +28,10 @@ export function useTemplateCommands(): TemplateCommands {
       const widgetCount = instances.filter(({ templateId }) => templateId === id).length;
       return widgetCount > 0 ? formatUsage(widgetCount) : null;
     },
-    duplicate: template => duplicateTemplate(runtime, template).then(() => showToast('Copied to Mine'), reportFailure),
-    rename: ({ id }, name) => renameTemplate(runtime, id, name).catch(reportFailure),
-    remove: ({ id, name }) =>
+    duplicateTemplate: template =>
+      duplicateTemplate(runtime, template).then(() => showToast('Copied to Mine'), reportFailure),
+    renameTemplate: ({ id }, name) => renameTemplate(runtime, id, name).catch(reportFailure),
+    deleteTemplate: ({ id, name }) =>
       deleteTemplate(runtime, id).then(
         result => showToast(result.type === 'inUse' ? formatUsage(result.widgetCount) : `Deleted “${name}”`),
         reportFailure,

@@ -147,6 +147,26 @@ describe('saving', () => {
     await pressButton('Add to home screen');
     expect(await screen.findByText('Add it from your home screen')).toBeOnTheScreen();
   });
+
+  test('explains manual placement after the Editor has closed', async () => {
+    jest.spyOn(runtime.services.widgetHost, 'requestPin').mockResolvedValue(false);
+    await openEditor(runtime, null);
+    await saveDesign();
+    await pressButton('Back');
+    await waitForWidgetList();
+    await pressButton('Add to home screen');
+    expect(await screen.findByText('Add it from your home screen')).toBeOnTheScreen();
+  });
+
+  test('closes the manual steps when the user places a widget', async () => {
+    jest.spyOn(runtime.services.widgetHost, 'requestPin').mockResolvedValue(false);
+    await openEditor(runtime, null);
+    await saveDesign();
+    await pressButton('Add to home screen');
+    await screen.findByText('Add it from your home screen');
+    await act(async () => runtime.services.widgetHost.placeWidget());
+    expect(screen.queryByText('Add it from your home screen')).toBeNull();
+  });
 });
 
 describe('after the process is killed in the background with unsaved changes', () => {

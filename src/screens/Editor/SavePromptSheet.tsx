@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ManualPlacementSheet } from '../../components/ManualPlacementSheet';
 import { Notice } from '../../components/Notice';
 import type { SavePrompt } from '../../hooks/editor/useDraftSaver';
 import { useDraftInstance } from '../../hooks/editor/useEditorState';
@@ -45,7 +44,5 @@ export function SavePromptSheet({ prompt, onClose }: SavePromptSheetProps): Reac
           <Notice tone="error" message={prompt.message} />
         </ConfirmSheet>
       );
-    case 'manualPlacement':
-      return <ManualPlacementSheet templateName={prompt.templateName} onClose={onClose} />;
   }
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ManualPlacementSheet } from '../../components/ManualPlacementSheet';
 import { MenuSheet } from '../../components/MenuSheet';
 import { RenameSheet } from '../../components/RenameSheet';
 import { RefusalSheet } from '../../components/transfer/RefusalSheet';
@@ -19,18 +18,17 @@ interface TemplateMenuProps {
 }
 
 export function TemplateMenu({ template, canPin, onClose }: TemplateMenuProps): ReactElement {
-  const { describeUsage, duplicate, rename, remove } = useTemplateCommands();
+  const { describeUsage, duplicateTemplate, renameTemplate, deleteTemplate } = useTemplateCommands();
   const [renamedTemplate, setRenamedTemplate] = useState<Template | null>(null);
   const [deletedTemplate, setDeletedTemplate] = useState<Template | null>(null);
-  const [unpinnedTemplate, setUnpinnedTemplate] = useState<Template | null>(null);
-  const pin = usePinTemplate(setUnpinnedTemplate);
+  const pinTemplate = usePinTemplate();
   const runIfAllowed = useTemplateGate();
   const { saveTemplate, refusal, dismissRefusal } = useFileExport();
   const usage = template && describeUsage(template);
 
   const handleDelete = (target: Template): void => {
     setDeletedTemplate(null);
-    remove(target);
+    deleteTemplate(target);
   };
 
   return (
@@ -43,12 +41,12 @@ export function TemplateMenu({ template, canPin, onClose }: TemplateMenuProps): 
             canPin && {
               label: 'Add to home screen',
               icon: 'home-plus-outline',
-              onPress: () => runIfAllowed(template, () => pin(template)),
+              onPress: () => runIfAllowed(template, () => pinTemplate(template)),
             },
             {
               label: 'Duplicate',
               icon: 'content-copy',
-              onPress: () => runIfAllowed(template, () => duplicate(template)),
+              onPress: () => runIfAllowed(template, () => duplicateTemplate(template)),
             },
             { label: 'Export', icon: 'tray-arrow-up', onPress: () => saveTemplate(template) },
             template.source === 'user' && {
@@ -67,15 +65,12 @@ export function TemplateMenu({ template, canPin, onClose }: TemplateMenuProps): 
           ]}
         />
       )}
-      {unpinnedTemplate && (
-        <ManualPlacementSheet templateName={unpinnedTemplate.name} onClose={() => setUnpinnedTemplate(null)} />
-      )}
       {refusal && <RefusalSheet refusal={refusal} onClose={dismissRefusal} />}
       {renamedTemplate && (
         <RenameSheet
           title="Rename design"
           initialName={renamedTemplate.name}
-          onRename={name => rename(renamedTemplate, name)}
+          onRename={name => renameTemplate(renamedTemplate, name)}
           onClose={() => setRenamedTemplate(null)}
         />
       )}
