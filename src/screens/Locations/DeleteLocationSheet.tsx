@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useLocations } from '../../hooks/locations/useLocations';
 import { useReportFailure } from '../../hooks/useReportFailure';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { Location } from '../../types/location';
 import { formatCount } from '../../utils/formatCount';
 
@@ -15,17 +16,19 @@ export function DeleteLocationSheet({ location, onClose }: DeleteLocationSheetPr
   const reportFailure = useReportFailure();
   const [widgetCount, setWidgetCount] = useState<number | null>(null);
 
+  const handleFailure = useStableCallback((error: unknown) => {
+    onClose();
+    reportFailure(error);
+  });
+
   useEffect(() => {
-    countWidgetsUsingLocation(location.id).then(setWidgetCount, reportFailure);
-  }, [countWidgetsUsingLocation, location.id, reportFailure]);
+    countWidgetsUsingLocation(location.id).then(setWidgetCount, handleFailure);
+  }, [countWidgetsUsingLocation, location.id, handleFailure]);
 
   const handleDelete = (): void => {
     deleteLocation(location.id).then(
       result => (result.status === 'inUse' ? setWidgetCount(result.widgetCount) : onClose()),
-      error => {
-        onClose();
-        reportFailure(error);
-      },
+      handleFailure,
     );
   };
 

@@ -132,6 +132,15 @@ describe('with saved places', () => {
     await expectLocations([OSLO]);
   });
 
+  test('opens the menu again after the widget count failed to load', async () => {
+    await renderLocations();
+    await pressText('Tokyo');
+    jest.spyOn(runtime.repositories.instances, 'readAll').mockRejectedValueOnce(new Error('EIO'));
+    await pressText('Delete');
+    await pressText('Tokyo');
+    expect(screen.getByText('Move up')).toBeOnTheScreen();
+  });
+
   test('says how many widgets prevent a deletion', async () => {
     await placeText(runtime, '{clock.loc2.now}');
     await placeText(runtime, '{sun.loc2.rise}');

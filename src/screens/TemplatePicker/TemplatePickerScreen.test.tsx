@@ -129,6 +129,17 @@ describe('template menu', () => {
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Kitchen' })).toBeNull());
   });
 
+  test('deleting the last template of the chosen category lists the other templates', async () => {
+    const runtime = createTestRuntime();
+    await runtime.repositories.templates.write({ ...USER_TEMPLATE, id: 'hall', name: 'Hall', category: 'Clocks' });
+    await openUserTemplates(runtime);
+    await pressControl('radio', 'Clocks');
+    await pressButton('More for Hall');
+    await pressButton(/^Delete/);
+    await pressButton('Delete');
+    expect(await screen.findByRole('button', { name: 'Kitchen' })).toBeOnTheScreen();
+  });
+
   test('a template in use cannot be deleted', async () => {
     const runtime = createTestRuntime();
     await placeTemplate(runtime, USER_TEMPLATE);

@@ -40,7 +40,7 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
   const runIfAllowed = useTemplateGate();
   const paddingBottom = useBottomPadding();
   const [source, setSource] = useState<TemplateSource>(params.source ?? (params.themeId ? 'theme' : 'sample'));
-  const [category, setCategory] = useState(ALL_CATEGORIES);
+  const [chosenCategory, setChosenCategory] = useState(ALL_CATEGORIES);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const [menuTemplate, setMenuTemplate] = useState<Template | null>(null);
@@ -52,6 +52,8 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
     ({ themeId }) => !params.themeId || !themeId || themeId === params.themeId,
   );
   const categoryOptions = listCategoryOptions(sourceTemplates);
+  // Deleting the last template of a category removes its chip.
+  const category = categoryOptions.some(({ value }) => value === chosenCategory) ? chosenCategory : ALL_CATEGORIES;
   const templates = isSearching
     ? searchTemplates([...templatesBySource.user, ...templatesBySource.sample, ...templatesBySource.theme], query)
     : sourceTemplates.filter(template => category === ALL_CATEGORIES || template.category === category);
@@ -60,11 +62,11 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
 
   const handleSourceChange = (nextSource: TemplateSource): void => {
     setSource(nextSource);
-    setCategory(ALL_CATEGORIES);
+    setChosenCategory(ALL_CATEGORIES);
   };
   const handleImported = (templateId: string): void => {
     setFirstTemplateId(templateId);
-    setCategory(ALL_CATEGORIES);
+    setChosenCategory(ALL_CATEGORIES);
   };
   const handleTilePress = (tile: Tile): void => runIfAllowed(tile, () => chooseTemplate(tile));
   const renderRow = (tiles: Tile[], rowIndex: number): ReactElement => (
@@ -88,7 +90,7 @@ export function TemplatePickerScreen({ route: { params = {} } }: TemplatePickerS
           <SegmentedControl role="tab" options={SOURCE_OPTIONS} value={source} onChange={handleSourceChange} />
         )}
         {!isSearching && categoryOptions.length > 2 && (
-          <ChipRow options={categoryOptions} value={category} onChange={setCategory} />
+          <ChipRow options={categoryOptions} value={category} onChange={setChosenCategory} />
         )}
       </View>
       <FlatList

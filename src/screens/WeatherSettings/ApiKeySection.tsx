@@ -5,8 +5,8 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { WEATHER_FAILURE_TEXTS } from '../../constants/weatherFailureTexts';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { ApiKeyState } from '../../hooks/weather/useWeatherStatus';
 import { extractOpenWeatherMapKey, hasOpenWeatherMapKeyFormat } from '../../utils/openWeatherMapKey';
 
@@ -39,19 +39,18 @@ const KEY_NOTICES = {
 } as const;
 
 export function ApiKeySection({ keyState, onOpenAccount }: ApiKeySectionProps): ReactElement {
-  const navigation = useAppNavigation();
   const { settings, updateSettings } = useSettings();
   const [key, setKey] = useState(settings.openWeatherMapKey);
   const [isVisible, setIsVisible] = useState(false);
   const isSaved = key === settings.openWeatherMapKey;
   const hasFormatError = isSaved && key !== '' && keyState !== 'accepted' && !hasOpenWeatherMapKeyFormat(key);
 
-  const handleSave = (): void => {
+  const handleSave = useStableCallback(() => {
     if (!isSaved) updateSettings({ openWeatherMapKey: key });
-  };
+  });
 
-  // Android's Back does not blur the field before the screen goes.
-  useEffect(() => navigation.addListener('beforeRemove', handleSave));
+  // Saves on unmount, because neither Android's Back nor choosing another provider blurs the field.
+  useEffect(() => handleSave, [handleSave]);
 
   const accountAction = { label: keyState === 'missing' ? 'Get a key' : 'Open my account', onPress: onOpenAccount };
 

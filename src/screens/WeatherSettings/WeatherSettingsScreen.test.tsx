@@ -40,6 +40,12 @@ test('saves a typed key on leaving the screen', async () => {
   await expectStoredKey(API_KEY);
 });
 
+test('saves a typed key on choosing another provider', async () => {
+  await typeKey(API_KEY);
+  await pressText('Free, with no account');
+  await expectStoredKey(API_KEY);
+});
+
 test('sends no request for a new key while no widget shows weather', async () => {
   await typeKey(API_KEY);
   await pressText('Save key');

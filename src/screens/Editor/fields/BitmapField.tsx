@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { LayerImage } from '../../../components/LayerImage';
 import { COLORS } from '../../../constants/theme';
 import { escapeText } from '../../../engine/editing/fields/fieldValues';
 import { createLayer } from '../../../engine/template/createLayer';
 import { useBitmapImport } from '../../../hooks/assets/useBitmapImport';
+import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
 import type { ControlProps } from './controlProps';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
@@ -21,7 +22,7 @@ export function BitmapField({
   accessory,
 }: ControlProps<string>): ReactElement {
   const { importBitmap } = useBitmapImport();
-  const [isImporting, setIsImporting] = useState(false);
+  const { isRunning: isImporting, runExclusively } = useExclusiveCommand();
   const thumbnailLayer = useMemo(
     () =>
       createLayer('bitmap', 'bitmap-thumbnail', {
@@ -30,11 +31,8 @@ export function BitmapField({
     [value],
   );
 
-  const handlePress = async (): Promise<void> => {
-    if (isImporting) return;
-    setIsImporting(true);
+  const replaceBitmap = async (): Promise<void> => {
     const bitmap = await importBitmap();
-    setIsImporting(false);
     if (!bitmap) return;
     onChange(bitmap.file);
     onChangeEnd?.();
@@ -53,7 +51,7 @@ export function BitmapField({
           )
         }
         accessory={accessory}
-        onPress={handlePress}
+        onPress={() => runExclusively(replaceBitmap)}
       />
     </FieldFrame>
   );

@@ -71,6 +71,29 @@ test('a copied layer can be pasted into another design', async () => {
   expect(listRowTitles()).toEqual(['Box', 'Inner']);
 });
 
+test('a move that would change what a computed reference selects is refused with the reason', async () => {
+  const createDayGroup = (id: string, value: string, children: Parameters<typeof setChildren>[1]) =>
+    setChildren(
+      createLayer('group', id, { name: id, variables: [{ name: 'day1', label: '', type: 'formula', value }] }),
+      children,
+    );
+  const day = createLayer('text', 'day', { name: 'Day', props: { text: '{var.day{var.offset}}' } });
+  const variables = [{ name: 'offset', label: '', type: 'formula', value: '1' } as const];
+  const layers = [createDayGroup('French', 'lundi', []), createDayGroup('English', 'Monday', [day])];
+  await placeAndEdit(runtime, createTemplateWith(layers, { variables }));
+  await chooseFromMenu('Day', 'Move into a group', 'French');
+  expect(screen.getByText(/already a different variable called day1/)).toBeOnTheScreen();
+  expect(listRowTitles()).toEqual(['English', 'Day', 'French']);
+});
+
+test('a double tap on "Add bitmap" opens one picker', async () => {
+  const pickImage = jest.spyOn(runtime.services.imagePicker, 'pickImage').mockReturnValue(new Promise(() => {}));
+  await placeAndEdit(runtime, template);
+  await pressButton('Add bitmap');
+  await pressButton('Add bitmap');
+  expect(pickImage).toHaveBeenCalledTimes(1);
+});
+
 test('an edit past a limit is refused with the limit’s name', async () => {
   const createSeries = (id: string, children: Parameters<typeof setChildren>[1]) =>
     setChildren(createLayer('series', id, { name: id, props: { count: 31 } }), children);

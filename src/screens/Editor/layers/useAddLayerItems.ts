@@ -3,6 +3,7 @@ import { createBitmapLayer, createDefaultLayer } from '../../../engine/editing/l
 import { LAYER_KIND_LABELS } from '../../../engine/template/layerProperties';
 import { useBitmapImport } from '../../../hooks/assets/useBitmapImport';
 import { useLayerCommands } from '../../../hooks/editor/useLayerCommands';
+import { useExclusiveCommand } from '../../../hooks/useExclusiveCommand';
 import { LAYER_KIND_ICONS } from './layerKindIcons';
 
 const ADDABLE_KINDS = ['text', 'shape', 'bitmap', 'icon', 'progress', 'series'] as const;
@@ -11,17 +12,22 @@ const ADDABLE_KINDS = ['text', 'shape', 'bitmap', 'icon', 'progress', 'series'] 
 export function useAddLayerItems(parentId: string | null, onChooseSeries: () => void): MenuItem[] {
   const { addLayer } = useLayerCommands();
   const { importBitmap } = useBitmapImport();
+  const { runExclusively } = useExclusiveCommand();
 
-  async function addLayerOfKind(kind: (typeof ADDABLE_KINDS)[number]): Promise<void> {
-    if (kind === 'series') return onChooseSeries();
-    if (kind !== 'bitmap') return addLayer(size => createDefaultLayer(kind, size), parentId);
+  async function addBitmapLayer(): Promise<void> {
     const bitmap = await importBitmap();
     if (bitmap) addLayer(size => createBitmapLayer(bitmap, size), parentId);
+  }
+
+  function addLayerOfKind(kind: (typeof ADDABLE_KINDS)[number]): void {
+    if (kind === 'series') onChooseSeries();
+    else if (kind === 'bitmap') runExclusively(addBitmapLayer);
+    else addLayer(size => createDefaultLayer(kind, size), parentId);
   }
 
   return ADDABLE_KINDS.map(kind => ({
     label: LAYER_KIND_LABELS[kind],
     icon: LAYER_KIND_ICONS[kind],
-    onPress: () => void addLayerOfKind(kind),
+    onPress: () => addLayerOfKind(kind),
   }));
 }
