@@ -4,13 +4,15 @@ import { COLORS, RADII, SPACING } from '../constants/theme';
 
 interface CardProps {
   children: ReactNode;
-  /** `list` draws a divider between children; `padded` spaces free content. */
-  variant?: 'list' | 'padded';
+  /** `list` draws a divider between children; `padded` spaces free content; `plain` does neither. */
+  variant?: 'list' | 'padded' | 'plain';
   style?: StyleProp<ViewStyle>;
 }
 
 export function Card({ children, variant = 'list', style }: CardProps): ReactElement {
-  if (variant === 'padded') return <View style={[styles.card, styles.padded, style]}>{children}</View>;
+  if (variant !== 'list') {
+    return <View style={[styles.card, variant === 'padded' && styles.padded, style]}>{children}</View>;
+  }
 
   return (
     <View style={[styles.card, style]}>

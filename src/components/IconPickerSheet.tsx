@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { getIconLabel } from '../engine/icons/iconKeys';
 import type { IconSet } from '../types/assets';
+import { createQueryMatcher } from '../utils/createQueryMatcher';
 import { EmptyState } from './EmptyState';
 import { IconSample } from './IconSample';
 import { OptionGrid } from './OptionGrid';
@@ -17,10 +18,7 @@ interface IconPickerSheetProps {
 
 export function IconPickerSheet({ iconSet, value, onChange, onClose }: IconPickerSheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const iconKeys = useMemo(() => {
-    const words = query.toLowerCase().split(/\s+/);
-    return Object.keys(iconSet.map).filter(key => words.every(word => key.toLowerCase().includes(word)));
-  }, [iconSet, query]);
+  const iconKeys = useMemo(() => Object.keys(iconSet.map).filter(createQueryMatcher(query)), [iconSet, query]);
 
   const handleIconPress = (iconKey: string): void => {
     onChange(iconKey);

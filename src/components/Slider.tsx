@@ -11,30 +11,21 @@ interface SliderProps {
   max: number;
   step?: number;
   onChange: (value: number) => void;
-  onChangeStart?: () => void;
-  onChangeEnd?: (value: number) => void;
+  onChangeEnd?: () => void;
 }
 
-export function Slider({
-  label,
-  value,
-  min,
-  max,
-  step = 1,
-  onChange,
-  onChangeStart,
-  onChangeEnd,
-}: SliderProps): ReactElement {
+export function Slider({ label, value, min, max, step = 1, onChange, onChangeEnd }: SliderProps): ReactElement {
+  // The library takes a value of 0 as no value, so a range around 0 is shifted to start there.
+  const origin = Math.min(min, 0);
   return (
     <CommunitySlider
       accessibilityLabel={label}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
+      value={value - origin}
+      minimumValue={min - origin}
+      maximumValue={max - origin}
       step={step}
-      onValueChange={onChange}
-      onSlidingStart={onChangeStart}
-      onSlidingComplete={onChangeEnd}
+      onValueChange={offset => onChange(origin + offset)}
+      onSlidingComplete={() => onChangeEnd?.()}
       minimumTrackTintColor={COLORS.accentFill}
       maximumTrackTintColor={COLORS.controlBoundary}
       thumbTintColor={COLORS.textPrimary}

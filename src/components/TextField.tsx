@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { COLORS, FONT_FAMILIES, RADII, SIZES, SPACING } from '../constants/theme';
+import { COLORS, FONT_FAMILIES, SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { inputBoxStyles } from './inputBoxStyles';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -40,7 +41,7 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[inputBoxStyles.box, isFocused && inputBoxStyles.focused, Boolean(error) && inputBoxStyles.invalid]}>
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} size={20} color="textHint" />
@@ -74,16 +75,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.smallGap },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: COLORS.border,
-    borderRadius: RADII.control,
-    backgroundColor: COLORS.control,
-  },
-  focused: { borderColor: COLORS.accent },
-  invalid: { borderColor: COLORS.error },
   icon: { paddingLeft: SPACING.cardPadding, marginRight: -4 },
   input: {
     flex: 1,

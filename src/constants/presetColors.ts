@@ -1,3 +1,5 @@
+export const CLEAR_COLOR = '#00000000';
+
 /** The swatches of a colour control, as `#AARRGGBB`, with the names that TalkBack reads. */
 export const PRESET_COLOR_NAMES: Readonly<Record<string, string>> = {
   '#FFFFFFFF': 'White',
@@ -14,5 +16,5 @@ export const PRESET_COLOR_NAMES: Readonly<Record<string, string>> = {
   '#FF9AA0A6': 'Grey',
   '#FF14213D': 'Navy',
   '#99000000': 'Smoked glass',
-  '#00000000': 'Clear',
+  [CLEAR_COLOR]: 'Clear',
 };

@@ -4,7 +4,7 @@ import { Notice } from '../Notice';
 
 /** Renders nothing for a paid user. */
 export function LapsedThemesNotice(): ReactElement | null {
-  const { isPaid, runIfPaid } = usePaidGate();
+  const { isPaid, showPaywall } = usePaidGate();
   if (isPaid) return null;
 
   return (
@@ -12,7 +12,7 @@ export function LapsedThemesNotice(): ReactElement | null {
       icon="star-four-points"
       title="Themes are part of Inlay Pro"
       message="Widgets you’ve placed keep working. Unlock Pro to add more or change them."
-      actions={[{ label: 'Unlock Pro', onPress: () => runIfPaid(() => {}) }]}
+      actions={[{ label: 'Unlock Pro', onPress: () => showPaywall() }]}
     />
   );
 }

@@ -8,6 +8,7 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { listIconKeys, type IconKey } from '../../engine/icons/iconKeys';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { IconSet } from '../../types/assets';
+import { createQueryMatcher } from '../../utils/createQueryMatcher';
 
 const COLUMN_COUNT = 3;
 const ICON_SIZE_DP = 44;
@@ -25,8 +26,8 @@ export function IconGrid({ iconSet, header, onIconPress }: IconGridProps): React
   const paddingBottom = useBottomPadding();
   const [query, setQuery] = useState('');
   const allKeys = useMemo(() => listIconKeys(iconSet), [iconSet]);
-  const words = query.toLowerCase().split(/\s+/);
-  const iconKeys = allKeys.filter(({ label }) => words.every(word => label.toLowerCase().includes(word)));
+  const matchesQuery = createQueryMatcher(query);
+  const iconKeys = allKeys.filter(({ label }) => matchesQuery(label));
 
   return (
     <FlatList

@@ -1,6 +1,7 @@
 import type { Option } from '../../components/option';
 import { SAMPLE_CATEGORIES } from '../../storage/sampleTemplates';
 import type { Template } from '../../types/template';
+import { createQueryMatcher } from '../../utils/createQueryMatcher';
 
 export const ALL_CATEGORIES = '';
 
@@ -14,11 +15,8 @@ export function listCategoryOptions(templates: readonly Template[]): Option<stri
 
 /** The templates whose name or category holds every word of `query`, in any letter case. */
 export function searchTemplates(templates: readonly Template[], query: string): Template[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return templates.filter(({ name, category }) => {
-    const searchedText = `${name} ${category}`.toLowerCase();
-    return words.every(word => searchedText.includes(word));
-  });
+  const matchesQuery = createQueryMatcher(query);
+  return templates.filter(({ name, category }) => matchesQuery(`${name} ${category}`));
 }
 
 export function moveTemplateToStart(templates: readonly Template[], templateId: string | undefined): Template[] {

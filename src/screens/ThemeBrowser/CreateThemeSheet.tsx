@@ -13,6 +13,7 @@ import { useFileExport } from '../../hooks/transfer/useFileExport';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { Template } from '../../types/template';
 import { formatCount } from '../../utils/formatCount';
+import { toggleMember } from '../../utils/toggleMember';
 
 interface CreateThemeSheetProps {
   templates: readonly Template[];
@@ -36,11 +37,7 @@ export function CreateThemeSheet({ templates, onClose }: CreateThemeSheetProps):
   const hasName = name.trim() !== '';
   const isNameMissing = hasSubmitted && !hasName;
 
-  const handleToggle = ({ id }: Template): void => {
-    const nextIds = new Set(checkedIds);
-    if (!nextIds.delete(id)) nextIds.add(id);
-    setCheckedIds(nextIds);
-  };
+  const handleToggle = ({ id }: Template): void => setCheckedIds(ids => toggleMember(ids, id));
   const handleSave = (): void => {
     setHasSubmitted(true);
     const checkedTemplates = templates.filter(({ id }) => checkedIds.has(id));

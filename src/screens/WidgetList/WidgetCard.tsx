@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Backdrop, type BackdropName } from '../../components/Backdrop';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { TemplateThumbnail } from '../../components/TemplateThumbnail';
 import { SURFACE_LABELS } from '../../constants/surfaceLabels';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import type { AssignedWidget } from '../../hooks/widgets/usePlacedWidgets';
 import { formatGridSize } from '../../utils/gridSize';
 
@@ -28,7 +29,7 @@ export const WidgetCard = memo(function WidgetCard({ widget, backdropName, onPre
   };
 
   return (
-    <View style={styles.card}>
+    <Card variant="plain">
       <Pressable
         role="button"
         aria-label={`${template.name}, ${details}${instance.locked ? ', locked' : ''}`}
@@ -58,18 +59,11 @@ export const WidgetCard = memo(function WidgetCard({ widget, backdropName, onPre
           onPress={() => onMenuPress(widget)}
         />
       </View>
-    </View>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: COLORS.divider,
-    borderRadius: RADII.card,
-    backgroundColor: COLORS.card,
-  },
   pressed: { opacity: 0.8 },
   backdrop: { alignItems: 'center', paddingHorizontal: SPACING.gutter, paddingVertical: 17 },
   preview: { width: '100%' },

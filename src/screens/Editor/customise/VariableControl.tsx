@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CLEAR_COLOR } from '../../../constants/presetColors';
 import { getSliderStep } from '../../../engine/editing/fields/fieldNumbers';
 import { getFieldLengthError } from '../../../engine/editing/fields/fieldValues';
 import { getLiteralNumber } from '../../../engine/editing/fields/trailingOffset';
@@ -16,9 +17,6 @@ import { NumberControl } from '../fields/NumberControl';
 import { TextControl } from '../fields/TextControl';
 import { ToggleControl } from '../fields/ToggleControl';
 
-/** Shown for a value that is not a colour, which only an edited file can hold. */
-const CLEAR_COLOR = '#00000000';
-
 interface VariableControlProps extends Omit<ControlProps<TemplateVariable['value']>, 'value'> {
   /** Not a formula. */
   variable: TemplateVariable;
@@ -29,6 +27,7 @@ export function VariableControl({ variable, ...controlProps }: VariableControlPr
 
   switch (variable.type) {
     case 'color':
+      // Only an edited file can hold a value that is not a colour.
       return <ColorControl {...controlProps} value={parseColor(text) ?? CLEAR_COLOR} firstSwatches="presets" />;
     case 'number': {
       const { min = DEFAULT_NUMBER_RANGE.min, max = DEFAULT_NUMBER_RANGE.max } = variable;

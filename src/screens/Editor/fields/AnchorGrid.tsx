@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { inputBoxStyles } from '../../../components/inputBoxStyles';
 import type { Option } from '../../../components/option';
 import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
 import { FieldFrame } from './FieldFrame';
@@ -18,7 +19,7 @@ export function AnchorGrid({ label, options, value, onChange }: AnchorGridProps)
   return (
     <FieldFrame label={label}>
       <View style={[fieldStyles.row, styles.row]}>
-        <View role="radiogroup" aria-label={label} style={[fieldStyles.box, styles.grid]}>
+        <View role="radiogroup" aria-label={label} style={[inputBoxStyles.box, styles.grid]}>
           {options.map(option => (
             <Pressable
               key={option.value}

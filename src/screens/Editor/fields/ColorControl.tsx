@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { inputBoxStyles } from '../../../components/inputBoxStyles';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { PRESET_COLOR_NAMES } from '../../../constants/presetColors';
 import { COLORS, SIZES } from '../../../constants/theme';
@@ -50,7 +51,7 @@ export function ColorControl(props: ColorControlProps): ReactElement {
           aria-label={`${label} picker`}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
-          style={[fieldStyles.box, styles.pickerButton, isPickerOpen && fieldStyles.focusedBox]}
+          style={[inputBoxStyles.box, styles.pickerButton, isPickerOpen && inputBoxStyles.focused]}
         >
           <ColorSwatch color={value} size={26} />
           <Icon name={isPickerOpen ? 'chevron-up' : 'chevron-down'} size={20} color="textHint" />

@@ -3,6 +3,7 @@ import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { inputBoxStyles } from '../../../components/inputBoxStyles';
 import { compileField } from '../../../engine/expression/compileField';
 import { getCompletions } from '../../../engine/expression/editor/getCompletions';
 import { insertSnippet } from '../../../engine/expression/editor/insertSnippet';
@@ -16,7 +17,6 @@ import { describeResult, FIELD_TYPES, type ResultRole } from './describeResult';
 import { ExpressionKeyRow } from './ExpressionKeyRow';
 import { FieldFrame } from './FieldFrame';
 import { useFieldScroll } from './fieldScroll';
-import { fieldStyles } from './fieldStyles';
 import { ResultLine } from './ResultLine';
 import { ResultNotes } from './ResultNotes';
 import { SourceInput } from './SourceInput';
@@ -89,7 +89,9 @@ export function ExpressionField(props: ExpressionFieldProps): ReactElement {
       badge={accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       isKeptVisible={isFocused}
     >
-      <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focusedBox, error && fieldStyles.invalidBox]}>
+      <View
+        style={[inputBoxStyles.box, styles.box, isFocused && inputBoxStyles.focused, error && inputBoxStyles.invalid]}
+      >
         <SourceInput
           ref={inputRef}
           aria-label={label}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { inputBoxStyles } from '../../../components/inputBoxStyles';
 import { Slider } from '../../../components/Slider';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 import { parseNumberInput, roundNumber } from '../../../engine/editing/fields/fieldNumbers';
@@ -25,8 +26,6 @@ export function NumberControl(props: NumberControlProps): ReactElement {
   const { label, value, onChange, onChangeEnd, badge, accessory } = props;
   const { range, bounds, unit = 'dp', zeroLabel } = props.format;
   const [isFocused, setIsFocused] = useState(false);
-  // The slider library takes a value of 0 as no value, so a range around 0 is shifted to start there.
-  const sliderOrigin = Math.min(range.min, 0);
   const displayScale = unit === 'fraction' ? 100 : 1;
 
   const input = useTypedText({
@@ -52,15 +51,17 @@ export function NumberControl(props: NumberControlProps): ReactElement {
         <View style={fieldStyles.fill}>
           <Slider
             label={`${label} slider`}
-            value={clamp(value, range.min, range.max) - sliderOrigin}
-            min={range.min - sliderOrigin}
-            max={range.max - sliderOrigin}
+            value={clamp(value, range.min, range.max)}
+            min={range.min}
+            max={range.max}
             step={range.step}
-            onChange={sliderValue => onChange(roundNumber(sliderValue + sliderOrigin))}
+            onChange={sliderValue => onChange(roundNumber(sliderValue))}
             onChangeEnd={onChangeEnd}
           />
         </View>
-        <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, error !== null && fieldStyles.invalidBox]}>
+        <View
+          style={[inputBoxStyles.box, isFocused && inputBoxStyles.focused, error !== null && inputBoxStyles.invalid]}
+        >
           <TextInput
             aria-label={label}
             value={input.value}

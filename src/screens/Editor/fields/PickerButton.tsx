@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { inputBoxStyles } from '../../../components/inputBoxStyles';
 import { RADII, SIZES, SPACING } from '../../../constants/theme';
 import { fieldStyles } from './fieldStyles';
 
@@ -17,7 +18,7 @@ interface PickerButtonProps {
 /** Shows a value that is chosen elsewhere, and opens its picker. */
 export function PickerButton({ label, text, leading, accessory, onPress }: PickerButtonProps): ReactElement {
   return (
-    <View style={fieldStyles.box}>
+    <View style={inputBoxStyles.box}>
       <Pressable
         role="button"
         aria-label={`${label}: ${text}`}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
+import { inputBoxStyles } from '../../../components/inputBoxStyles';
 import { ListRow } from '../../../components/ListRow';
 import type { Option } from '../../../components/option';
 import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
@@ -46,7 +47,7 @@ export function SelectControl(props: SelectControlProps): ReactElement {
 
   return (
     <FieldFrame label={label} badge={badge}>
-      <View style={fieldStyles.box}>
+      <View style={inputBoxStyles.box}>
         <Dropdown
           ref={dropdownRef}
           mode="modal"

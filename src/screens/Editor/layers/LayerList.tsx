@@ -15,6 +15,7 @@ import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { Layer } from '../../../types/layer';
 import { clamp } from '../../../utils/clamp';
+import { toggleMember } from '../../../utils/toggleMember';
 import { describeLayerRows, type RowDescription } from './describeLayerRows';
 import { DraggedRowPreview } from './DraggedRowPreview';
 import type { LayerRowHandlers } from './LayerListRow';
@@ -33,12 +34,6 @@ interface LayerListProps {
   selectedLayerId: string | null;
   /** Must keep its identity. */
   onOpenMenu: (layerId: string) => void;
-}
-
-function toggleMember(members: ReadonlySet<string>, member: string): Set<string> {
-  const result = new Set(members);
-  if (!result.delete(member)) result.add(member);
-  return result;
 }
 
 export const LayerList = memo(function LayerList({

@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/AppText';
+import { cardRowStyles } from '../../../components/cardRowStyles';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
@@ -64,10 +65,11 @@ export const LayerListRow = memo(function LayerListRow(props: LayerListRowProps)
   return (
     <View
       style={[
+        cardRowStyles.row,
         styles.row,
         { height: props.height, paddingLeft: getIndentation(props.depth) },
-        props.isFirst && styles.firstRow,
-        props.isLast && styles.lastRow,
+        props.isFirst && cardRowStyles.first,
+        props.isLast && cardRowStyles.last,
         isSelected && styles.selectedRow,
         props.isDimmed && styles.dimmedRow,
       ]}
@@ -128,17 +130,7 @@ export const LayerListRow = memo(function LayerListRow(props: LayerListRowProps)
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: COLORS.divider,
-    backgroundColor: COLORS.card,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  row: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   selectedRow: { backgroundColor: COLORS.accentTint },
   dimmedRow: { opacity: 0.35 },
   selectionBar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: COLORS.accent },

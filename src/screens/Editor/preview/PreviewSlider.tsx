@@ -36,8 +36,7 @@ export function PreviewSlider({ label, valueText, value, min, max, onChange }: P
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        {/* The slider library takes a value of 0 as no value, so the range is shifted to start there. */}
-        <Slider label={label} value={value - min} min={0} max={max - min} onChange={offset => onChange(min + offset)} />
+        <Slider label={label} value={value} min={min} max={max} onChange={onChange} />
         <IconButton
           {...buttonProps}
           icon="plus"

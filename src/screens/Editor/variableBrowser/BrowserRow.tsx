@@ -1,7 +1,8 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
+import { cardRowStyles } from '../../../components/cardRowStyles';
+import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 import { parseColor } from '../../../engine/expression/colors';
 import { compileField } from '../../../engine/expression/compileField';
 import type { SnippetKind } from '../../../engine/expression/editor/insertSnippet';
@@ -60,7 +61,13 @@ export const BrowserRow = memo(function BrowserRow({
       aria-label={`${label}: ${valueText}`}
       accessibilityHint="Inserts this value"
       onPress={handlePress}
-      style={({ pressed }) => [styles.row, isFirst && styles.first, isLast && styles.last, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        cardRowStyles.row,
+        styles.row,
+        isFirst && cardRowStyles.first,
+        isLast && cardRowStyles.last,
+        pressed && styles.pressed,
+      ]}
     >
       <View style={styles.line}>
         <View style={styles.texts}>
@@ -80,20 +87,13 @@ export const BrowserRow = memo(function BrowserRow({
   );
 });
 
-// A windowed list cannot wrap its rows in a `Card`, so each row draws its own part of one.
 const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.row,
     justifyContent: 'center',
     paddingHorizontal: SPACING.cardPadding,
     paddingVertical: SPACING.gap,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: COLORS.divider,
-    backgroundColor: COLORS.card,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   pressed: { backgroundColor: COLORS.iconTile },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   texts: { flex: 1 },

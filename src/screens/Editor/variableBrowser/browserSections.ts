@@ -11,6 +11,7 @@ import type { Location } from '../../../types/location';
 import type { MailAccount } from '../../../types/mail';
 import type { PermissionId } from '../../../types/permission';
 import type { Snapshot } from '../../../types/snapshot';
+import { createQueryMatcher } from '../../../utils/createQueryMatcher';
 import {
   createFunctionEntry,
   listAutomationEntries,
@@ -161,8 +162,8 @@ export function filterSections(
   query: string,
 ): BrowserSection[] {
   const groupSections = sections.filter(section => group === null || section.group === group);
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
+  const matchesQuery = createQueryMatcher(query);
+  if (query.trim() === '') {
     return groupSections.map(section => ({
       ...section,
       data: section.data.filter(entry => group !== null || !entry.isDetail),
@@ -172,10 +173,7 @@ export function filterSections(
   return groupSections
     .map(section => ({
       ...section,
-      data: section.data.filter(({ label, text }) => {
-        const searchedText = `${label} ${text} ${section.title}`.toLowerCase();
-        return words.every(word => searchedText.includes(word));
-      }),
+      data: section.data.filter(({ label, text }) => matchesQuery(`${label} ${text} ${section.title}`)),
     }))
     .filter(section => section.data.length > 0);
 }
