@@ -2,6 +2,7 @@ import type { Dependencies } from '../../types/dependencies';
 import { createDependencies, mergeDependencyPair, NO_DEPENDENCIES } from '../variables/dependencies';
 import { ExpressionError } from './expressionError';
 import type { Node } from './nodes';
+import type { OperatorToken } from './operatorTokens';
 import type { Scope } from './scope';
 
 /** The state of compiling one field. */
@@ -10,8 +11,10 @@ export interface Compilation {
   readonly scope: Scope;
   /** Index of the next unread character. */
   index: number;
-  /** In a formula, the character at `index`, which is never whitespace; empty at the end of the source. */
-  character: string;
+  /** In a formula, the code of the character at `index`, which is never whitespace; NaN at the end of the source. */
+  code: number;
+  /** After an operand, the binary operator at `index`, if there is one. */
+  operatorToken: OperatorToken | null;
   depth: number;
   /** True between the `$` signs of a formula. */
   isDelimited: boolean;
@@ -28,7 +31,8 @@ export function createCompilation(source: string, scope: Scope): Compilation {
     source,
     scope,
     index: 0,
-    character: '',
+    code: 0,
+    operatorToken: null,
     depth: 0,
     isDelimited: false,
     dependencies: NO_DEPENDENCIES,

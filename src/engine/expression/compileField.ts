@@ -18,6 +18,8 @@ import type { Scope } from './scope';
 import type { CompiledField, FieldResult, FieldType } from './types';
 import type { Value } from './values';
 
+const { isFinite } = Number;
+
 const BLANK_VALUES: Readonly<Record<Exclude<FieldType, 'text'>, Value>> = {
   number: null,
   color: null,
@@ -48,9 +50,7 @@ function parseSource(compilation: Compilation, fieldType: FieldType): Node {
     return parseText(compilation);
   }
   const plainNumber = parseDecimal(source);
-  return Number.isFinite(plainNumber)
-    ? createConstantNode(plainNumber, 0, source.length)
-    : parseBareFormula(compilation);
+  return isFinite(plainNumber) ? createConstantNode(plainNumber, 0, source.length) : parseBareFormula(compilation);
 }
 
 function toOptionalColor(value: Value, range: SourceRange): string | null {
@@ -75,23 +75,26 @@ function convertToFieldType(node: Node, fieldType: FieldType): Node {
   return createValueNode(context => toOptionalColor(evaluate(context), node), startIndex, endIndex);
 }
 
+/** The evaluator returns a thrown `ExpressionError` as its result. */
+function toFieldEvaluator(node: Node): CompiledField['evaluate'] {
+  // Mapping a non-finite number to null here saves the call that `toValueEvaluator` would add.
+  const isNumeric = node.kind === 'number';
+  const evaluate = isNumeric ? node.evaluate : toValueEvaluator(node);
+  return context => {
+    try {
+      const value = evaluate(context);
+      return isNumeric && !isFinite(value) ? null : value;
+    } catch (thrown) {
+      return requireExpressionError(thrown);
+    }
+  };
+}
+
 function createField(compilation: Compilation, node: Node): CompiledField {
-  const evaluate = toValueEvaluator(node);
   const dependencies = collectDependencies(compilation);
   ignoreTimeOfDay(compilation, node);
-  return {
-    error: null,
-    dependencies,
-    dateDependencies: node.isRunningClock ? collectDependencies(compilation) : null,
-    isConstant: false,
-    evaluate: context => {
-      try {
-        return evaluate(context);
-      } catch (thrown) {
-        return requireExpressionError(thrown);
-      }
-    },
-  };
+  const dateDependencies = node.isRunningClock ? collectDependencies(compilation) : null;
+  return { dependencies, dateDependencies, evaluate: toFieldEvaluator(node), error: null, isConstant: false };
 }
 
 /** Compiles a field. Never throws: bad input gives a field with `error`. A number or boolean source is a constant. */

@@ -22,8 +22,8 @@ interface NodeBase extends SourceRange {
 interface ConstantNode extends NodeBase {
   readonly kind: 'constant';
   readonly value: Value;
-  /** False for the value of a template variable. */
-  readonly isLiteral: boolean;
+  /** True for the value of a template variable, as opposed to a literal. */
+  readonly isVariable?: boolean;
 }
 
 interface SlotNode extends NodeBase {
@@ -52,7 +52,7 @@ export type Node = ConstantNode | SlotNode | NumberNode | BooleanNode | ValueNod
 const { isFinite } = Number;
 
 export function createConstantNode(value: Value, startIndex: number, endIndex: number): Node {
-  return { kind: 'constant', value, isLiteral: true, startIndex, endIndex };
+  return { kind: 'constant', value, startIndex, endIndex };
 }
 
 export function createNumberNode(evaluate: NumberEvaluator, startIndex: number, endIndex: number): Node {

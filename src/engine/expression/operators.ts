@@ -193,7 +193,7 @@ export const POWER = defineArithmetic(8, (left, right) => context => {
 });
 
 /** The left-associative operators by symbol. */
-export const BINARY_OPERATORS: Readonly<Record<string, BinaryOperator | undefined>> = {
+export const BINARY_OPERATORS: Readonly<Record<string, BinaryOperator>> = {
   '??': COALESCE,
   '||': OR,
   '&&': AND,

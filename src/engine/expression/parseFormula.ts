@@ -6,21 +6,45 @@ import {
   type ChainLink,
   type ConditionalBranch,
 } from './chains';
+import {
+  CARET,
+  CLOSING_PARENTHESIS,
+  COLON,
+  COMMA,
+  DOLLAR_SIGN,
+  EXCLAMATION_MARK,
+  HYPHEN,
+  MINUS_SIGN,
+  OPENING_BRACE,
+  OPENING_PARENTHESIS,
+  QUESTION_MARK,
+  SPACE,
+  TILDE,
+} from './characterCodes';
 import { createSyntaxError, type Compilation } from './compilation';
 import { toFiniteOrNull } from './conversions';
 import { compileCall, requireFunction } from './functions/compileCall';
 import { createConstantNode, type Node } from './nodes';
-import { BINARY_OPERATORS, compileNegation, compileNot, POWER } from './operators';
+import { compileNegation, compileNot, POWER } from './operators';
+import { findOperatorToken } from './operatorTokens';
 import { parseReference } from './references/parseReference';
 import { findClosingQuote, findNameEnd, findNumberEnd, isLetter, isQuote, skipWhitespace } from './scanning';
 import { createBareNameError, createMissingValueError, createUnexpectedTokenError } from './syntaxErrors';
 
 const STRING_ESCAPE_PATTERN = /\\(["“”„\\])/g;
 
-/** Moves to the first token at or after `index`. */
-function moveTo(compilation: Compilation, index: number): void {
-  compilation.index = skipWhitespace(compilation.source, index);
-  compilation.character = compilation.source[compilation.index] ?? '';
+/** Moves to the first token at or after `startIndex`. */
+function moveTo(compilation: Compilation, startIndex: number): void {
+  const { source } = compilation;
+  let index = source[startIndex] === ' ' ? startIndex + 1 : startIndex;
+  let code = source.charCodeAt(index);
+  // Nearly every token is printable ASCII after at most one space, and needs no further scan.
+  if (code <= SPACE || code > TILDE) {
+    index = skipWhitespace(source, index);
+    code = source.charCodeAt(index);
+  }
+  compilation.index = index;
+  compilation.code = code;
 }
 
 /** Moves past the one-character token that opens a nesting level, and parses what follows it. */
@@ -37,7 +61,7 @@ function parseNested(compilation: Compilation, parse: (compilation: Compilation)
 }
 
 function consumeClosingParenthesis(compilation: Compilation, openingIndex: number): void {
-  if (compilation.character !== ')') {
+  if (compilation.code !== CLOSING_PARENTHESIS) {
     throw createUnexpectedTokenError(compilation, 'This bracket is never closed. Add )', openingIndex);
   }
   moveTo(compilation, compilation.index + 1);
@@ -64,7 +88,7 @@ function parseArguments(compilation: Compilation): Node[] {
   }
 
   const argumentNodes = [parseNested(compilation, parseConditional)];
-  while (compilation.character === ',') {
+  while (compilation.code === COMMA) {
     argumentNodes.push(parseNested(compilation, parseConditional));
   }
   return argumentNodes;
@@ -76,7 +100,7 @@ function parseName(compilation: Compilation): Node {
   const name = compilation.source.slice(startIndex, endIndex);
   moveTo(compilation, endIndex);
 
-  if (compilation.character !== '(') {
+  if (compilation.code !== OPENING_PARENTHESIS) {
     const key = name.toLowerCase();
     if (key !== 'true' && key !== 'false') {
       throw createBareNameError(compilation, name, { startIndex, endIndex });
@@ -93,18 +117,18 @@ function parseName(compilation: Compilation): Node {
 }
 
 function parsePrimary(compilation: Compilation): Node {
-  const { source, character, index: startIndex } = compilation;
-  if (character === '{' || (character === '$' && !compilation.isDelimited)) {
-    const node = character === '{' ? parseReference(compilation) : parseDelimitedFormula(compilation);
+  const { source, code, index: startIndex } = compilation;
+  if (code === OPENING_BRACE || (code === DOLLAR_SIGN && !compilation.isDelimited)) {
+    const node = code === OPENING_BRACE ? parseReference(compilation) : parseDelimitedFormula(compilation);
     moveTo(compilation, compilation.index);
     return node;
   }
-  if (character === '(') {
+  if (code === OPENING_PARENTHESIS) {
     const node = parseNested(compilation, parseConditional);
     consumeClosingParenthesis(compilation, startIndex);
     return node;
   }
-  if (isLetter(character)) {
+  if (isLetter(code)) {
     return parseName(compilation);
   }
 
@@ -113,42 +137,37 @@ function parsePrimary(compilation: Compilation): Node {
     moveTo(compilation, endIndex);
     return createConstantNode(toFiniteOrNull(Number(source.slice(startIndex, endIndex))), startIndex, endIndex);
   }
-  if (isQuote(character)) {
+  if (isQuote(source[startIndex] ?? '')) {
     return parseString(compilation);
   }
   throw createMissingValueError(compilation);
 }
 
 function parseUnary(compilation: Compilation): Node {
-  const { character, index: startIndex } = compilation;
-  if (character === '-' || character === '−' || character === '!') {
+  const { code } = compilation;
+  if (code === HYPHEN || code === MINUS_SIGN || code === EXCLAMATION_MARK) {
+    const startIndex = compilation.index;
     const operand = parseNested(compilation, parseUnary);
-    return character === '!' ? compileNot(operand, startIndex) : compileNegation(operand, startIndex);
+    return code === EXCLAMATION_MARK ? compileNot(operand, startIndex) : compileNegation(operand, startIndex);
   }
 
   const base = parsePrimary(compilation);
-  return compilation.character === '^' ? POWER.compile(base, parseNested(compilation, parseUnary)) : base;
+  return compilation.code === CARET ? POWER.compile(base, parseNested(compilation, parseUnary)) : base;
 }
 
-/** Returns the two-character operator at the current index, or else the single character there. */
-function readSymbol({ source, index, character }: Compilation): string {
-  const nextCharacter = source[index + 1];
-  const mayBePair = nextCharacter === '=' || nextCharacter === character;
-  return mayBePair && BINARY_OPERATORS[character + nextCharacter] !== undefined ? character + nextCharacter : character;
-}
-
-/** Precedence climbing. */
+/** Precedence climbing. Leaves the operator at which it stopped in `compilation.operatorToken`. */
 function parseBinary(compilation: Compilation, minPrecedence: number): Node {
   let left = parseUnary(compilation);
   let laterLinks: ChainLink[] | null = null;
+  compilation.operatorToken = findOperatorToken(compilation.source, compilation.index, compilation.code);
   for (let linkCount = 0; ; linkCount += 1) {
-    const symbol = readSymbol(compilation);
-    const operator = BINARY_OPERATORS[symbol];
-    if (operator === undefined || operator.precedence < minPrecedence) {
+    const token = compilation.operatorToken;
+    if (token === null || token.operator.precedence < minPrecedence) {
       return laterLinks === null ? left : compileOperatorChain(left, laterLinks, compilation.index);
     }
 
-    moveTo(compilation, compilation.index + symbol.length);
+    const { operator } = token;
+    moveTo(compilation, compilation.index + token.length);
     const operand = parseBinary(compilation, operator.precedence + 1);
     if (linkCount < MAX_NESTED_LINK_COUNT) {
       left = operator.compile(left, operand);
@@ -163,7 +182,7 @@ function parseBinary(compilation: Compilation, minPrecedence: number): Node {
 function parseBranch(compilation: Compilation, condition: Node): ConditionalBranch {
   const questionMarkIndex = compilation.index;
   const result = parseNested(compilation, parseConditional);
-  if (compilation.character !== ':') {
+  if (compilation.code !== COLON) {
     throw createUnexpectedTokenError(compilation, 'After ? add : and the value to use otherwise', questionMarkIndex);
   }
   moveTo(compilation, compilation.index + 1);
@@ -172,13 +191,13 @@ function parseBranch(compilation: Compilation, condition: Node): ConditionalBran
 
 function parseConditional(compilation: Compilation): Node {
   const first = parseBinary(compilation, 0);
-  if (compilation.character !== '?') {
+  if (compilation.code !== QUESTION_MARK) {
     return first;
   }
 
   const branches: ConditionalBranch[] = [];
   let otherwise = first;
-  while (compilation.character === '?') {
+  while (compilation.code === QUESTION_MARK) {
     branches.push(parseBranch(compilation, otherwise));
     otherwise = parseBinary(compilation, 0);
   }
@@ -196,7 +215,7 @@ export function parseDelimitedFormula(compilation: Compilation): Node {
   moveTo(compilation, openingIndex + 1);
   compilation.isDelimited = true;
   const node = parseConditional(compilation);
-  if (compilation.character !== '$') {
+  if (compilation.code !== DOLLAR_SIGN) {
     throw createUnexpectedTokenError(compilation, 'This formula is never closed. Add $', openingIndex);
   }
   compilation.isDelimited = false;
@@ -208,7 +227,7 @@ export function parseDelimitedFormula(compilation: Compilation): Node {
 export function parseBareFormula(compilation: Compilation): Node {
   moveTo(compilation, 0);
   const node = parseConditional(compilation);
-  if (compilation.character !== '') {
+  if (compilation.index < compilation.source.length) {
     throw createUnexpectedTokenError(compilation, 'Something like + or × is missing before this', compilation.index);
   }
   return node;

@@ -45,7 +45,7 @@ function scanToken(source: string, index: number, isInFormula: boolean): [TokenK
   if (isQuote(character)) {
     return ['string', findClosingQuote(source, index) + 1];
   }
-  if (isLetter(character)) {
+  if (isLetter(source.charCodeAt(index))) {
     return ['name', findNameEnd(source, index)];
   }
   if (findNumberEnd(source, index) > index) {

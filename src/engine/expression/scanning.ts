@@ -1,5 +1,6 @@
 // Character-level rules that the parser and the syntax highlighter share.
 
+import { DIGIT_0, DIGIT_9, DOT, LOWER_A, LOWER_Z, UNDERSCORE, UPPER_A, UPPER_Z } from './characterCodes';
 import type { FieldType } from './types';
 
 const CURLY_QUOTES = '“”„';
@@ -10,12 +11,12 @@ export function isFormulaField(fieldType: FieldType): boolean {
   return fieldType === 'number' || fieldType === 'condition';
 }
 
-export function isDigit(character: string): boolean {
-  return character >= '0' && character <= '9';
+export function isDigit(code: number): boolean {
+  return code >= DIGIT_0 && code <= DIGIT_9;
 }
 
-export function isLetter(character: string): boolean {
-  return (character >= 'a' && character <= 'z') || (character >= 'A' && character <= 'Z') || character === '_';
+export function isLetter(code: number): boolean {
+  return (code >= LOWER_A && code <= LOWER_Z) || (code >= UPPER_A && code <= UPPER_Z) || code === UNDERSCORE;
 }
 
 export function isQuote(character: string): boolean {
@@ -37,25 +38,24 @@ export function skipWhitespace(source: string, startIndex: number): number {
   }
 }
 
-function skipDigits(source: string, startIndex: number): number {
-  let index = startIndex;
-  while (isDigit(source[index] ?? '')) {
-    index += 1;
-  }
-  return index;
-}
-
 /** Returns the end of the number (`12`, `1.5`, `.5`) at `startIndex`, or `startIndex` if there is none. */
 export function findNumberEnd(source: string, startIndex: number): number {
-  const index = skipDigits(source, startIndex);
-  return source[index] === '.' && isDigit(source[index + 1] ?? '') ? skipDigits(source, index + 1) : index;
+  let hasPoint = false;
+  for (let index = startIndex; ; index += 1) {
+    const code = source.charCodeAt(index);
+    if (code === DOT && !hasPoint && isDigit(source.charCodeAt(index + 1))) {
+      hasPoint = true;
+    } else if (!isDigit(code)) {
+      return index;
+    }
+  }
 }
 
 /** A name includes dots, so that a variable path typed without braces is reported whole. */
 export function findNameEnd(source: string, startIndex: number): number {
   for (let index = startIndex; ; index += 1) {
-    const character = source[index] ?? '';
-    if (!isLetter(character) && !isDigit(character) && character !== '.') {
+    const code = source.charCodeAt(index);
+    if (!isLetter(code) && !isDigit(code) && code !== DOT) {
       return index;
     }
   }
@@ -67,6 +67,12 @@ export function findNameEnd(source: string, startIndex: number): number {
  */
 export function findClosingQuote(source: string, startIndex: number): number {
   const isStraight = source[startIndex] === '"';
+  // The common case needs no loop.
+  const nextQuoteIndex = source.indexOf('"', startIndex + 1);
+  if (isStraight && nextQuoteIndex >= 0 && source[nextQuoteIndex - 1] !== '\\') {
+    return nextQuoteIndex;
+  }
+
   let firstCurlyIndex = -1;
   for (let index = startIndex + 1; index < source.length; index += 1) {
     const character = source[index] ?? '';

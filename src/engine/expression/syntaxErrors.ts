@@ -54,11 +54,12 @@ export function createUnexpectedTokenError(
   if (isFormulaEnd(character) || (character === ')' && source[unclosedIndex] === '?')) {
     return createSyntaxError(compilation, unclosedMessage, unclosedIndex);
   }
-  if (character === ',' && isDigit(source[index - 1] ?? '') && isDigit(source[index + 1] ?? '')) {
+  if (character === ',' && isDigit(source.charCodeAt(index - 1)) && isDigit(source.charCodeAt(index + 1))) {
     return new ExpressionError('Formulas use a decimal point', { startIndex: index, endIndex: index + 1 }, '.');
   }
 
-  const isOperandStart = isDigit(character) || isLetter(character) || isQuote(character) || '{('.includes(character);
+  const code = source.charCodeAt(index);
+  const isOperandStart = isDigit(code) || isLetter(code) || isQuote(character) || '{('.includes(character);
   const message = isOperandStart ? 'Something like + or × is missing before this' : describeStrayCharacter(compilation);
   return createSyntaxError(compilation, message, index);
 }

@@ -54,7 +54,8 @@ export interface VariableDefinition {
   readonly indexRanges?: readonly IndexRange[];
   /** True for the current time in some zone. It also has the minute trigger, unless only its date is read. */
   readonly isRunningClock?: boolean;
-  readonly createResolver: (pathArguments: PathArguments) => Evaluator;
+  /** The resolver returns `missingValue` while the variable is unavailable. */
+  readonly createResolver: (pathArguments: PathArguments, missingValue: Value) => Evaluator;
 }
 
 type SharedProperties = Omit<VariableDefinition, 'path' | 'type' | 'label' | 'createResolver'>;
@@ -79,10 +80,10 @@ export function createVariableFactory<Input>(
     type,
     label,
     createResolver:
-      pathArguments =>
+      (pathArguments, missingValue) =>
       ({ snapshot }) => {
         const input = selectInput(snapshot, pathArguments);
-        return input === null || input === undefined ? null : resolve(input, snapshot);
+        return input === null || input === undefined ? missingValue : (resolve(input, snapshot) ?? missingValue);
       },
   });
 }

@@ -105,7 +105,7 @@ function requireDateTime(value: Value, snapshot: Snapshot, range: SourceRange): 
 }
 
 export const DATE_TIME: ParameterType<DateTimeValue> = node => {
-  if (node.kind === 'constant' && node.isLiteral && parseDateTarget(String(node.value)) === null) {
+  if (node.kind === 'constant' && !node.isVariable && parseDateTarget(String(node.value)) === null) {
     throw createDateError(node);
   }
   const evaluate = toValueEvaluator(node);

@@ -94,7 +94,7 @@ function compileCatalogLookup(
   return (path, context) => {
     const match = matchPath({ path, locationReference });
     const isValid = match !== null && candidates.includes(match.definition) && isInRange(match);
-    return isValid ? match.definition.createResolver(match)(context) : null;
+    return isValid ? match.definition.createResolver(match, null)(context) : null;
   };
 }
 

@@ -78,7 +78,7 @@ function parseTarget(compilation: Compilation, keyword: string, range: SourceRan
     const keywordRange = { startIndex: source.lastIndexOf('{', range.startIndex), endIndex: compilation.index };
     throw new ExpressionError(`Add a date, like {${keyword}:2025-12-24}`, keywordRange);
   }
-  if (isDigit(source[range.startIndex] ?? '')) {
+  if (isDigit(source.charCodeAt(range.startIndex))) {
     return parseLiteralTarget(compilation, range);
   }
 

@@ -9,7 +9,7 @@ function compileVariable(compilation: Compilation, { field, slotIndex }: Variabl
     throw createVariableError(range);
   }
   if (field.constantValue !== undefined) {
-    return { kind: 'constant', value: field.constantValue, isLiteral: false, startIndex, endIndex };
+    return { kind: 'constant', value: field.constantValue, isVariable: true, startIndex, endIndex };
   }
 
   const isRunningClock = field.dateDependencies !== null;

@@ -4,7 +4,7 @@ import { getVariableDependencies } from '../../variables/catalog';
 import { formatPath, isInRange, matchPath, splitLocation, type PathMatch } from '../../variables/variablePaths';
 import { addDependencies, type Compilation } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
-import type { Node } from '../nodes';
+import { createNumberNode, type Node, type NumberEvaluator } from '../nodes';
 import type { Evaluator } from '../types';
 import { compileComputedPath, substituteLocationVariable } from './compileComputedPath';
 import { compileDeclaredName } from './compileDeclaredName';
@@ -14,6 +14,8 @@ import { createUnknownPathError } from './suggestPath';
 interface CatalogVariable {
   readonly match: PathMatch;
   readonly isInRange: boolean;
+  /** If true, `evaluate` is a `NumberEvaluator`, which arithmetic calls with no conversion. */
+  readonly isNumeric: boolean;
   readonly dependencies: Dependencies;
   readonly evaluate: Evaluator;
 }
@@ -23,14 +25,19 @@ const catalogVariableMemo = createMemo<CatalogVariable | null>(256);
 
 function findCatalogVariable(path: string): CatalogVariable | null {
   const match = matchPath(splitLocation(path));
-  return (
-    match && {
-      match,
-      isInRange: isInRange(match),
-      dependencies: getVariableDependencies(match.definition, match.locationReference),
-      evaluate: match.definition.createResolver(match),
-    }
-  );
+  if (match === null) {
+    return null;
+  }
+
+  const { definition, locationReference } = match;
+  const isNumeric = definition.type === 'number' || definition.type === 'bytes';
+  return {
+    match,
+    isInRange: isInRange(match),
+    isNumeric,
+    dependencies: getVariableDependencies(definition, locationReference),
+    evaluate: definition.createResolver(match, isNumeric ? NaN : null),
+  };
 }
 
 function createIndexError({ definition, locationReference }: PathMatch, range: SourceRange): ExpressionError {
@@ -49,10 +56,14 @@ function compileCatalogPath(compilation: Compilation, path: string, range: Sourc
     throw createIndexError(variable.match, range);
   }
 
-  const { isRunningClock } = variable.match.definition;
-  addDependencies(compilation, variable.dependencies);
-  compilation.clockReadCount += isRunningClock ? 1 : 0;
   const { startIndex, endIndex } = range;
+  addDependencies(compilation, variable.dependencies);
+  if (variable.isNumeric) {
+    return createNumberNode(variable.evaluate as NumberEvaluator, startIndex, endIndex);
+  }
+
+  const { isRunningClock } = variable.match.definition;
+  compilation.clockReadCount += isRunningClock ? 1 : 0;
   return { kind: 'value', evaluate: variable.evaluate, isRunningClock, startIndex, endIndex };
 }
 
