@@ -4,7 +4,7 @@ import { flattenLayers } from '../src/engine/template/layerTree';
 import type { Template } from '../src/types/template';
 import { createTestRuntime, lapsePro, unlockPro } from './support/createTestRuntime';
 import { createRectangle, createTemplateWith } from './support/editingFixtures';
-import { placeAndEdit, saveDesign } from './support/editorScreen';
+import { placeAndEdit, saveTemplate } from './support/editorScreen';
 import { pressButton } from './support/userActions';
 
 const ACTION = { type: 'refresh', target: '' } as const;
@@ -29,7 +29,7 @@ describe.each([
   ])('gives a %s user the actions %j', async (tier, expectedActions) => {
     const runtime = await editAs(tier, TEMPLATE);
     for (const name of ['More for Panel', ...buttons]) await pressButton(name);
-    await saveDesign();
+    await saveTemplate();
 
     const layers = flattenLayers((await runtime.repositories.templates.read(TEMPLATE.id))!.layers);
     expect(layers).toHaveLength(4);

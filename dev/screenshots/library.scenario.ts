@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { chooseDesign } from '../../test/flows/support/preview';
+import { chooseTemplate } from '../../test/flows/support/preview';
 import { readDirectoryFiles } from '../tools/readDirectoryFiles';
 import { LONG_NAME, queueFile, updateBilling } from './phoneSetup';
 import { scenario } from './scenario';
@@ -22,7 +22,7 @@ scenario('the Template picker', async ({ page, app }) => {
 scenario('many designs, export and import', async ({ page, app }) => {
   await updateBilling(page, { ownership: 'paid' });
   await app.tap('New widget');
-  await chooseDesign(page, 'Blank');
+  await chooseTemplate(page, 'Blank');
   await app.tap('Add progress');
   await app.tap('Save');
   await app.capture('editor-saved-without-widget');

@@ -1,4 +1,4 @@
-import { chooseDesign } from '../../test/flows/support/preview';
+import { chooseTemplate } from '../../test/flows/support/preview';
 import { updateBilling, updateDevice } from './phoneSetup';
 import { scenario } from './scenario';
 
@@ -72,7 +72,7 @@ scenario('the lock screen and Lawnchair', async ({ page, app }) => {
   await app.capture('lock-screen-denied');
   await updateDevice(page, { permissionAnswer: 'allow' });
   await app.tap('Show on the lock screen', 'switch');
-  await chooseDesign(page, 'Word clock');
+  await chooseTemplate(page, 'Word clock');
   await page.getByRole('tab', { name: 'Layers' }).waitFor();
   await app.tap('Back');
   await app.capture('lock-screen-on');

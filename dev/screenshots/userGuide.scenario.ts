@@ -1,4 +1,4 @@
-import { chooseDesign } from '../../test/flows/support/preview';
+import { chooseTemplate } from '../../test/flows/support/preview';
 import { addCity } from './phoneSetup';
 import { scenario } from './scenario';
 
@@ -6,7 +6,7 @@ import { scenario } from './scenario';
 
 scenario('a month calendar', async ({ page, app }) => {
   await app.tap('New widget');
-  await chooseDesign(page, 'Blank');
+  await chooseTemplate(page, 'Blank');
   await app.capture('editor-blank');
   await app.tap('Add series');
   await app.tap(/^Month grid/);
@@ -30,7 +30,7 @@ scenario('two cities', async ({ page, app }) => {
   await addCity(app, 'Lisbon', /Portugal/);
   await addCity(app, 'Oslo', /Norway/);
   await app.tap('New widget');
-  await chooseDesign(page, 'Blank');
+  await chooseTemplate(page, 'Blank');
   await app.tap('Add series');
   await app.tap(/^Forecast days/);
   await app.tap('Position', 'tab');

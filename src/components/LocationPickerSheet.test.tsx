@@ -36,14 +36,14 @@ test('suggests the city of the device zone', async () => {
   expect(await readSelectedLocation()).toMatchObject({ name: 'Berlin', tz: 'Europe/Berlin' });
 });
 
-test('marks the selected place', async () => {
+test('marks the selected location', async () => {
   await addLocation(runtime, OSLO);
   await addLocation(runtime, TOKYO);
   await renderSheet('loc2');
   expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(/Tokyo/);
 });
 
-test('selects a saved place', async () => {
+test('selects a saved location', async () => {
   await addLocation(runtime, OSLO);
   await renderSheet();
   await pressText('Oslo');

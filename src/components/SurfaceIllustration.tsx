@@ -4,7 +4,7 @@ import { SPACING } from '../constants/theme';
 import { Backdrop } from './Backdrop';
 import { SampleThumbnail } from './SampleThumbnail';
 
-/** A sample on a wallpaper, shown until a surface has a design of its own. */
+/** A sample on a wallpaper, shown until a surface has a template of its own. */
 export function SurfaceIllustration(): ReactElement {
   return (
     <Backdrop name="dusk" aria-hidden style={styles.backdrop}>

@@ -224,7 +224,7 @@ describe('content', () => {
   });
 });
 
-test('postcard keeps its bundled picture after an export and an import on another phone', async () => {
+test('postcard keeps its bundled bitmap after an export and an import on another phone', async () => {
   const runtime = createTestRuntime();
   await importFile(runtime, await exportFile(createTestRuntime(), getSampleTemplate('postcard')!));
   const template = await findTemplate(runtime, 'Postcard');

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { readTemplate } from '../../src/tasks/templates/readTemplate';
 import { createTestRuntime } from '../support/createTestRuntime';
-import { placeAndEdit, saveDesign } from '../support/editorScreen';
+import { placeAndEdit, saveTemplate } from '../support/editorScreen';
 
 test('saving a sample with another text colour creates a user copy and leaves the sample unchanged', async () => {
   const runtime = createTestRuntime();
@@ -11,7 +11,7 @@ test('saving a sample with another text colour creates a user copy and leaves th
   await placeAndEdit(runtime, sample);
 
   await fireEventAsync.press(within(screen.getByLabelText('Text')).getByRole('radio', { name: 'Red' }));
-  await saveDesign();
+  await saveTemplate();
 
   const [copy, ...otherTemplates] = await templates.readAll();
   const getTextColor = (template: typeof sample) => template.variables.find(({ label }) => label === 'Text')?.value;

@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { COLORS } from '../../src/constants/theme';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { createTemplateWith } from '../support/editingFixtures';
-import { placeAndEdit, saveDesign } from '../support/editorScreen';
+import { placeAndEdit, saveTemplate } from '../support/editorScreen';
 import { pressButton } from '../support/userActions';
 
 test('`$5/$` shows a red error under the field and ERR on the widget', async () => {
@@ -13,6 +13,6 @@ test('`$5/$` shows a red error under the field and ERR on the widget', async () 
   await fireEventAsync.changeText(screen.getByDisplayValue('Your text'), '$5/$');
 
   expect(screen.getByRole('alert')).toHaveStyle({ color: COLORS.error });
-  await saveDesign();
+  await saveTemplate();
   expect(runtime.services.widgetHost.getWidget(hostId).frame?.description).toBe('ERR');
 });

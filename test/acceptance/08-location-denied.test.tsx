@@ -6,7 +6,7 @@ import { advanceMinutes, getShownText, placeText } from '../support/placedWidget
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
-test('with location denied, the entry shows "Location off" and saved places still render', async () => {
+test('with location denied, the entry shows "Location off" and saved locations still render', async () => {
   const runtime = createTestRuntime({ deniedPermissions: ['location'], permissionAnswer: 'deny' });
   await addLocation(runtime, OSLO);
   const hostId = await placeText(runtime, '{wx.loc1.name} {wx.loc1.temp:0}°, here {wx.current.temp:0}°');

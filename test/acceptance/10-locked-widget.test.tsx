@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestRuntime, unlockPro } from '../support/createTestRuntime';
-import { placeAndEdit, saveDesign } from '../support/editorScreen';
+import { placeAndEdit, saveTemplate } from '../support/editorScreen';
 import { createTextWidgetTemplate } from '../support/placedWidgets';
 import { pressButton, pressControl } from '../support/userActions';
 
@@ -14,7 +14,7 @@ test('tapping a locked widget opens the calendar and not the Editor', async () =
   await pressButton(/Tap action/);
   await pressControl('radio', /Open the calendar/);
   await pressButton('Lock');
-  await saveDesign();
+  await saveTemplate();
   await pressButton('Back');
   await act(async () => widgetHost.tapWidget(hostId));
 

@@ -45,7 +45,7 @@ test('an oversized photo is refused with the limit', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('8160 pixels on its long side, and the limit is 4096');
 });
 
-test('a font from the chosen folder is counted in Settings', async ({ page }, testInfo) => {
+test('a font from the chosen directory is counted in Settings', async ({ page }, testInfo) => {
   const directory = testInfo.outputPath('My fonts');
   mkdirSync(directory);
   copyFileSync('src/assets/fonts/Doto-Black.ttf', `${directory}/DOTS.TTF`);

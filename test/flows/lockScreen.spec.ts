@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 import { NOTIFICATION_HOST_ID } from '../../src/constants/hostIds';
-import { chooseDesign, openApp, test } from './support/preview';
+import { chooseTemplate, openApp, test } from './support/preview';
 
-test('the switch in Settings leads to a design on the lock screen', async ({ page }) => {
+test('the switch in Settings leads to a template on the lock screen', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Settings' }).tap();
   await page.getByRole('switch', { name: 'Lock screen' }).tap();
-  await chooseDesign(page, 'Battery ring');
+  await chooseTemplate(page, 'Battery ring');
 
   const readShownText = () =>
     page.evaluate(

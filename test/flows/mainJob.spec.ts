@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { chooseDesign, test, waitForApp } from './support/preview';
+import { chooseTemplate, test, waitForApp } from './support/preview';
 
 const PURPLE_RGB = [0xb1, 0x8c, 0xff];
 
@@ -27,7 +27,7 @@ test('a placed sample is edited, follows the clock and the battery, and survives
 
   await test.step('place a sample', async () => {
     await page.getByRole('button', { name: '4 × 2' }).tap();
-    await chooseDesign(app, 'Glance');
+    await chooseTemplate(app, 'Glance');
     await app.getByRole('button', { name: /London/ }).tap();
   });
 

@@ -9,7 +9,7 @@ async function addTextLayer(page: Page) {
   await page.getByRole('button', { name: 'Add text' }).tap();
 }
 
-test('a sample is recoloured in three taps: the design, a swatch and Save', async ({ page }) => {
+test('a sample is recoloured in three taps: the template, a swatch and Save', async ({ page }) => {
   await openApp(page);
   await placeWidget(page, 'Battery ring', { widthDp: 170, heightDp: 170 });
   await page.getByRole('radiogroup', { name: 'Accent' }).getByRole('radio', { name: 'Purple' }).tap();

@@ -69,7 +69,7 @@ test('a dial resized from 200 × 200 to 120 × 200 stays round and whole', async
   expect(pixels.length / (Math.PI * 60 ** 2)).toBeCloseTo(1, 1);
 });
 
-test('after a launcher restore changes the host id, the widget asks for a design and the old one is offered', async () => {
+test('after a launcher restore changes the host id, the widget asks for a template and the old one is offered', async () => {
   const runtime = createWidgetRuntime();
   runtime.services.widgetHost.state.update({ nextHostId: 12 });
   await placeText(runtime, CLOCK, { name: 'My clock' });

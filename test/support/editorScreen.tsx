@@ -17,7 +17,7 @@ export async function placeAndEdit(runtime: TestRuntime, template: Template) {
   return hostId;
 }
 
-export async function saveDesign() {
+export async function saveTemplate() {
   await pressButton('Save');
   await screen.findByText(/· Saved$/);
 }

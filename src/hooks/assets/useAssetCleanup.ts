@@ -10,7 +10,7 @@ import { useRuntime } from '../useRuntime';
 /** Merges a run of changes into one cleanup, and keeps it out of the app's start. */
 export const ASSET_CLEANUP_DELAY_MS = 3000;
 
-/** The open Editor holds everything: its undo history, and a picture that is stored but not yet in a layer. */
+/** The open Editor holds everything: its undo history, and a bitmap that is stored but not yet in a layer. */
 function listEditorTemplates(editor: EditorState): ReturnType<AssetHolder> {
   if (selectIsEditorOpen(editor)) return 'all';
   if (!editor.clipboard) return [];

@@ -16,7 +16,7 @@ import { useStoredData } from '../useStoredData';
 import { useToast } from '../useToast';
 
 export interface IconSetCommands {
-  /** Returns null if no design uses the set. */
+  /** Returns null if no template uses the set. */
   describeUsage(): string | null;
   /** Replaces the current screen with the copy's. */
   duplicateSet(): void;

@@ -14,7 +14,7 @@ interface PaidGate {
   showPaywall: ShowPaywall;
 }
 
-/** The one place that decides whether a paid feature may be used. */
+/** The only function that decides whether a paid feature may be used. */
 export function usePaidGate(): PaidGate {
   const isPaid = useStoredData('entitlement').paid;
   const showPaywall = useRequiredContext(PaywallContext, 'PaywallContext');

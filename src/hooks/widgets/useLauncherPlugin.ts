@@ -11,7 +11,7 @@ const SMARTSPACER_URL = 'https://github.com/KieronQuinn/Smartspacer';
 
 export interface LauncherPluginApi {
   readonly query: RefreshedQuery<ReservedHost>;
-  /** Switching on is paid, and asks for a design if there is none. Switching off is always allowed. */
+  /** Switching on is paid, and asks for a template if there is none. Switching off is always allowed. */
   setEnabled(isEnabled: boolean): void;
   /** Opens the app if it is installed, otherwise its web page. */
   openSmartspacer(): void;
@@ -31,7 +31,7 @@ export function useLauncherPlugin(): LauncherPluginApi {
   async function applySwitch(isEnabled: boolean): Promise<void> {
     await widgetHost.setReservedHostEnabled(LAUNCHER_HOST_ID, isEnabled);
     await runtime.widgetRefresher.refreshAfterChange();
-    if (isEnabled && !(await readLauncherHost(runtime)).design) {
+    if (isEnabled && !(await readLauncherHost(runtime)).assignment) {
       navigation.navigate('TemplatePicker', { hostId: LAUNCHER_HOST_ID });
     }
   }

@@ -16,7 +16,7 @@ export interface LockScreenApi {
   readonly isEnabled: boolean;
   /** One line for the Settings row; empty while loading. */
   readonly summary: string;
-  /** Switching on asks for the notification permission, then for a design if there is none. */
+  /** Switching on asks for the notification permission, then for a template if there is none. */
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 
@@ -27,10 +27,10 @@ async function readLockScreenState(runtime: Runtime): Promise<LockScreenState> {
   };
 }
 
-function summarizeState({ isEnabled, design, canPostNotifications }: LockScreenState): string {
+function summarizeState({ isEnabled, assignment, canPostNotifications }: LockScreenState): string {
   if (!isEnabled) return 'Off';
   if (!canPostNotifications) return 'Notifications are blocked';
-  return design ? 'Shown as a notification' : 'Choose a design';
+  return assignment ? 'Shown as a notification' : 'Choose a design';
 }
 
 export function useLockScreen(): LockScreenApi {
@@ -42,7 +42,7 @@ export function useLockScreen(): LockScreenApi {
   async function applySwitch(isEnabled: boolean): Promise<void> {
     if ((await setLockScreenEnabled(runtime, isEnabled)) === 'permissionDenied') {
       showToast('Allow notifications to show a design on the lock screen.');
-    } else if (isEnabled && !(await readReservedHost(runtime, NOTIFICATION_HOST_ID)).design) {
+    } else if (isEnabled && !(await readReservedHost(runtime, NOTIFICATION_HOST_ID)).assignment) {
       navigation.navigate('TemplatePicker', { hostId: NOTIFICATION_HOST_ID });
     }
   }

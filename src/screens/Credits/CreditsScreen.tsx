@@ -5,11 +5,11 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { WEATHER_CREDITS } from '../../constants/weatherProviders';
-import { LICENCES, PLACE_CREDITS, type Licence } from './credits';
-import { LicenceSheet } from './LicenceSheet';
+import { LICENSES, LOCATION_CREDITS, type License } from './credits';
+import { LicenseSheet } from './LicenseSheet';
 
 export function CreditsScreen(): ReactElement {
-  const [openLicence, setOpenLicence] = useState<Licence | null>(null);
+  const [openLicense, setOpenLicense] = useState<License | null>(null);
 
   return (
     <ScrollScreen title="Credits and privacy">
@@ -36,21 +36,21 @@ export function CreditsScreen(): ReactElement {
         <LinkCard links={WEATHER_CREDITS} />
       </Section>
       <Section title="Places and dates">
-        <LinkCard links={PLACE_CREDITS} />
+        <LinkCard links={LOCATION_CREDITS} />
       </Section>
       <Section title="Licences">
         <Card>
-          {LICENCES.map(licence => (
+          {LICENSES.map(license => (
             <ListRow
-              key={licence.path}
-              title={licence.title}
-              subtitle={licence.detail}
-              onPress={() => setOpenLicence(licence)}
+              key={license.path}
+              title={license.title}
+              subtitle={license.detail}
+              onPress={() => setOpenLicense(license)}
             />
           ))}
         </Card>
       </Section>
-      {openLicence && <LicenceSheet licence={openLicence} onClose={() => setOpenLicence(null)} />}
+      {openLicense && <LicenseSheet license={openLicense} onClose={() => setOpenLicense(null)} />}
     </ScrollScreen>
   );
 }

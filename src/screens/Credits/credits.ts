@@ -1,14 +1,14 @@
 import type { Link } from '../../components/LinkCard';
 import { BUNDLED_FONTS } from '../../constants/bundledFonts';
 
-export interface Licence {
+export interface License {
   readonly title: string;
   readonly detail: string;
   /** An `AssetStore` path. */
   readonly path: string;
 }
 
-export const PLACE_CREDITS: readonly Link[] = [
+export const LOCATION_CREDITS: readonly Link[] = [
   { title: 'Cities from GeoNames', detail: 'Creative Commons BY 4.0', url: 'https://www.geonames.org/' },
   {
     title: 'Time zone borders © OpenStreetMap contributors',
@@ -18,7 +18,7 @@ export const PLACE_CREDITS: readonly Link[] = [
   { title: 'Week rules from Unicode CLDR', detail: 'Unicode Licence v3', url: 'https://cldr.unicode.org/' },
 ];
 
-export const LICENCES: readonly Licence[] = [
+export const LICENSES: readonly License[] = [
   ...BUNDLED_FONTS.map(({ name }) => ({
     title: name,
     detail: 'SIL Open Font Licence 1.1',

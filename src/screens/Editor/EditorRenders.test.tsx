@@ -23,7 +23,7 @@ const MAX_COMMIT_COUNT = 2;
 /** Includes primitives such as `View`. A single layer row has about 40. */
 const MAX_COMPONENT_COUNT = 90;
 
-// The weather has no place, so the canvas also applies example data.
+// The weather has no location, so the canvas also applies example data.
 const template = createTemplateWith(
   Array.from({ length: LAYER_COUNT }, (_, index) =>
     createLayer('text', `text${index}`, {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestRuntime, restartRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { createRectangle, createTemplateWith } from '../../../test/support/editingFixtures';
-import { openEditor, placeAndEdit, saveDesign } from '../../../test/support/editorScreen';
+import { openEditor, placeAndEdit, saveTemplate } from '../../../test/support/editorScreen';
 import { placeTemplate } from '../../../test/support/placeTemplate';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
@@ -28,7 +28,7 @@ test('Blank opens on the Layers tab with the next step', async () => {
   expect(screen.getByText('Add your first layer')).toBeOnTheScreen();
 });
 
-test('a template that no longer exists offers another design', async () => {
+test('a template that no longer exists offers another', async () => {
   await renderApp(runtime, 'Editor', { templateId: 'deleted' });
   expect(await screen.findByRole('button', { name: 'Choose another design' })).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ describe('leaving', () => {
 });
 
 describe('saving', () => {
-  test('a design that two widgets use asks where it should change', async () => {
+  test('a template that two widgets use asks where it should change', async () => {
     await placeTemplate(runtime, template);
     await placeAndEdit(runtime, template);
     await pressButton('Hide Card');
@@ -111,11 +111,11 @@ describe('saving', () => {
     expect(await readStoredLayers()).toEqual(template.layers);
   });
 
-  test('a new design twice stores one template', async () => {
+  test('a new template twice stores one copy', async () => {
     await openEditor(runtime, null);
-    await saveDesign();
+    await saveTemplate();
     await pressButton('Hide Background');
-    await saveDesign();
+    await saveTemplate();
     expect(await runtime.repositories.templates.readAll()).toMatchObject([{ layers: [{ isHidden: true }] }]);
   });
 
@@ -131,10 +131,10 @@ describe('saving', () => {
     expect(await readStoredLayers()).toMatchObject([{ isHidden: true }]);
   });
 
-  test('without a widget offers to add the saved design to the home screen', async () => {
+  test('without a widget offers to add the saved template to the home screen', async () => {
     const requestPin = jest.spyOn(runtime.services.widgetHost, 'requestPin');
     await openEditor(runtime, null);
-    await saveDesign();
+    await saveTemplate();
     await pressButton('Add to home screen');
     const [savedTemplate] = await runtime.repositories.templates.readAll();
     await waitFor(() => expect(requestPin.mock.calls[0]?.[0]).toBe(savedTemplate?.id));
@@ -143,7 +143,7 @@ describe('saving', () => {
   test('explains manual placement if the launcher refuses the request', async () => {
     jest.spyOn(runtime.services.widgetHost, 'requestPin').mockResolvedValue(false);
     await openEditor(runtime, null);
-    await saveDesign();
+    await saveTemplate();
     await pressButton('Add to home screen');
     expect(await screen.findByText('Add it from your home screen')).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('saving', () => {
   test('explains manual placement after the Editor has closed', async () => {
     jest.spyOn(runtime.services.widgetHost, 'requestPin').mockResolvedValue(false);
     await openEditor(runtime, null);
-    await saveDesign();
+    await saveTemplate();
     await pressButton('Back');
     await waitForWidgetList();
     await pressButton('Add to home screen');
@@ -161,7 +161,7 @@ describe('saving', () => {
   test('closes the manual steps when the user places a widget', async () => {
     jest.spyOn(runtime.services.widgetHost, 'requestPin').mockResolvedValue(false);
     await openEditor(runtime, null);
-    await saveDesign();
+    await saveTemplate();
     await pressButton('Add to home screen');
     await screen.findByText('Add it from your home screen');
     await act(async () => runtime.services.widgetHost.placeWidget());

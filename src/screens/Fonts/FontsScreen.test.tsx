@@ -18,7 +18,7 @@ beforeEach(() => {
   runtime.services.fontDirectory.queueDirectory({ name: 'My fonts', files: FILES });
 });
 
-test('choosing a folder lists its fonts', async () => {
+test('choosing a directory lists its fonts', async () => {
   await renderComponent(runtime, <FontsScreen />);
   await pressButton('Choose a folder');
   expect(await screen.findByText('JetBrains Mono Bold')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ test('an invalid file is named with the reason', async () => {
   expect(screen.getByText(/^Damaged or incomplete/)).toBeOnTheScreen();
 });
 
-test('a folder that cannot be opened is reported, and its fonts stay listed', async () => {
+test('a directory that cannot be opened is reported, and its fonts stay listed', async () => {
   await chooseFontDirectory(runtime);
   runtime.services.fontDirectory.state.update({ grantedUri: null });
   await renderComponent(runtime, <FontsScreen />);

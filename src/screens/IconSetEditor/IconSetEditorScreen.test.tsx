@@ -68,7 +68,7 @@ test("a glyph of the set's own font is found by its code", async () => {
   expect((await readCopy()).map[100]).toBe('F');
 });
 
-test('a picture is stored at icon size', async () => {
+test('a bitmap is stored at icon size', async () => {
   await openCopy();
   runtime.services.imagePicker.queueFile({ name: 'icon.png', bytes: createImageFile('PNG', 1024, 512) });
   await pressButtons('0%', /^Choose a picture/);
@@ -76,7 +76,7 @@ test('a picture is stored at icon size', async () => {
   expect(await readBitmapPixels(runtime, (await readCopy()).map[0]!)).toMatchObject({ width: 512, height: 256 });
 });
 
-test('a refused picture is explained and changes nothing', async () => {
+test('a refused bitmap is explained and changes nothing', async () => {
   await openCopy();
   runtime.services.imagePicker.queueFile({ name: 'icon.png', bytes: createImageFile('PNG', 5000, 2) });
   await pressButtons('0%', /^Choose a picture/);
@@ -98,7 +98,7 @@ test('an unused set is deleted after confirmation', async () => {
   expect(await runtime.repositories.iconSets.readAll()).toEqual([]);
 });
 
-test('a set that designs use cannot be deleted', async () => {
+test('a set that templates use cannot be deleted', async () => {
   await openCopy(async set => {
     const layers = [{ id: 'icon', kind: 'icon', props: { set, mode: 'battery' } }];
     for (const id of ['first', 'second']) await runtime.repositories.templates.write(createTemplate(layers, { id }));

@@ -25,7 +25,7 @@ async function renderAsLapsedUser() {
   return runtime;
 }
 
-test('a paid user who switches on is asked for a design', async () => {
+test('a paid user who switches on is asked for a template', async () => {
   const runtime = createWidgetRuntime();
   await unlockPro(runtime);
   await renderSettings(runtime);
@@ -41,7 +41,7 @@ test('a free user cannot switch on', async () => {
   expect(await runtime.services.widgetHost.listWidgets()).toEqual([]);
 });
 
-test('a lapsed user keeps the design but cannot choose another', async () => {
+test('a lapsed user keeps the template but cannot choose another', async () => {
   const runtime = await renderAsLapsedUser();
   await pressButton(/Choose another design/);
   expect(screen.getByText('Inlay Pro')).toBeOnTheScreen();

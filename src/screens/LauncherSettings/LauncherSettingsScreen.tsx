@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryFallback } from '../../components/QueryFallback';
-import { ReservedHostDesign } from '../../components/ReservedHostDesign';
+import { ReservedHostTemplate } from '../../components/ReservedHostTemplate';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { StepList } from '../../components/StepList';
@@ -46,7 +46,7 @@ export function LauncherSettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={TITLE}>
       <Card>
-        {!state.design && <SurfaceIllustration />}
+        {!state.assignment && <SurfaceIllustration />}
         <ListRow
           icon="view-agenda-outline"
           title="Show in At a Glance"
@@ -58,7 +58,7 @@ export function LauncherSettingsScreen(): ReactElement {
         <Notice tone="warning" title="Smartspacer isn’t installed" message="Your design appears once it is set up." />
       )}
       {state.isEnabled && (
-        <ReservedHostDesign hostId={LAUNCHER_HOST_ID} design={state.design} runIfAllowed={runIfPaid} />
+        <ReservedHostTemplate hostId={LAUNCHER_HOST_ID} assignment={state.assignment} runIfAllowed={runIfPaid} />
       )}
       <Section title="Set up" footer="Ordinary Inlay widgets are free on every launcher, Lawnchair included.">
         <Card variant="padded">

@@ -29,12 +29,12 @@ function storeOsloWeather(fetchedAt: string) {
   });
 }
 
-test('shows the next step when there are no places', async () => {
+test('shows the next step when there are no locations', async () => {
   await renderLocations();
   expect(screen.getByText('No places yet')).toBeOnTheScreen();
 });
 
-test('lists a place added by search', async () => {
+test('lists a location added by search', async () => {
   await renderLocations();
   await pressText('Add a place');
   await typeText('City or coordinates', 'sao paulo');
@@ -69,7 +69,7 @@ describe('after a refused permission', () => {
   });
 });
 
-describe('with saved places', () => {
+describe('with saved locations', () => {
   beforeEach(async () => {
     await addLocation(runtime, OSLO);
     await addLocation(runtime, TOKYO);
@@ -99,7 +99,7 @@ describe('with saved places', () => {
     expect(await screen.findByText(/5 h ago$/)).toBeOnTheScreen();
   });
 
-  test('renames a place', async () => {
+  test('renames a location', async () => {
     await renderLocations();
     await pressText('Oslo');
     await pressText('Rename');
@@ -108,7 +108,7 @@ describe('with saved places', () => {
     expect(await screen.findByText('Home')).toBeOnTheScreen();
   });
 
-  test('changes the zone of a place', async () => {
+  test('changes the zone of a location', async () => {
     await renderLocations();
     await pressText('Oslo');
     await pressText('Time zone');
@@ -123,7 +123,7 @@ describe('with saved places', () => {
     await expectLocations([TOKYO, OSLO]);
   });
 
-  test('deletes an unused place after confirmation', async () => {
+  test('deletes an unused location after confirmation', async () => {
     await renderLocations();
     await pressText('Tokyo');
     await pressText('Delete');

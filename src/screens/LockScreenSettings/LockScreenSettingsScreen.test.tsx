@@ -13,7 +13,7 @@ const SWITCH_LABEL = 'Show on the lock screen';
 const renderSettings = (runtime: TestRuntime) =>
   renderComponent(runtime, <LockScreenSettingsScreen />, ['TemplatePicker']);
 
-async function createRuntimeWithDesign() {
+async function createRuntimeWithTemplate() {
   const runtime = createWidgetRuntime();
   await runtime.repositories.templates.write(createTextWidgetTemplate('{cal.next.title}', { id: 'next-event' }));
   await setLockScreenEnabled(runtime, true);
@@ -21,7 +21,7 @@ async function createRuntimeWithDesign() {
   return runtime;
 }
 
-test('switching on asks for a design', async () => {
+test('switching on asks for a template', async () => {
   const runtime = createWidgetRuntime();
   await renderSettings(runtime);
   await pressControl('switch', SWITCH_LABEL);
@@ -37,14 +37,14 @@ test('the switch stays off if notifications are refused', async () => {
 });
 
 test('switching off removes the notification', async () => {
-  const runtime = await createRuntimeWithDesign();
+  const runtime = await createRuntimeWithTemplate();
   await renderSettings(runtime);
   await pressControl('switch', SWITCH_LABEL);
   expect(await runtime.services.widgetHost.listWidgets()).toEqual([]);
 });
 
-test('switching on again shows the same design', async () => {
-  const runtime = await createRuntimeWithDesign();
+test('switching on again shows the same template', async () => {
+  const runtime = await createRuntimeWithTemplate();
   await setLockScreenEnabled(runtime, false);
   await renderSettings(runtime);
   await pressControl('switch', SWITCH_LABEL);
@@ -52,7 +52,7 @@ test('switching on again shows the same design', async () => {
 });
 
 test('private details appear only after their switch is turned on', async () => {
-  const runtime = await createRuntimeWithDesign();
+  const runtime = await createRuntimeWithTemplate();
   await renderSettings(runtime);
   expect(getShownText(runtime, NOTIFICATION_HOST_ID)).toBe('--');
   await pressControl('switch', 'Show private details');
@@ -60,7 +60,7 @@ test('private details appear only after their switch is turned on', async () => 
 });
 
 test('a revoked notification permission is pointed out', async () => {
-  const runtime = await createRuntimeWithDesign();
+  const runtime = await createRuntimeWithTemplate();
   runtime.device.update({ deniedPermissions: ['postNotifications'] });
   await renderSettings(runtime);
   expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();

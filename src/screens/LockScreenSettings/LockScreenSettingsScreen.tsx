@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryFallback } from '../../components/QueryFallback';
-import { ReservedHostDesign } from '../../components/ReservedHostDesign';
+import { ReservedHostTemplate } from '../../components/ReservedHostTemplate';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { SurfaceIllustration } from '../../components/SurfaceIllustration';
@@ -36,7 +36,7 @@ export function LockScreenSettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={TITLE}>
       <Card>
-        {!state.design && <SurfaceIllustration />}
+        {!state.assignment && <SurfaceIllustration />}
         <ListRow
           icon="cellphone-lock"
           title="Show on the lock screen"
@@ -52,7 +52,7 @@ export function LockScreenSettingsScreen(): ReactElement {
           actions={[{ label: 'Allow notifications', onPress: () => setEnabled(true) }]}
         />
       )}
-      {state.isEnabled && <ReservedHostDesign hostId={NOTIFICATION_HOST_ID} design={state.design} />}
+      {state.isEnabled && <ReservedHostTemplate hostId={NOTIFICATION_HOST_ID} assignment={state.assignment} />}
       <Notice {...(state.support.hasLockScreenWidgets ? WIDGET_SUPPORT_NOTICE : NO_WIDGET_SUPPORT_NOTICE)} />
       <Section
         title="Privacy"

@@ -68,7 +68,7 @@ test('shows that the key was refused', async () => {
   expect(await screen.findByText('Key refused')).toBeOnTheScreen();
 });
 
-test('shows why a place was not updated', async () => {
+test('shows why a location was not updated', async () => {
   runtime.services.weatherProviders.metno.setFailure('unreachable');
   await placeText(runtime, '{wx.temp}');
   await renderApp(runtime, 'WeatherSettings');

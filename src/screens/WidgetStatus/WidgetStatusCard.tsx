@@ -53,8 +53,8 @@ export function WidgetStatusCard({
 
   const fixes: Record<FixId, () => void> = {
     refresh: onRefresh,
-    editDesign: () => details && openWidget(details.instance, 'Editor'),
-    chooseDesign: () => navigation.navigate('TemplatePicker', { hostId }),
+    editTemplate: () => details && openWidget(details.instance, 'Editor'),
+    chooseTemplate: () => navigation.navigate('TemplatePicker', { hostId }),
     openLocations: () => navigation.navigate('Locations'),
     openWeatherSettings: () => navigation.navigate('WeatherSettings'),
     openMailSettings: () => navigation.navigate('MailSettings'),

@@ -6,8 +6,8 @@ import type { SchedulerProblem, WidgetProblem } from '../../types/widgetStatus';
 
 export type FixId =
   | 'refresh'
-  | 'editDesign'
-  | 'chooseDesign'
+  | 'editTemplate'
+  | 'chooseTemplate'
   | 'openLocations'
   | 'openWeatherSettings'
   | 'openMailSettings'
@@ -24,7 +24,7 @@ export interface ProblemText<Fix> {
 }
 
 const RETRY_FIX = { id: 'refresh', label: 'Try again' } as const;
-const EDIT_FIX = { id: 'editDesign', label: 'Edit design' } as const;
+const EDIT_FIX = { id: 'editTemplate', label: 'Edit design' } as const;
 const SETTINGS_FAILURE_CAUSES: readonly WeatherFailureCause[] = [
   'missingKey',
   'keyRefused',
@@ -53,7 +53,7 @@ const PLAIN_PROBLEM_TEXTS: Readonly<Record<PlainProblemType, ProblemText<FixId>>
     icon: 'shape-outline',
     title: 'Nothing to show',
     message: 'This widget is waiting for a design.',
-    fix: { id: 'chooseDesign', label: 'Choose a design' },
+    fix: { id: 'chooseTemplate', label: 'Choose a design' },
   },
   noLocation: {
     icon: 'map-marker-question-outline',

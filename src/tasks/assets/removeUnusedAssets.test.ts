@@ -13,7 +13,7 @@ beforeEach(async () => {
   file = await addBitmap(runtime);
 });
 
-const createPictureTemplate = () => createTemplate([{ id: 'picture', kind: 'bitmap', props: { file } }]);
+const createBitmapTemplate = () => createTemplate([{ id: 'picture', kind: 'bitmap', props: { file } }]);
 const iconTemplate = createTemplate([{ id: 'icon', kind: 'icon', props: { set: 'set', mode: 'moon' } }]);
 
 function createIconSet(changes: Partial<IconSet> = {}): IconSet {
@@ -31,12 +31,12 @@ test('an unused bitmap is removed', async () => {
 });
 
 test("a template's bitmap stays", async () => {
-  await runtime.repositories.templates.write(createPictureTemplate());
+  await runtime.repositories.templates.write(createBitmapTemplate());
   expect(await listRemainingBitmaps()).toEqual([file]);
 });
 
 test("a stored draft's bitmap stays", async () => {
-  const draft = { template: createPictureTemplate(), tapAction: null, locked: false };
+  const draft = { template: createBitmapTemplate(), tapAction: null, locked: false };
   await runtime.repositories.drafts.write({ id: 'draft', templateId: null, hostId: null, draft, updatedAtMs: 0 });
   expect(await listRemainingBitmaps()).toEqual([file]);
 });
@@ -59,7 +59,7 @@ test("a removed theme's icon set stays while a template uses it", async () => {
 });
 
 test("a held template's bitmap stays until the holder is removed", async () => {
-  const removeHolder = addAssetHolder(runtime, () => [createPictureTemplate()]);
+  const removeHolder = addAssetHolder(runtime, () => [createBitmapTemplate()]);
   expect(await listRemainingBitmaps()).toEqual([file]);
   removeHolder();
   expect(await listRemainingBitmaps()).toEqual([]);
@@ -83,7 +83,7 @@ test('a bitmap that an archived damaged template names stays', async () => {
 test('removal waits for an import that has yet to write its template', async () => {
   const pendingImport = runWithAssetLock(runtime, async () => {
     await new Promise(resolve => setImmediate(resolve));
-    await runtime.repositories.templates.write(createPictureTemplate());
+    await runtime.repositories.templates.write(createBitmapTemplate());
   });
   expect(await listRemainingBitmaps()).toEqual([file]);
   await pendingImport;

@@ -79,7 +79,7 @@ describe('low contrast', () => {
     ]);
   });
 
-  test('is reported against a picture', async () => {
+  test('is reported against a bitmap', async () => {
     const picture = { id: 'picture', kind: 'bitmap', props: { file: 'pictures/mountains.jpg', width: 200 } };
     expect(await listFindings([picture, createText('Hello', { y: 40, color: '#FF202020' })])).toEqual([
       'lowContrast text live',
@@ -131,7 +131,7 @@ describe('an error', () => {
     expect(await listFindings([], { variables })).toEqual(['error null live']);
   });
 
-  test('is reported for a missing picture', async () => {
+  test('is reported for a missing bitmap', async () => {
     expect(await listFindings([{ id: 'photo', kind: 'bitmap', props: { file: 'gone.png' } }])).toEqual([
       'error photo live',
     ]);

@@ -99,14 +99,14 @@ describe('backup restore', () => {
   test.each([
     ['chained', [2, 3]],
     ['swapped', [2, 1]],
-  ])('%s ids keep their designs', async (_, newHostIds) => {
+  ])('%s ids keep their templates', async (_, newHostIds) => {
     const runtime = await placeTwoWidgets();
     runtime.services.widgetHost.restoreWidgets([1, 2], newHostIds);
     await waitForRefresh(runtime);
     expect(listShownTexts(runtime, newHostIds)).toEqual(['First', 'Second']);
   });
 
-  test.each([0, 1, 2, 3])('chained ids keep their designs when the process ends after %i writes', async writeCount => {
+  test.each([0, 1, 2, 3])('chained ids keep their templates if the process ends after %i writes', async writeCount => {
     const runtime = await placeTwoWidgets();
     const { fileStore, widgetHost } = runtime.services;
     const { moveFile } = fileStore;
@@ -132,7 +132,7 @@ describe('backup restore', () => {
     expect(listShownTexts(runtime, [2, 3])).toEqual(['First', 'Second']);
   });
 
-  test('a mapping that arrives after the old id has gone still restores the design', async () => {
+  test('a mapping that arrives after the old id has gone still restores the template', async () => {
     const runtime = await placeTwoWidgets();
     runtime.services.widgetHost.restoreWidgetFromLauncher(1, 57);
     await waitForRefresh(runtime);
@@ -154,7 +154,7 @@ describe('backup restore', () => {
 });
 
 describe('launcher restore', () => {
-  async function chooseOldDesign() {
+  async function chooseOldTemplate() {
     const runtime = await placeTwoWidgets();
     await updateInstance(runtime, 1, { locked: true, tapAction: { type: 'openCalendar', target: '' } });
     runtime.services.widgetHost.restoreWidgetFromLauncher(1, 57);
@@ -163,14 +163,14 @@ describe('launcher restore', () => {
     return runtime;
   }
 
-  test('choosing the old design brings back its lock and action', async () => {
-    expect(await findInstance(await chooseOldDesign(), 57)).toMatchObject({
+  test('choosing the old template brings back its lock and action', async () => {
+    expect(await findInstance(await chooseOldTemplate(), 57)).toMatchObject({
       locked: true,
       tapAction: { type: 'openCalendar' },
     });
   });
 
-  test('the old design is no longer offered once it is chosen', async () => {
-    expect(await listDetachedTemplates(await chooseOldDesign())).toEqual([]);
+  test('the old template is no longer offered once it is chosen', async () => {
+    expect(await listDetachedTemplates(await chooseOldTemplate())).toEqual([]);
   });
 });

@@ -152,7 +152,7 @@ describe('images', () => {
     ]);
   });
 
-  test('a widget without text is described by the name of its design', async () => {
+  test('a widget without text is described by the name of its template', async () => {
     const runtime = createWidgetRuntime();
     expect(getShownText(runtime, await placeText(runtime, '', { name: 'Plain card' }))).toBe('Plain card');
   });

@@ -13,7 +13,7 @@ import {
 import { addLocation } from '../locations/savedLocations';
 import { exportTemplate } from './exportTemplate';
 
-const createPictureTemplate = file => createTemplate([{ id: 'picture', kind: 'bitmap', props: { file } }]);
+const createBitmapTemplate = file => createTemplate([{ id: 'picture', kind: 'bitmap', props: { file } }]);
 
 test('only the assets that the template uses are embedded', async () => {
   const runtime = createTestRuntime();
@@ -43,7 +43,7 @@ test('the file name has no character that a file system forbids', async () => {
 test('a damaged bitmap is left out, so the file still imports', async () => {
   const runtime = createTestRuntime();
   await runtime.services.fileStore.writeText('bitmaps/damaged.png', 'not an image');
-  const bytes = await exportFile(runtime, createPictureTemplate('damaged.png'));
+  const bytes = await exportFile(runtime, createBitmapTemplate('damaged.png'));
   expect(await importFile(createTestRuntime(), bytes)).toMatchObject({ type: 'imported' });
 });
 
@@ -52,7 +52,7 @@ test('a template whose file would exceed the import limit is not saved', async (
   const paddedImage = new Uint8Array(13 * 2 ** 20);
   paddedImage.set(EXAMPLE_THEME_FILES['icon-sets/suns/0.png']);
   await runtime.services.fileStore.writeBytes('bitmaps/large.png', paddedImage);
-  const result = await exportTemplate(runtime, createPictureTemplate('large.png'));
+  const result = await exportTemplate(runtime, createBitmapTemplate('large.png'));
   expect(result.refusal.message).toContain('at most 16 MB');
   expect(runtime.services.documentPicker.savedFiles).toHaveLength(0);
 });

@@ -8,7 +8,7 @@ import { readTemplate } from '../templates/readTemplate';
 export interface ReservedHost {
   readonly isEnabled: boolean;
   /** Null if the surface is off or no template has been chosen. */
-  readonly design: { readonly instance: WidgetInstance; readonly template: Template } | null;
+  readonly assignment: { readonly instance: WidgetInstance; readonly template: Template } | null;
   readonly support: SurfaceSupport;
 }
 
@@ -21,5 +21,5 @@ export async function readReservedHost({ services, repositories }: Runtime, host
   const isEnabled = hostWidgets.some(widget => widget.hostId === hostId);
   const instance = isEnabled ? instances.find(candidate => candidate.hostId === hostId) : undefined;
   const template = instance && (await readTemplate(repositories, instance.templateId));
-  return { isEnabled, design: instance && template ? { instance, template } : null, support };
+  return { isEnabled, assignment: instance && template ? { instance, template } : null, support };
 }

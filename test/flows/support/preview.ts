@@ -23,18 +23,18 @@ export async function openApp(page: Page) {
   await waitForApp(page);
 }
 
-/** Places a widget as the launcher does, then chooses a design in the picker. */
-export async function placeWidget(page: Page, designName: string, size = { widthDp: 360, heightDp: 170 }) {
+/** Places a widget as the launcher does, then chooses a template in the picker. */
+export async function placeWidget(page: Page, templateName: string, size = { widthDp: 360, heightDp: 170 }) {
   const hostId = await page.evaluate(widgetSize => window.preview.services.widgetHost.placeWidget([widgetSize]), size);
-  await chooseDesign(page, designName);
+  await chooseTemplate(page, templateName);
   return hostId;
 }
 
-/** Opens a design from the picker, which must be the current screen. */
-export async function chooseDesign(page: Pick<Page, 'getByRole'>, designName: string) {
-  if (designName !== 'Blank') {
+/** Opens a template from the picker, which must be the current screen. */
+export async function chooseTemplate(page: Pick<Page, 'getByRole'>, templateName: string) {
+  if (templateName !== 'Blank') {
     await page.getByRole('button', { name: 'Search', exact: true }).tap();
-    await page.getByRole('textbox', { name: 'Search designs' }).fill(designName);
+    await page.getByRole('textbox', { name: 'Search designs' }).fill(templateName);
   }
-  await page.getByRole('button', { name: designName, exact: true }).tap();
+  await page.getByRole('button', { name: templateName, exact: true }).tap();
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestRuntime, restartRuntime, type TestRuntime } from '../../../../test/support/createTestRuntime';
 import { createGroup, createRectangle, createTemplateWith } from '../../../../test/support/editingFixtures';
-import { openEditor, placeAndEdit, saveDesign } from '../../../../test/support/editorScreen';
+import { openEditor, placeAndEdit, saveTemplate } from '../../../../test/support/editorScreen';
 import { placeTemplate } from '../../../../test/support/placeTemplate';
 import { pressButton } from '../../../../test/support/userActions';
 import { toScreenPoint } from '../../../engine/editing/canvas/viewport';
@@ -28,7 +28,7 @@ async function performGesture(testId: 'canvasTap' | 'canvasPan', ...points: Poin
 }
 
 async function saveAndReadGroup() {
-  await saveDesign();
+  await saveTemplate();
   return (await runtime.repositories.templates.read(template.id))?.layers[0];
 }
 

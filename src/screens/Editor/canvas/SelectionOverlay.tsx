@@ -9,7 +9,7 @@ import type { Scene } from '../../../engine/layout/scene';
 import type { Box, Point, Rectangle } from '../../../types/geometry';
 
 const HANDLE_RADIUS_DP = 5.5;
-/** A month grid has 42 repetitions; outlining more would bury the design. */
+/** A month grid has 42 repetitions; outlining more would bury the template. */
 const MAX_OUTLINED_REPETITION_COUNT = 42;
 
 interface SelectionOverlayProps {

@@ -21,7 +21,7 @@ function editText(text: string) {
 
 const getCanvasProps = () => screen.UNSAFE_getByType(SceneCanvas).props;
 
-test('a sound design has no problems', async () => {
+test('a sound template has no problems', async () => {
   await editText('Hello');
   await pressButton('No problems');
   expect(screen.getByText('No problems found')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ async function openVariableMenu(label: string) {
   await pressButton(`Options for ${label}`);
 }
 
-test('one tap on a swatch recolours the design', async () => {
+test('one tap on a swatch recolours the template', async () => {
   const { getFirstValue } = await renderTab([ACCENT]);
   await pressControl('radio', 'Red');
   expect(getFirstValue()).toBe('#FFFF5D5D');

@@ -18,7 +18,7 @@ const RING_SIZE = 42;
 const MAX_TEMPLATE_COLOR_COUNT = 8;
 
 interface ColorControlProps extends ControlProps<string> {
-  /** `template` suits matching a layer to the design; `presets` suits giving the design a new colour. */
+  /** `template` suits matching a layer to the template; `presets` suits giving the template a new colour. */
   firstSwatches: 'template' | 'presets';
 }
 

@@ -61,7 +61,7 @@ test('dragging a row past the end of the list sends its layer to the back', asyn
   expect(listRowTitles()).toEqual(['Box', 'Inner', 'Back', 'Front']);
 });
 
-test('a copied layer can be pasted into another design', async () => {
+test('a copied layer can be pasted into another template', async () => {
   const otherHostId = await placeTemplate(runtime, createTemplateWith([], { id: 'other', name: 'Other' }));
   await placeAndEdit(runtime, template);
   await chooseFromMenu('Box', 'Copy');
@@ -103,7 +103,7 @@ test('an edit past a limit is refused with the limit’s name', async () => {
   expect(listRowTitles()).toEqual(['Rows', 'Columns']);
 });
 
-test('an edit in a design of 200 layers renders one row again once the list is uncovered', async () => {
+test('an edit in a template of 200 layers renders one row again once the list is uncovered', async () => {
   const shapes = Array.from({ length: 199 }, (_, index) => createRectangle(`Shape ${index}`));
   await placeAndEdit(runtime, createTemplateWith([...shapes, createLayer('text', 'label', { props: { text: 'Hi' } })]));
   await pressButton('Text, Hi');

@@ -24,7 +24,7 @@ const MINUTE_OF_DAY_RANGE = { min: 0, max: MS_PER_DAY / MS_PER_MINUTE - 1 };
 const PERCENT_RANGE = { min: 0, max: 100 };
 const TEMPERATURE_RANGES = { metric: { min: -40, max: 50 }, imperial: { min: -40, max: 120 } };
 
-// A snapshot has no reading of a source that the design does not use.
+// A snapshot has no reading of a source that the template does not use.
 const DEFAULT_BATTERY_PERCENT = 100;
 const DEFAULT_TEMPERATURE_C = 20;
 
@@ -53,7 +53,7 @@ function toOverride(value: boolean, liveValue: boolean): boolean | undefined {
   return value === liveValue ? undefined : value;
 }
 
-/** Returns the temperature at the first location that the design reads. */
+/** Returns the temperature at the first location that the template reads. */
 function findTemperatureC(snapshot: Snapshot, dependencies: Dependencies): number | undefined {
   const [reference] = dependencies.weatherLocationReferences;
   const location = reference === undefined ? null : resolveLocationReference(reference, snapshot.locations);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestRuntime, type TestRuntime } from '../../../../test/support/createTestRuntime';
 import { createTemplateWith } from '../../../../test/support/editingFixtures';
-import { placeAndEdit, saveDesign } from '../../../../test/support/editorScreen';
+import { placeAndEdit, saveTemplate } from '../../../../test/support/editorScreen';
 import { getShownText } from '../../../../test/support/placedWidgets';
 import { pressButton, pressControl, typeText } from '../../../../test/support/userActions';
 import { createLayer } from '../../../engine/template/createLayer';
@@ -60,7 +60,7 @@ test('the canvas takes the chosen size', async () => {
   expect(getScene().size).toEqual({ widthDp: 360, heightDp: 360 });
 });
 
-test('the controls that the design reads come first', async () => {
+test('the controls that the template reads come first', async () => {
   await openPreview('{batt.pct}');
   expect(screen.UNSAFE_getAllByType(PreviewSlider)[0]?.props.label).toBe('Battery');
 });
@@ -104,11 +104,11 @@ test('undo keeps the preview', async () => {
   expect(getScene().description).toBe('5%');
 });
 
-test('a design saved during a preview shows live values on the widget', async () => {
+test('a template saved during a preview shows live values on the widget', async () => {
   const hostId = await previewLowBattery();
   await pressButton(/^Label/);
   await typeText('Text', '{batt.pct} left');
-  await saveDesign();
+  await saveTemplate();
   await act(() => runtime.widgetRefresher.waitUntilIdle());
   expect(getShownText(runtime, hostId)).toBe('72 left');
 });

@@ -49,7 +49,7 @@ export function PreviewSheet({ onClose }: PreviewSheetProps): ReactElement {
   );
 }
 
-/** Lists first the controls whose values the design reads. */
+/** Lists first the controls whose values the template reads. */
 function ControlList(): ReactElement {
   const { liveSnapshot, dependencies } = useEditorPreview();
   const { changePreview } = usePreviewCommands();

@@ -61,7 +61,7 @@ describe('replacing a bitmap', () => {
     expect(getFile()).toBe(originalFile);
   });
 
-  test('with a file that is not an image keeps the picture and gives the reason', async () => {
+  test('with a file that is not an image keeps the bitmap and gives the reason', async () => {
     const { originalFile, getFile } = await replaceBitmap(new Uint8Array([1, 2, 3]));
     expect(getFile()).toBe(originalFile);
     expect(screen.getByText(/isn’t a PNG or JPG/)).toBeOnTheScreen();

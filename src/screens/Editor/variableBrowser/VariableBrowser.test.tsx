@@ -66,7 +66,7 @@ test('allowing a denied permission replaces -- with the value', async () => {
   ).toBeTruthy();
 });
 
-test('a place with no forecast shows marked examples and sends no request', async () => {
+test('a location with no forecast shows marked examples and sends no request', async () => {
   const runtime = createTestRuntime();
   await storeLocations(runtime.repositories, [SAVED_OSLO]);
   await openBrowser('Weather', runtime);

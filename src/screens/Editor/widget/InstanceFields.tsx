@@ -10,7 +10,7 @@ import { useDraftCommands } from '../../../hooks/editor/useDraftCommands';
 import { useDraftInstance } from '../../../hooks/editor/useEditorState';
 import type { Action } from '../../../types/action';
 
-/** The settings of the placed widget, which its design does not carry. */
+/** The settings of the placed widget, which its template does not carry. */
 export function InstanceFields(): ReactElement {
   const { tapAction, locked: isLocked } = useDraftInstance();
   const { updateInstance } = useDraftCommands();

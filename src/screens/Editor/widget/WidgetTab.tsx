@@ -9,7 +9,7 @@ import { FieldFrame } from '../fields/FieldFrame';
 import { FieldScrollView } from '../fields/FieldScrollView';
 import { TextControl } from '../fields/TextControl';
 import { PinTemplateButton } from '../PinTemplateButton';
-import { DesignSizeFields } from './DesignSizeFields';
+import { TemplateSizeFields } from './TemplateSizeFields';
 import { InstanceFields } from './InstanceFields';
 
 const SCALE_MODE_OPTIONS = [
@@ -43,7 +43,7 @@ export function WidgetTab(): ReactElement {
         onChange={text => updateTemplate(template => ({ ...template, name: text }), 'template:name')}
         onChangeEnd={endUndoStep}
       />
-      <DesignSizeFields />
+      <TemplateSizeFields />
       <FieldFrame label="When resized">
         <SegmentedControl
           label="When resized"

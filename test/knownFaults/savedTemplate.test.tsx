@@ -1,16 +1,16 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { createTestRuntime, restartRuntime } from '../support/createTestRuntime';
-import { openEditor, saveDesign } from '../support/editorScreen';
+import { openEditor, saveTemplate } from '../support/editorScreen';
 import { renderApp } from '../support/renderApp';
 import { pressButton, pressControl, typeText } from '../support/userActions';
 
-async function saveDesignAndOpenMine() {
+async function saveTemplateAndOpenMine() {
   const firstRuntime = createTestRuntime();
   await openEditor(firstRuntime, 'battery-ring');
   await pressControl('tab', 'Widget');
   await typeText('Design name', 'Kitchen');
-  await saveDesign();
+  await saveTemplate();
   await screen.unmountAsync();
 
   const runtime = restartRuntime(firstRuntime);
@@ -19,16 +19,16 @@ async function saveDesignAndOpenMine() {
   return runtime;
 }
 
-test('a saved design is listed with its name and preview', async () => {
-  const { device } = await saveDesignAndOpenMine();
+test('a saved template is listed with its name and preview', async () => {
+  const { device } = await saveTemplateAndOpenMine();
   const thumbnail = within(screen.getByRole('button', { name: 'Kitchen' })).getByTestId('thumbnail');
   await fireEventAsync(thumbnail, 'layout', { nativeEvent: { layout: { width: 170, height: 170 } } });
   const image = await waitFor(() => within(thumbnail).UNSAFE_getByType(Image));
   expect(image.props.alt).toContain(`${device.get().battery!.percent}`);
 });
 
-test('a saved design is ready to place', async () => {
-  const runtime = await saveDesignAndOpenMine();
+test('a saved template is ready to place', async () => {
+  const runtime = await saveTemplateAndOpenMine();
   await pressButton('More for Kitchen');
   await pressButton('Add to home screen');
   const [template] = await runtime.repositories.templates.readAll();

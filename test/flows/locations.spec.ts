@@ -9,7 +9,7 @@ async function addCity(page: Page, query: string, country: string) {
   await expect(page.getByRole('textbox', { name: 'City or coordinates' })).toBeHidden();
 }
 
-test('dragging a place to the top makes it the default', async ({ page }) => {
+test('dragging a location to the top makes it the default', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Places' }).tap();
   await addCity(page, 'oslo', 'Norway');

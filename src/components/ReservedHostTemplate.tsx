@@ -11,28 +11,28 @@ import { ListRow } from './ListRow';
 import { Section } from './Section';
 import { TemplateThumbnail } from './TemplateThumbnail';
 
-interface ReservedHostDesignProps {
+interface ReservedHostTemplateProps {
   hostId: number;
-  design: ReservedHost['design'];
-  /** Guards choosing another design. */
+  assignment: ReservedHost['assignment'];
+  /** Guards choosing another template. */
   runIfAllowed?: (command: () => void) => void;
 }
 
-/** The design shown in the lock-screen notification or the launcher plugin, with the controls to change it. */
-export function ReservedHostDesign({
+/** The template shown in the lock-screen notification or the launcher plugin, with the controls to change it. */
+export function ReservedHostTemplate({
   hostId,
-  design,
+  assignment,
   runIfAllowed = command => command(),
-}: ReservedHostDesignProps): ReactElement {
+}: ReservedHostTemplateProps): ReactElement {
   const navigation = useAppNavigation();
   const openWidget = useOpenWidget();
 
-  if (!design) {
+  if (!assignment) {
     const handleChoose = (): void => runIfAllowed(() => navigation.navigate('TemplatePicker', { hostId }));
     return <Button label="Choose a design" icon="shape-outline" onPress={handleChoose} />;
   }
 
-  const { instance, template } = design;
+  const { instance, template } = assignment;
 
   return (
     <Section title="Design">

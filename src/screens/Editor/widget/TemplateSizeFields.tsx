@@ -41,7 +41,7 @@ function SideField({ label, side }: SideFieldProps): ReactElement {
   );
 }
 
-export function DesignSizeFields(): ReactElement {
+export function TemplateSizeFields(): ReactElement {
   const gridSize = formatGridSize(useDraftTemplate());
   const { updateTemplate } = useDraftCommands();
 

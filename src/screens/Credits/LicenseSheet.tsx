@@ -6,9 +6,9 @@ import { Sheet } from '../../components/Sheet';
 import { SPACING } from '../../constants/theme';
 import { useAssetText } from '../../hooks/useAssetText';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import type { Licence } from './credits';
+import type { License } from './credits';
 
-/** Licence files are wrapped for a terminal; a phone wraps each paragraph itself. */
+/** License files are wrapped for a terminal; a phone wraps each paragraph itself. */
 function splitParagraphs(text: string): string[] {
   return text
     .trim()
@@ -16,17 +16,17 @@ function splitParagraphs(text: string): string[] {
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim());
 }
 
-interface LicenceSheetProps {
-  licence: Licence;
+interface LicenseSheetProps {
+  license: License;
   onClose: () => void;
 }
 
-export function LicenceSheet({ licence, onClose }: LicenceSheetProps): ReactElement {
-  const text = useAssetText(licence.path);
+export function LicenseSheet({ license, onClose }: LicenseSheetProps): ReactElement {
+  const text = useAssetText(license.path);
   const paddingBottom = useBottomPadding();
 
   return (
-    <Sheet title={licence.title} layout="list" onClose={onClose}>
+    <Sheet title={license.title} layout="list" onClose={onClose}>
       <FlatList
         data={text === null ? [] : splitParagraphs(text)}
         renderItem={({ item }) => (
