@@ -1,24 +1,15 @@
 import fc from 'fast-check';
 import { createTestRenderer } from '../../test/support/createTestRenderer';
-import { decodePixels, type Pixels } from '../../test/support/pixels';
+import { applyPatch, decodePixels, type Pixels } from '../../test/support/pixels';
 import { createBattery, createSnapshot, createTemplate, NOW_MS } from '../../test/support/templates';
 import { getSampleTemplate } from '../storage/sampleTemplates';
 import type { FrameImage } from '../types/frame';
 
 const { renderer } = createTestRenderer();
 
-/** Does what the widget host does: a patch replaces its rectangle. */
 function applyImage(base: Pixels, image: FrameImage) {
-  if (image.type !== 'patch') {
-    return image.type === 'full' ? decodePixels(image.webpBase64).bytes : base.bytes;
-  }
-  const patch = decodePixels(image.webpBase64);
-  const bytes = base.bytes.slice();
-  for (let row = 0; row < patch.height; row++) {
-    const rowBytes = patch.bytes.subarray(row * patch.width * 4, (row + 1) * patch.width * 4);
-    bytes.set(rowBytes, ((image.topPx + row) * base.width + image.leftPx) * 4);
-  }
-  return bytes;
+  if (image.type === 'patch') return applyPatch(base, image).bytes;
+  return image.type === 'full' ? decodePixels(image.webpBase64).bytes : base.bytes;
 }
 
 function createCard(color: string) {

@@ -1,3 +1,5 @@
+import type { FrameImage } from '../../src/types/frame';
+
 /** Decodes an image file to unpremultiplied RGBA. */
 export function decodePixels(imageBase64: string) {
   const canvasKit = global.CanvasKit;
@@ -17,6 +19,20 @@ export function decodePixels(imageBase64: string) {
 
 export type Pixels = ReturnType<typeof decodePixels>;
 export type Rgba = readonly [red: number, green: number, blue: number, alpha: number];
+
+/** Does what the widget host does: a patch replaces its rectangle. */
+export function applyPatch(
+  base: Pixels,
+  { webpBase64, leftPx, topPx }: Extract<FrameImage, { type: 'patch' }>,
+): Pixels {
+  const patch = decodePixels(webpBase64);
+  const bytes = base.bytes.slice();
+  for (let row = 0; row < patch.height; row++) {
+    const rowBytes = patch.bytes.subarray(row * patch.width * 4, (row + 1) * patch.width * 4);
+    bytes.set(rowBytes, ((topPx + row) * base.width + leftPx) * 4);
+  }
+  return { ...base, bytes };
+}
 
 export function getPixel({ width, bytes }: Pixels, x: number, y: number): Rgba {
   const offset = (y * width + x) * 4;
