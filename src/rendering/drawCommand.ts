@@ -35,6 +35,11 @@ function needsOffscreenLayer({ shadow, opacity, figures }: DrawCommand): boolean
   );
 }
 
+/** An offscreen layer applies the command's opacity itself. */
+export function getFigureOpacity(command: DrawCommand): number {
+  return needsOffscreenLayer(command) ? 1 : command.opacity;
+}
+
 function beginOffscreenLayer(skia: Skia, canvas: SkCanvas, command: DrawCommand): void {
   const { width, height, shadow } = command;
   const paint = skia.Paint();
@@ -62,11 +67,10 @@ export function drawCommand(resources: DrawingResources, canvas: SkCanvas, comma
   }
   concatMatrix(canvas, command.matrix);
 
-  const isOffscreen = needsOffscreenLayer(command);
-  if (isOffscreen) {
+  if (needsOffscreenLayer(command)) {
     beginOffscreenLayer(resources.skia, canvas, command);
   }
-  const context = { ...resources, canvas, command, opacity: isOffscreen ? 1 : command.opacity };
+  const context = { ...resources, canvas, command, opacity: getFigureOpacity(command) };
   for (const figure of command.figures) {
     drawFigure(context, figure);
   }

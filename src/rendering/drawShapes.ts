@@ -1,5 +1,7 @@
 import type { SkPaint } from '@shopify/react-native-skia';
-import type { ArcFigure, BarFigure, ShapeFigure } from '../engine/layout/drawCommand';
+import { RADIANS_PER_DEGREE } from '../constants/angles';
+import type { ArcFigure, BarFigure, DrawCommand, ShapeFigure } from '../engine/layout/drawCommand';
+import { uniteRectangles } from '../engine/layout/rectangles';
 import type { Rectangle } from '../types/geometry';
 import { drawWithPaint, type FigureContext } from './paints';
 import { ClipOp, PaintStyle, StrokeCap, StrokeJoin } from './skiaTypes';
@@ -47,6 +49,25 @@ export function drawShape(context: FigureContext, figure: ShapeFigure): void {
       drawOutline(context, figure, strokeWidth / 2, paint);
     });
   }
+}
+
+/** Returns the part of the command's box that the arc can cover. */
+export function getArcBounds({ width, height }: DrawCommand, figure: ArcFigure): Rectangle {
+  const { startAngle, sweepAngle, thickness } = figure;
+  const firstAngle = (startAngle % 360) + Math.min(sweepAngle, 0);
+  const lastAngle = firstAngle + Math.min(Math.abs(sweepAngle), 360);
+  const angles = [firstAngle, lastAngle];
+  for (let axisAngle = Math.ceil(firstAngle / 90) * 90; axisAngle < lastAngle; axisAngle += 90) {
+    angles.push(axisAngle);
+  }
+  return angles
+    .map(angle => ({
+      x: (width * (1 + Math.sin(angle * RADIANS_PER_DEGREE))) / 2 - thickness,
+      y: (height * (1 - Math.cos(angle * RADIANS_PER_DEGREE))) / 2 - thickness,
+      width: 2 * thickness,
+      height: 2 * thickness,
+    }))
+    .reduce(uniteRectangles);
 }
 
 export function drawArc(context: FigureContext, figure: ArcFigure): void {

@@ -4,12 +4,25 @@ import { applyPatch, decodePixels, type Pixels } from '../../test/support/pixels
 import { createBattery, createSnapshot, createTemplate, NOW_MS } from '../../test/support/templates';
 import { getSampleTemplate } from '../storage/sampleTemplates';
 import type { FrameImage } from '../types/frame';
+import type { Template } from '../types/template';
 
 const { renderer } = createTestRenderer();
 
 function applyImage(base: Pixels, image: FrameImage) {
   if (image.type === 'patch') return applyPatch(base, image).bytes;
   return image.type === 'full' ? decodePixels(image.webpBase64).bytes : base.bytes;
+}
+
+/** `isExact` is true if the image, applied to the first frame, gives every byte of the second. */
+async function encodeChange(template: Template, basePercent: number, percent: number, density: number) {
+  const loadScene = (batteryPercent: number) =>
+    renderer.loadScene(template, createSnapshot({ battery: createBattery(batteryPercent) }), template);
+  const baseScene = await loadScene(basePercent);
+  const scene = await loadScene(percent);
+  const base = decodePixels(renderer.encodeScene(baseScene, density));
+  const image = renderer.encodeFrameImage(scene, baseScene, density);
+  const expected = decodePixels(renderer.encodeScene(scene, density));
+  return { image, isExact: Buffer.compare(applyImage(base, image), expected.bytes) === 0 };
 }
 
 function createCard(color: string) {
@@ -69,18 +82,48 @@ test('a full frame plus its patch equals a full redraw', async () => {
     }),
     async ({ layers, cardColor, percents, density }) => {
       const template = createTemplate([createCard(cardColor), ...layers]);
-      const loadScene = (percent: number) =>
-        renderer.loadScene(template, createSnapshot({ battery: createBattery(percent) }), template);
-      const baseScene = await loadScene(percents[0]);
-      const scene = await loadScene(percents[1]);
-      const base = decodePixels(renderer.encodeScene(baseScene, density));
-      const image = renderer.encodeFrameImage(scene, baseScene, density);
+      const { image, isExact } = await encodeChange(template, ...percents, density);
       patchCount += Number(image.type === 'patch');
-      return Buffer.compare(applyImage(base, image), decodePixels(renderer.encodeScene(scene, density)).bytes) === 0;
+      return isExact;
     },
   );
   await fc.assert(property, { seed: 11, numRuns: 80 });
   expect(patchCount).toBeGreaterThan(50);
+});
+
+describe.each([
+  ['a swash', { font: 'pacifico', text: `fj${LEVEL}f` }],
+  ['synthetic bold', { font: 'bebas-neue', weight: 900 }],
+  ['glyphs that are drawn as paths', { size: 100, lineHeight: 0.8, text: `${LEVEL}` }],
+  ['right-aligned text', { width: 90, alignment: 'right' }],
+  ['wrapped text', { width: 50, maxLines: 0, text: `Up to ${LEVEL} left` }],
+  ['an ellipsis', { width: 50, maxLines: 1, text: `${LEVEL} and more` }],
+  ['a combining accent', { text: `$${LEVEL} > 10 ? "W\u0301" : "W\u0323"$` }],
+])('a text patch equals a full redraw with %s', (_name, props) => {
+  test.each([
+    ['a plain colour', {}],
+    ['a shadow', { shadow: { blur: 4, x: 3 } }],
+    ['a gradient', { gradient: { angle: 90 } }],
+  ])('and %s', async (_effectName, effect) => {
+    const text = {
+      id: 'text',
+      kind: 'text',
+      anchor: 'left',
+      x: 24,
+      props: { text: `7.${LEVEL}`, ...props },
+      ...effect,
+    };
+    const template = { ...createTemplate([createCard('#B3336699'), text]), widthDp: 300, heightDp: 150 };
+    const { image, isExact } = await encodeChange(template, 10, 11, 2.625);
+    expect({ type: image.type, isExact }).toEqual({ type: 'patch', isExact: true });
+  });
+});
+
+test("the patch of a gauge covers its sweep, and not the gauge's box", async () => {
+  const gauge = { id: 'gauge', kind: 'progress', props: { style: 'arc', value: LEVEL, width: 100, thickness: 4 } };
+  const { image } = await encodeChange(createTemplate([gauge]), 20, 21, 1);
+  const { width, height } = decodePixels(image.type === 'patch' ? image.webpBase64 : '');
+  expect(Math.max(width, height)).toBeLessThan(70);
 });
 
 test("a clock's next minute is a patch of under 5% of the frame", async () => {
