@@ -2,7 +2,6 @@ import type { Dependencies } from '../../types/dependencies';
 import { createDependencies, mergeDependencyPair, NO_DEPENDENCIES } from '../variables/dependencies';
 import { ExpressionError } from './expressionError';
 import type { Node } from './nodes';
-import type { OperatorToken } from './operatorTokens';
 import type { Scope } from './scope';
 
 /** The state of compiling one field. */
@@ -13,8 +12,6 @@ export interface Compilation {
   index: number;
   /** In a formula, the code of the character at `index`, which is never whitespace; NaN at the end of the source. */
   code: number;
-  /** After an operand, the binary operator at `index`, if there is one. */
-  operatorToken: OperatorToken | null;
   depth: number;
   /** True between the `$` signs of a formula. */
   isDelimited: boolean;
@@ -32,7 +29,6 @@ export function createCompilation(source: string, scope: Scope): Compilation {
     scope,
     index: 0,
     code: 0,
-    operatorToken: null,
     depth: 0,
     isDelimited: false,
     dependencies: NO_DEPENDENCIES,

@@ -1,4 +1,5 @@
 import { MAX_FIELD_LENGTH } from '../../constants/limits';
+import type { Dependencies } from '../../types/dependencies';
 import { NO_DEPENDENCIES } from '../variables/dependencies';
 import { collectDependencies, createCompilation, ignoreTimeOfDay, type Compilation } from './compilation';
 import { parseDecimal, requireColor, requireNumber, toFiniteOrNull } from './conversions';
@@ -77,23 +78,36 @@ function convertToFieldType(node: Node, fieldType: FieldType): Node {
 
 /** The evaluator returns a thrown `ExpressionError` as its result. */
 function toFieldEvaluator(node: Node): CompiledField['evaluate'] {
-  // Mapping a non-finite number to null here saves the call that `toValueEvaluator` would add.
-  const isNumeric = node.kind === 'number';
-  const evaluate = isNumeric ? node.evaluate : toValueEvaluator(node);
+  if (node.kind === 'number') {
+    const { evaluate } = node;
+    // Mapping a non-finite number to null here saves the call that `toValueEvaluator` would add.
+    return context => {
+      try {
+        const value = evaluate(context);
+        return value * 0 === 0 ? value : null;
+      } catch (thrown) {
+        return requireExpressionError(thrown);
+      }
+    };
+  }
+  const evaluate = toValueEvaluator(node);
   return context => {
     try {
-      const value = evaluate(context);
-      return isNumeric && !isFinite(value) ? null : value;
+      return evaluate(context);
     } catch (thrown) {
       return requireExpressionError(thrown);
     }
   };
 }
 
+function collectDateDependencies(compilation: Compilation, node: Node): Dependencies {
+  ignoreTimeOfDay(compilation, node);
+  return collectDependencies(compilation);
+}
+
 function createField(compilation: Compilation, node: Node): CompiledField {
   const dependencies = collectDependencies(compilation);
-  ignoreTimeOfDay(compilation, node);
-  const dateDependencies = node.isRunningClock ? collectDependencies(compilation) : null;
+  const dateDependencies = node.isRunningClock ? collectDateDependencies(compilation, node) : null;
   return { dependencies, dateDependencies, evaluate: toFieldEvaluator(node), error: null, isConstant: false };
 }
 

@@ -14,6 +14,7 @@ export function declareVariable(scope: Scope, variable: TemplateVariable): Varia
     path,
     key: path.toLowerCase(),
     slotIndex: getNextSlotIndex(scope),
+    pathCompilers: new Map(),
     variable,
     field:
       variable.type === 'formula' ? compileField(variable.value, 'text', scope) : createConstantField(variable.value),

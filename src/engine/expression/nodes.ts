@@ -5,7 +5,8 @@ import type { Value } from './values';
 
 /**
  * Inside arithmetic, any non-finite number stands for null. `+`, `-` and `*` then propagate null with no check;
- * every other consumer checks its operands.
+ * every other consumer checks its operands. The most frequent ones test `value * 0 === 0`, which holds only for a
+ * finite value, because `isFinite` is a call on Hermes.
  */
 export type NumberEvaluator = (context: EvaluationContext) => number;
 

@@ -78,7 +78,7 @@ function defineComparison(resultIfLess: boolean, resultIfEqual: boolean, resultI
         : compileDifference(leftNode, rightNode);
       const evaluate: ConditionEvaluator = context => {
         const operand = evaluateOperand(context);
-        if (!isFinite(operand)) {
+        if (operand * 0 !== 0) {
           return null;
         }
         return operand < threshold ? resultIfLess : operand > threshold ? resultIfGreater : resultIfEqual;
@@ -168,7 +168,7 @@ const DIVIDE = defineArithmetic(
   (left, right) => context => {
     const dividend = left(context);
     const divisor = right(context);
-    return isFinite(divisor) ? dividend / divisor : NaN;
+    return divisor * 0 === 0 ? dividend / divisor : NaN;
   },
   (left, right) => context => left(context) / right,
 );

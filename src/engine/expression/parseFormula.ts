@@ -12,6 +12,7 @@ import {
   COLON,
   COMMA,
   DOLLAR_SIGN,
+  DOT,
   EXCLAMATION_MARK,
   HYPHEN,
   MINUS_SIGN,
@@ -22,13 +23,12 @@ import {
   TILDE,
 } from './characterCodes';
 import { createSyntaxError, type Compilation } from './compilation';
-import { toFiniteOrNull } from './conversions';
 import { compileCall, requireFunction } from './functions/compileCall';
 import { createConstantNode, type Node } from './nodes';
 import { compileNegation, compileNot, POWER } from './operators';
 import { findOperatorToken } from './operatorTokens';
 import { parseReference } from './references/parseReference';
-import { findClosingQuote, findNameEnd, findNumberEnd, isLetter, isQuote, skipWhitespace } from './scanning';
+import { findClosingQuote, findNameEnd, findNumberEnd, isDigit, isLetter, isQuote, skipWhitespace } from './scanning';
 import { createBareNameError, createMissingValueError, createUnexpectedTokenError } from './syntaxErrors';
 
 const STRING_ESCAPE_PATTERN = /\\(["“”„\\])/g;
@@ -49,14 +49,15 @@ function moveTo(compilation: Compilation, startIndex: number): void {
 
 /** Moves past the one-character token that opens a nesting level, and parses what follows it. */
 function parseNested(compilation: Compilation, parse: (compilation: Compilation) => Node): Node {
-  if (compilation.depth === MAX_EXPRESSION_DEPTH) {
+  const { depth, index } = compilation;
+  if (depth === MAX_EXPRESSION_DEPTH) {
     const message = `This formula is nested deeper than the limit of ${MAX_EXPRESSION_DEPTH} levels`;
-    throw createSyntaxError(compilation, message, compilation.index);
+    throw createSyntaxError(compilation, message, index);
   }
-  moveTo(compilation, compilation.index + 1);
-  compilation.depth += 1;
+  moveTo(compilation, index + 1);
+  compilation.depth = depth + 1;
   const node = parse(compilation);
-  compilation.depth -= 1;
+  compilation.depth = depth;
   return node;
 }
 
@@ -69,6 +70,9 @@ function consumeClosingParenthesis(compilation: Compilation, openingIndex: numbe
 
 function parseString(compilation: Compilation): Node {
   const { source, index: startIndex } = compilation;
+  if (!isQuote(source[startIndex] ?? '')) {
+    throw createMissingValueError(compilation);
+  }
   const closingIndex = findClosingQuote(source, startIndex);
   if (closingIndex < 0) {
     throw createSyntaxError(compilation, 'This text is never closed. Add "', startIndex);
@@ -79,6 +83,17 @@ function parseString(compilation: Compilation): Node {
   return createConstantNode(value, startIndex, closingIndex + 1);
 }
 
+function parseNumber(compilation: Compilation): Node {
+  const { source, index: startIndex } = compilation;
+  const endIndex = findNumberEnd(source, startIndex);
+  if (endIndex === startIndex) {
+    throw createMissingValueError(compilation);
+  }
+  moveTo(compilation, endIndex);
+  const value = Number(source.slice(startIndex, endIndex));
+  return createConstantNode(value === Infinity ? null : value, startIndex, endIndex);
+}
+
 /** Parses from the opening parenthesis up to the closing one. */
 function parseArguments(compilation: Compilation): Node[] {
   const nextIndex = skipWhitespace(compilation.source, compilation.index + 1);
@@ -87,9 +102,9 @@ function parseArguments(compilation: Compilation): Node[] {
     return [];
   }
 
-  const argumentNodes = [parseNested(compilation, parseConditional)];
+  const argumentNodes = [parseNested(compilation, parseExpression)];
   while (compilation.code === COMMA) {
-    argumentNodes.push(parseNested(compilation, parseConditional));
+    argumentNodes.push(parseNested(compilation, parseExpression));
   }
   return argumentNodes;
 }
@@ -116,59 +131,48 @@ function parseName(compilation: Compilation): Node {
   return compileCall(compilation, declaration, argumentNodes, range);
 }
 
-function parsePrimary(compilation: Compilation): Node {
-  const { source, code, index: startIndex } = compilation;
-  if (code === OPENING_BRACE || (code === DOLLAR_SIGN && !compilation.isDelimited)) {
-    const node = code === OPENING_BRACE ? parseReference(compilation) : parseDelimitedFormula(compilation);
+/** Parses a value, a call or a group, with any sign before it and any exponent after it. */
+function parseOperand(compilation: Compilation): Node {
+  const { code, index: startIndex } = compilation;
+  let node: Node;
+  if (code === OPENING_BRACE) {
+    node = parseReference(compilation);
     moveTo(compilation, compilation.index);
-    return node;
-  }
-  if (code === OPENING_PARENTHESIS) {
-    const node = parseNested(compilation, parseConditional);
+  } else if (isDigit(code) || code === DOT) {
+    node = parseNumber(compilation);
+  } else if (code === OPENING_PARENTHESIS) {
+    node = parseNested(compilation, parseExpression);
     consumeClosingParenthesis(compilation, startIndex);
-    return node;
+  } else if (isLetter(code)) {
+    node = parseName(compilation);
+  } else if (code === HYPHEN || code === MINUS_SIGN) {
+    return compileNegation(parseNested(compilation, parseOperand), startIndex);
+  } else if (code === EXCLAMATION_MARK) {
+    return compileNot(parseNested(compilation, parseOperand), startIndex);
+  } else if (code === DOLLAR_SIGN && !compilation.isDelimited) {
+    node = parseDelimitedFormula(compilation);
+    moveTo(compilation, compilation.index);
+  } else {
+    node = parseString(compilation);
   }
-  if (isLetter(code)) {
-    return parseName(compilation);
-  }
-
-  const endIndex = findNumberEnd(source, startIndex);
-  if (endIndex > startIndex) {
-    moveTo(compilation, endIndex);
-    return createConstantNode(toFiniteOrNull(Number(source.slice(startIndex, endIndex))), startIndex, endIndex);
-  }
-  if (isQuote(source[startIndex] ?? '')) {
-    return parseString(compilation);
-  }
-  throw createMissingValueError(compilation);
+  return compilation.code === CARET ? POWER.compile(node, parseNested(compilation, parseOperand)) : node;
 }
 
-function parseUnary(compilation: Compilation): Node {
-  const { code } = compilation;
-  if (code === HYPHEN || code === MINUS_SIGN || code === EXCLAMATION_MARK) {
-    const startIndex = compilation.index;
-    const operand = parseNested(compilation, parseUnary);
-    return code === EXCLAMATION_MARK ? compileNot(operand, startIndex) : compileNegation(operand, startIndex);
-  }
-
-  const base = parsePrimary(compilation);
-  return compilation.code === CARET ? POWER.compile(base, parseNested(compilation, parseUnary)) : base;
-}
-
-/** Precedence climbing. Leaves the operator at which it stopped in `compilation.operatorToken`. */
-function parseBinary(compilation: Compilation, minPrecedence: number): Node {
-  let left = parseUnary(compilation);
+/** Precedence climbing: applies to `first` the operators that follow it, down to `minPrecedence`. */
+function parseOperators(compilation: Compilation, first: Node, minPrecedence: number): Node {
+  let left = first;
   let laterLinks: ChainLink[] | null = null;
-  compilation.operatorToken = findOperatorToken(compilation.source, compilation.index, compilation.code);
-  for (let linkCount = 0; ; linkCount += 1) {
-    const token = compilation.operatorToken;
-    if (token === null || token.operator.precedence < minPrecedence) {
-      return laterLinks === null ? left : compileOperatorChain(left, laterLinks, compilation.index);
+  let token = findOperatorToken(compilation);
+  for (let linkCount = 0; token !== null && token.precedence >= minPrecedence; linkCount += 1) {
+    const operator = token;
+    moveTo(compilation, compilation.index + operator.length);
+    let operand = parseOperand(compilation);
+    token = findOperatorToken(compilation);
+    if (token !== null && token.precedence > operator.precedence) {
+      operand = parseOperators(compilation, operand, operator.precedence + 1);
+      token = findOperatorToken(compilation);
     }
 
-    const { operator } = token;
-    moveTo(compilation, compilation.index + token.length);
-    const operand = parseBinary(compilation, operator.precedence + 1);
     if (linkCount < MAX_NESTED_LINK_COUNT) {
       left = operator.compile(left, operand);
     } else {
@@ -176,12 +180,13 @@ function parseBinary(compilation: Compilation, minPrecedence: number): Node {
       laterLinks.push({ operator, operand });
     }
   }
+  return laterLinks === null ? left : compileOperatorChain(left, laterLinks, compilation.index);
 }
 
 /** Parses `? result :` at the current index. */
 function parseBranch(compilation: Compilation, condition: Node): ConditionalBranch {
   const questionMarkIndex = compilation.index;
-  const result = parseNested(compilation, parseConditional);
+  const result = parseNested(compilation, parseExpression);
   if (compilation.code !== COLON) {
     throw createUnexpectedTokenError(compilation, 'After ? add : and the value to use otherwise', questionMarkIndex);
   }
@@ -189,8 +194,8 @@ function parseBranch(compilation: Compilation, condition: Node): ConditionalBran
   return { condition, result };
 }
 
-function parseConditional(compilation: Compilation): Node {
-  const first = parseBinary(compilation, 0);
+function parseExpression(compilation: Compilation): Node {
+  const first = parseOperators(compilation, parseOperand(compilation), 0);
   if (compilation.code !== QUESTION_MARK) {
     return first;
   }
@@ -199,7 +204,7 @@ function parseConditional(compilation: Compilation): Node {
   let otherwise = first;
   while (compilation.code === QUESTION_MARK) {
     branches.push(parseBranch(compilation, otherwise));
-    otherwise = parseBinary(compilation, 0);
+    otherwise = parseOperators(compilation, parseOperand(compilation), 0);
   }
   return compileConditional(branches, otherwise, first.startIndex);
 }
@@ -214,7 +219,7 @@ export function parseDelimitedFormula(compilation: Compilation): Node {
 
   moveTo(compilation, openingIndex + 1);
   compilation.isDelimited = true;
-  const node = parseConditional(compilation);
+  const node = parseExpression(compilation);
   if (compilation.code !== DOLLAR_SIGN) {
     throw createUnexpectedTokenError(compilation, 'This formula is never closed. Add $', openingIndex);
   }
@@ -226,7 +231,7 @@ export function parseDelimitedFormula(compilation: Compilation): Node {
 /** Parses the whole source as one formula, in which `$ ... $` groups like parentheses. */
 export function parseBareFormula(compilation: Compilation): Node {
   moveTo(compilation, 0);
-  const node = parseConditional(compilation);
+  const node = parseExpression(compilation);
   if (compilation.index < compilation.source.length) {
     throw createUnexpectedTokenError(compilation, 'Something like + or × is missing before this', compilation.index);
   }

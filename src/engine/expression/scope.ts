@@ -1,7 +1,17 @@
 import type { TemplateVariable } from '../../types/templateVariable';
+import type { PathCompiler } from './references/compileDeclaredName';
 import type { CompiledField } from './types';
 
-interface Declaration {
+interface ScopeBase {
+  /** The symbol table: a cache of the paths that fields in this scope have read, as they were typed. */
+  readonly pathCompilers: Map<string, PathCompiler>;
+}
+
+interface RootScope extends ScopeBase {
+  readonly kind: 'root';
+}
+
+interface Declaration extends ScopeBase {
   /** The enclosing scope. */
   readonly parent: Scope;
   /** `var.NAME`, or the name of an index. */
@@ -24,12 +34,12 @@ export interface IndexScope extends Declaration {
 }
 
 /** The names that a field can read: an immutable linked list of declarations, innermost first. */
-export type Scope = VariableScope | IndexScope | { readonly kind: 'root' };
+export type Scope = VariableScope | IndexScope | RootScope;
 
 export const DEFAULT_INDEX_NAME = 'i';
 export const TEMPLATE_VARIABLE_PREFIX = 'var.';
 
-const ROOT_SCOPE: Scope = { kind: 'root' };
+const ROOT_SCOPE: Scope = { kind: 'root', pathCompilers: new Map() };
 
 export function createRootScope(): Scope {
   return ROOT_SCOPE;
@@ -41,7 +51,14 @@ export function getNextSlotIndex(scope: Scope): number {
 
 /** Returns `scope` extended with a series index. Pass the result to `assignIndex` for each repetition. */
 export function declareIndex(scope: Scope, name: string): IndexScope {
-  return { kind: 'index', parent: scope, path: name, key: name.toLowerCase(), slotIndex: getNextSlotIndex(scope) };
+  return {
+    kind: 'index',
+    parent: scope,
+    path: name,
+    key: name.toLowerCase(),
+    slotIndex: getNextSlotIndex(scope),
+    pathCompilers: new Map(),
+  };
 }
 
 /** `key` is in lower case. If no series is named `i`, that name stands for the innermost index. */

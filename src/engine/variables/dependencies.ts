@@ -40,6 +40,21 @@ function mergeSets<Item>(left: ReadonlySet<Item>, right: ReadonlySet<Item>): Rea
   return union;
 }
 
+function createUnion(left: Dependencies, right: Dependencies): Dependencies {
+  const union = {
+    sources: mergeSets(left.sources, right.sources),
+    triggers: mergeSets(left.triggers, right.triggers),
+    permissions: mergeSets(left.permissions, right.permissions),
+    locationReferences: mergeSets(left.locationReferences, right.locationReferences),
+    weatherLocationReferences: mergeSets(left.weatherLocationReferences, right.weatherLocationReferences),
+  };
+  const keys = Object.keys(union) as (keyof Dependencies)[];
+  return keys.every(key => union[key] === left[key]) ? left : union;
+}
+
+// The same few pairs are merged for most fields and layers, which then share the results.
+const unionsByLeft = new WeakMap<Dependencies, WeakMap<Dependencies, Dependencies>>();
+
 export function mergeDependencyPair(left: Dependencies, right: Dependencies): Dependencies {
   if (left === NO_DEPENDENCIES || left === right) {
     return right;
@@ -47,13 +62,12 @@ export function mergeDependencyPair(left: Dependencies, right: Dependencies): De
   if (right === NO_DEPENDENCIES) {
     return left;
   }
-  return {
-    sources: mergeSets(left.sources, right.sources),
-    triggers: mergeSets(left.triggers, right.triggers),
-    permissions: mergeSets(left.permissions, right.permissions),
-    locationReferences: mergeSets(left.locationReferences, right.locationReferences),
-    weatherLocationReferences: mergeSets(left.weatherLocationReferences, right.weatherLocationReferences),
-  };
+  let union = unionsByLeft.get(left)?.get(right);
+  if (union === undefined) {
+    union = createUnion(left, right);
+    unionsByLeft.set(left, (unionsByLeft.get(left) ?? new WeakMap()).set(right, union));
+  }
+  return union;
 }
 
 export function mergeDependencies(dependenciesList: Iterable<Dependencies>): Dependencies {

@@ -43,25 +43,27 @@ function checkArgumentCount(declaration: FunctionDeclaration, argumentCount: num
 
 /** Calls with one or two arguments, which are nearly all, allocate no array. */
 function compileMathCall({ compute }: MathFunction, argumentNodes: readonly Node[]): NumberEvaluator {
-  const evaluators = argumentNodes.map(toNumberEvaluator);
-  const evaluateFirst = evaluators[0];
-  const evaluateSecond = evaluators[1];
-  if (evaluateFirst === undefined || evaluators.length > 2) {
+  const firstNode = argumentNodes[0];
+  const secondNode = argumentNodes[1];
+  if (firstNode === undefined || argumentNodes.length > 2) {
+    const evaluators = argumentNodes.map(toNumberEvaluator);
     return context => {
       const numbers = evaluators.map(evaluate => evaluate(context));
       return numbers.every(isFinite) ? compute(...numbers) : NaN;
     };
   }
-  if (evaluateSecond === undefined) {
+  const evaluateFirst = toNumberEvaluator(firstNode);
+  if (secondNode === undefined) {
     return context => {
       const first = evaluateFirst(context);
-      return isFinite(first) ? compute(first) : NaN;
+      return first * 0 === 0 ? compute(first) : NaN;
     };
   }
+  const evaluateSecond = toNumberEvaluator(secondNode);
   return context => {
     const first = evaluateFirst(context);
     const second = evaluateSecond(context);
-    return isFinite(first) && isFinite(second) ? compute(first, second) : NaN;
+    return first * 0 === 0 && second * 0 === 0 ? compute(first, second) : NaN;
   };
 }
 

@@ -15,7 +15,7 @@ import { createValueNode, requireSlotValue, toValueEvaluator, type Node } from '
 import { findDeclaration, listDeclarations, TEMPLATE_VARIABLE_PREFIX } from '../scope';
 import type { EvaluationContext } from '../types';
 import type { Value } from '../values';
-import { compileDeclaredName } from './compileDeclaredName';
+import { findDeclaredNameCompiler } from './compileDeclaredName';
 import { createUnknownPathError } from './suggestPath';
 
 /** Resolves a path whose nested references have been replaced by their values. */
@@ -99,11 +99,11 @@ function compileCatalogLookup(
 }
 
 function compileNestedReference(compilation: Compilation, path: string, range: SourceRange): Node {
-  const node = compileDeclaredName(compilation, path, range);
-  if (node === null) {
+  const compile = findDeclaredNameCompiler(compilation.scope, path);
+  if (compile === null) {
     throw new ExpressionError(`${path} is not a series number or a variable of this design`, range);
   }
-  return node;
+  return compile(compilation, range.startIndex, range.endIndex);
 }
 
 function createUnmatchedPathError(compilation: Compilation, path: string, range: SourceRange): ExpressionError {

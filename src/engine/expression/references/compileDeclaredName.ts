@@ -1,30 +1,48 @@
+import type { Dependencies } from '../../../types/dependencies';
+import { NO_DEPENDENCIES } from '../../variables/dependencies';
 import { addDependencies, type Compilation } from '../compilation';
-import type { SourceRange } from '../expressionError';
 import { createVariableError, type Node } from '../nodes';
-import { findDeclaration, type VariableScope } from '../scope';
+import { findDeclaration, type Scope, type VariableScope } from '../scope';
 
-function compileVariable(compilation: Compilation, { field, slotIndex }: VariableScope, range: SourceRange): Node {
-  const { startIndex, endIndex } = range;
-  if (field.error !== null) {
-    throw createVariableError(range);
-  }
-  if (field.constantValue !== undefined) {
-    return { kind: 'constant', value: field.constantValue, isVariable: true, startIndex, endIndex };
-  }
+/** Compiles one reference to a path, and records its dependencies. The indices are those of the path in the source. */
+export type PathCompiler = (compilation: Compilation, startIndex: number, endIndex: number) => Node;
 
-  const isRunningClock = field.dateDependencies !== null;
-  addDependencies(compilation, field.dateDependencies ?? field.dependencies);
-  compilation.clockReadCount += isRunningClock ? 1 : 0;
-  return { kind: 'slot', slotIndex, isRunningClock, startIndex, endIndex };
+function createSlotCompiler(slotIndex: number, dependencies: Dependencies, isRunningClock: boolean): PathCompiler {
+  return (compilation, startIndex, endIndex) => {
+    addDependencies(compilation, dependencies);
+    if (isRunningClock) {
+      compilation.clockReadCount += 1;
+    }
+    return { kind: 'slot', slotIndex, isRunningClock, startIndex, endIndex };
+  };
 }
 
-/** Compiles a lower-case path that names a template variable or a series index; null for any other path. */
-export function compileDeclaredName(compilation: Compilation, path: string, range: SourceRange): Node | null {
-  const declaration = findDeclaration(compilation.scope, path);
+function createVariableCompiler({ field, slotIndex }: VariableScope): PathCompiler {
+  const { error, constantValue: value, dependencies, dateDependencies } = field;
+  if (error !== null) {
+    return (_compilation, startIndex, endIndex) => {
+      throw createVariableError({ startIndex, endIndex });
+    };
+  }
+  if (value !== undefined) {
+    return (_compilation, startIndex, endIndex) => ({
+      kind: 'constant',
+      value,
+      isVariable: true,
+      startIndex,
+      endIndex,
+    });
+  }
+  return createSlotCompiler(slotIndex, dateDependencies ?? dependencies, dateDependencies !== null);
+}
+
+/** For a lower-case path that names a template variable or a series index; null for any other path. */
+export function findDeclaredNameCompiler(scope: Scope, path: string): PathCompiler | null {
+  const declaration = findDeclaration(scope, path);
   if (declaration === null) {
     return null;
   }
   return declaration.kind === 'variable'
-    ? compileVariable(compilation, declaration, range)
-    : { kind: 'slot', slotIndex: declaration.slotIndex, startIndex: range.startIndex, endIndex: range.endIndex };
+    ? createVariableCompiler(declaration)
+    : createSlotCompiler(declaration.slotIndex, NO_DEPENDENCIES, false);
 }

@@ -1,44 +1,14 @@
-import type { Dependencies } from '../../../types/dependencies';
 import { createMemo } from '../../../utils/createMemo';
 import { getVariableDependencies } from '../../variables/catalog';
 import { formatPath, isInRange, matchPath, splitLocation, type PathMatch } from '../../variables/variablePaths';
 import { addDependencies, type Compilation } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
-import { createNumberNode, type Node, type NumberEvaluator } from '../nodes';
-import type { Evaluator } from '../types';
+import { type Node, type NumberEvaluator } from '../nodes';
+import type { Scope } from '../scope';
 import { compileComputedPath, substituteLocationVariable } from './compileComputedPath';
-import { compileDeclaredName } from './compileDeclaredName';
+import { findDeclaredNameCompiler, type PathCompiler } from './compileDeclaredName';
 import { readRange } from './sourceRanges';
 import { createUnknownPathError } from './suggestPath';
-
-interface CatalogVariable {
-  readonly match: PathMatch;
-  readonly isInRange: boolean;
-  /** If true, `evaluate` is a `NumberEvaluator`, which arithmetic calls with no conversion. */
-  readonly isNumeric: boolean;
-  readonly dependencies: Dependencies;
-  readonly evaluate: Evaluator;
-}
-
-// Fields that read the same path share one resolver and one set of dependencies.
-const catalogVariableMemo = createMemo<CatalogVariable | null>(256);
-
-function findCatalogVariable(path: string): CatalogVariable | null {
-  const match = matchPath(splitLocation(path));
-  if (match === null) {
-    return null;
-  }
-
-  const { definition, locationReference } = match;
-  const isNumeric = definition.type === 'number' || definition.type === 'bytes';
-  return {
-    match,
-    isInRange: isInRange(match),
-    isNumeric,
-    dependencies: getVariableDependencies(definition, locationReference),
-    evaluate: definition.createResolver(match, isNumeric ? NaN : null),
-  };
-}
 
 function createIndexError({ definition, locationReference }: PathMatch, range: SourceRange): ExpressionError {
   const ranges = definition.indexRanges ?? [];
@@ -47,38 +17,53 @@ function createIndexError({ definition, locationReference }: PathMatch, range: S
   return new ExpressionError(`This value goes from ${firstPath} to ${lastPath}`, range);
 }
 
-function compileCatalogPath(compilation: Compilation, path: string, range: SourceRange): Node | null {
-  const variable = catalogVariableMemo(path, findCatalogVariable);
-  if (variable === null) {
+function createCatalogCompiler(path: string): PathCompiler | null {
+  const match = matchPath(splitLocation(path));
+  if (match === null) {
     return null;
   }
-  if (!variable.isInRange) {
-    throw createIndexError(variable.match, range);
+  if (!isInRange(match)) {
+    return (_compilation, startIndex, endIndex) => {
+      throw createIndexError(match, { startIndex, endIndex });
+    };
   }
 
-  const { startIndex, endIndex } = range;
-  addDependencies(compilation, variable.dependencies);
-  if (variable.isNumeric) {
-    return createNumberNode(variable.evaluate as NumberEvaluator, startIndex, endIndex);
+  const { definition, locationReference } = match;
+  const dependencies = getVariableDependencies(definition, locationReference);
+  if (definition.type === 'number' || definition.type === 'bytes') {
+    const evaluate = definition.createResolver(match, NaN) as NumberEvaluator;
+    return (compilation, startIndex, endIndex) => {
+      addDependencies(compilation, dependencies);
+      return { kind: 'number', evaluate, startIndex, endIndex };
+    };
   }
 
-  const { isRunningClock } = variable.match.definition;
-  compilation.clockReadCount += isRunningClock ? 1 : 0;
-  return { kind: 'value', evaluate: variable.evaluate, isRunningClock, startIndex, endIndex };
+  const { isRunningClock } = definition;
+  const evaluate = definition.createResolver(match, null);
+  return (compilation, startIndex, endIndex) => {
+    addDependencies(compilation, dependencies);
+    compilation.clockReadCount += isRunningClock ? 1 : 0;
+    return { kind: 'value', evaluate, isRunningClock, startIndex, endIndex };
+  };
 }
 
-/** Compiles a lower-case path with no spaces or nested references; null if it is not one, or names nothing. */
-export function compilePlainPath(compilation: Compilation, path: string, range: SourceRange): Node | null {
-  return compileDeclaredName(compilation, path, range) ?? compileCatalogPath(compilation, path, range);
+// Fields that read the same path share one resolver and one set of dependencies.
+const catalogCompilerMemo = createMemo<PathCompiler | null>(256);
+
+/** For a path in any letter case, with no spaces or nested references; null if it is not one, or names nothing. */
+export function findPathCompiler(scope: Scope, path: string): PathCompiler | null {
+  const key = path.toLowerCase();
+  return findDeclaredNameCompiler(scope, key) ?? catalogCompilerMemo(key, createCatalogCompiler);
 }
 
 export function compilePath(compilation: Compilation, range: SourceRange): Node {
   const path = substituteLocationVariable(compilation, readRange(compilation.source, range).toLowerCase());
-  const node = path.includes('{')
-    ? compileComputedPath(compilation, path, range)
-    : compilePlainPath(compilation, path, range);
-  if (node === null) {
+  if (path.includes('{')) {
+    return compileComputedPath(compilation, path, range);
+  }
+  const compile = findPathCompiler(compilation.scope, path);
+  if (compile === null) {
     throw createUnknownPathError(compilation, range);
   }
-  return node;
+  return compile(compilation, range.startIndex, range.endIndex);
 }

@@ -2,10 +2,22 @@ import { createSyntaxError, type Compilation } from '../compilation';
 import type { SourceRange } from '../expressionError';
 import type { Node } from '../nodes';
 import { findClosingBrace } from '../scanning';
+import type { Scope } from '../scope';
 import { compileCountdown } from './compileCountdown';
+import type { PathCompiler } from './compileDeclaredName';
 import { compileFormat } from './compileFormat';
-import { compilePath, compilePlainPath } from './compilePath';
+import { compilePath, findPathCompiler } from './compilePath';
 import { readRange, splitAtColon, trimRange } from './sourceRanges';
+
+const MAX_PATH_COUNT_PER_SCOPE = 128;
+
+function addPathCompiler(scope: Scope, path: string): PathCompiler | null {
+  const compile = findPathCompiler(scope, path);
+  if (compile !== null && scope.pathCompilers.size < MAX_PATH_COUNT_PER_SCOPE) {
+    scope.pathCompilers.set(path, compile);
+  }
+  return compile;
+}
 
 function compileContent(compilation: Compilation, range: SourceRange): Node {
   const { head, tail } = splitAtColon(compilation.source, range);
@@ -35,13 +47,14 @@ function parseGeneralReference(compilation: Compilation): Node {
 
 /** Parses `{ ... }` at the current index. Most references are just a path, which is tried first. */
 export function parseReference(compilation: Compilation): Node {
+  const { source, scope } = compilation;
   const startIndex = compilation.index + 1;
-  const endIndex = compilation.source.indexOf('}', startIndex);
-  const content = endIndex < 0 ? '' : compilation.source.slice(startIndex, endIndex);
-  const node = compilePlainPath(compilation, content.toLowerCase(), { startIndex, endIndex });
-  if (node === null) {
+  const endIndex = source.indexOf('}', startIndex);
+  const path = endIndex < 0 ? '' : source.slice(startIndex, endIndex);
+  const compile = scope.pathCompilers.get(path) ?? addPathCompiler(scope, path);
+  if (compile === null) {
     return parseGeneralReference(compilation);
   }
   compilation.index = endIndex + 1;
-  return node;
+  return compile(compilation, startIndex, endIndex);
 }
