@@ -1,13 +1,20 @@
 import { clamp } from '../../utils/clamp';
+import { createMemo } from '../../utils/createMemo';
 
 const COLOR_PATTERN = /^#([0-9A-F]{2})?([0-9A-F]{6})$/;
 const CHANNEL_MAX = 255;
 const CHANNEL_INDICES = [0, 1, 2, 3];
 
-/** Converts `#RRGGBB` or `#AARRGGBB` in any letter case to upper-case `#AARRGGBB`; null for other text. */
-export function parseColor(text: string): string | null {
+const colorMemo = createMemo<string | null>(64);
+
+function normalizeColor(text: string): string | null {
   const match = COLOR_PATTERN.exec(text.trim().toUpperCase());
   return match && `#${match[1] ?? 'FF'}${match[2]}`;
+}
+
+/** Converts `#RRGGBB` or `#AARRGGBB` in any letter case to upper-case `#AARRGGBB`; null for other text. */
+export function parseColor(text: string): string | null {
+  return colorMemo(text, normalizeColor);
 }
 
 /** Returns 0 to 255. The channels are alpha, red, green and blue, from index 0. */

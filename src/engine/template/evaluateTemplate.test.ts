@@ -71,6 +71,8 @@ describe('reuse of a previous result', () => {
       createText('world', '{clock.dayOffset} {sun.rise} {sun.isAboveHorizon} {moon.illumination}'),
       createText('countdown', '{until:01-12} {until:2027-01-12T10:00}'),
       createText('system', '{sys.isDarkMode} {palette.primary} {auto.mode} {traffic.billingCycleStart:D MMM}'),
+      { ...createText('conditional', '{auto.mode} {var.today}'), visibleExpr: '{var.level} > 50', x: '{time.day}' },
+      { ...createText('failing', '{time.day}'), x: '{auto.mode} == "a" ? {time.now} : 0' },
       {
         id: 'series',
         kind: 'series',
@@ -80,7 +82,12 @@ describe('reuse of a previous result', () => {
         },
       },
     ],
-    { variables: [{ name: 'level', type: 'formula', value: '{batt.pct}' }] },
+    {
+      variables: [
+        { name: 'level', type: 'formula', value: '{batt.pct}' },
+        { name: 'today', type: 'formula', value: '{time.now:D MMM}' },
+      ],
+    },
   );
 
   function reevaluate(changes: Partial<Snapshot>) {
@@ -89,7 +96,7 @@ describe('reuse of a previous result', () => {
   }
 
   function listValues(layers: readonly ResolvedLayer[]): unknown[] {
-    return layers.map(layer => [layer.values, layer.isWeatherStale, listValues(layer.children)]);
+    return layers.map(layer => [layer.values, layer.hasFailed, layer.isWeatherStale, listValues(layer.children)]);
   }
 
   test('an equal snapshot gives the same layer array', () => {
@@ -100,6 +107,18 @@ describe('reuse of a previous result', () => {
   test('a new minute keeps the layers that do not show it', () => {
     const { first, second } = reevaluate({ nowMs: NOW_MS + MINUTE_MS });
     expect(second.layers.slice(0, 3).map((layer, index) => layer === first.layers[index])).toEqual([false, true, true]);
+  });
+
+  test('a changed variable gives the same result as a fresh evaluation', () => {
+    const withLevel = (value: string) => ({
+      ...template,
+      variables: template.variables.map(variable => (variable.name === 'level' ? { ...variable, value } : variable)),
+    });
+    const first = evaluateTemplate(withLevel('30'), createSnapshot(), template);
+    const second = evaluateTemplate(withLevel('80'), createSnapshot(), template, first);
+    expect(listValues(second.layers)).toEqual(
+      listValues(evaluateTemplate(withLevel('80'), createSnapshot(), template).layers),
+    );
   });
 
   test('the result always equals a fresh evaluation', () => {

@@ -5,10 +5,17 @@ import { isDeepEqual } from '../../utils/isDeepEqual';
 import { assignIndex, assignVariable, createEvaluationContext } from '../expression/evaluationContext';
 import { isExpressionError } from '../expression/expressionError';
 import { ERROR_TEXT } from '../expression/fieldResults';
-import type { EvaluationContext } from '../expression/types';
+import type { VariableScope } from '../expression/scope';
+import type { EvaluationContext, FieldResult } from '../expression/types';
 import type { Diagnostic } from '../layout/scene';
 import { isWeatherStale } from '../variables/weatherAge';
-import { type CompiledBody, type CompiledLayer, type CompiledTemplate, compileTemplate } from './compileTemplate';
+import {
+  type CompiledBody,
+  type CompiledLayer,
+  type CompiledTemplate,
+  compileTemplate,
+  type DynamicProperty,
+} from './compileTemplate';
 import { getDesignSize } from './fieldEnvironment';
 import { convertToPropertyValue } from './propertyValues';
 import type { CommonValues, ContainerValues, ResolvedLayer } from './resolvedLayer';
@@ -18,6 +25,8 @@ export interface ResolvedTemplate {
   readonly compiled: CompiledTemplate;
   readonly snapshot: Snapshot;
   readonly designSize: WidgetSize;
+  /** The values of the template's own variables, by slot index. */
+  readonly variableValues: readonly FieldResult[];
   /** The previous evaluation's array if no layer has changed. */
   readonly layers: readonly ResolvedLayer[];
 }
@@ -25,6 +34,7 @@ export interface ResolvedTemplate {
 interface Evaluation {
   readonly context: EvaluationContext;
   readonly mayHaveChanged: ChangeDetector;
+  readonly previousVariableValues: readonly FieldResult[];
 }
 
 type EvaluatedFields = Pick<ResolvedLayer, 'values' | 'diagnostics' | 'hasFailed'>;
@@ -32,38 +42,52 @@ type ValueRecord = Record<string, unknown>;
 
 const EMPTY_LIST: readonly never[] = [];
 
-function evaluateFields(compiled: CompiledLayer, context: EvaluationContext): EvaluatedFields {
+/** Takes the value from `previous` if that holds the result of the same field, whose inputs have not changed since. */
+function evaluateProperty(
+  dynamicProperty: DynamicProperty,
+  previous: ResolvedLayer | undefined,
+  { context, mayHaveChanged }: Evaluation,
+): unknown {
+  const { property, valueKey, field } = dynamicProperty;
+  const isCurrent =
+    previous?.diagnostics.length === 0 &&
+    previous.values.visibleExpr &&
+    !mayHaveChanged(field.dependencies) &&
+    previous.compiled.dynamicProperties.includes(dynamicProperty);
+  return isCurrent
+    ? (previous.values as unknown as ValueRecord)[valueKey]
+    : convertToPropertyValue(field.evaluate(context), property, context.snapshot);
+}
+
+/** `values` is that of `previous` if no value differs. */
+function evaluateFields(
+  compiled: CompiledLayer,
+  previous: ResolvedLayer | undefined,
+  evaluation: Evaluation,
+): EvaluatedFields {
   const { constantValues, dynamicProperties, layer } = compiled;
-  const values: ValueRecord = dynamicProperties.length === 0 ? constantValues : { ...constantValues };
+  const sharedValues = previous?.compiled === compiled ? (previous.values as unknown as ValueRecord) : constantValues;
+  let values: ValueRecord = sharedValues;
   let diagnostics: readonly Diagnostic[] = EMPTY_LIST;
   let hasFailed = false;
-  for (const { property, valueKey, field } of dynamicProperties) {
+  for (const dynamicProperty of dynamicProperties) {
+    const { property, valueKey, field } = dynamicProperty;
     // The fields of an invisible layer are not evaluated, but their compile errors are reported.
-    const value =
-      values.visibleExpr === false
+    let value =
+      values.visibleExpr === false && property.type !== 'condition'
         ? (field.error ?? constantValues[valueKey])
-        : convertToPropertyValue(field.evaluate(context), property, context.snapshot);
-    if (!isExpressionError(value)) {
-      values[valueKey] = value;
-      continue;
+        : evaluateProperty(dynamicProperty, previous, evaluation);
+    if (isExpressionError(value)) {
+      diagnostics = [...diagnostics, { layerId: layer.id, property: property.path, error: value }];
+      hasFailed ||= valueKey !== 'text';
+      value = valueKey === 'text' ? ERROR_TEXT : constantValues[valueKey];
     }
-    diagnostics = [...diagnostics, { layerId: layer.id, property: property.path, error: value }];
-    if (valueKey === 'text') {
-      values.text = ERROR_TEXT;
-    } else {
-      hasFailed = true;
+    if (value !== values[valueKey]) {
+      values = values === sharedValues ? { ...sharedValues } : values;
+      values[valueKey] = value;
     }
   }
   return { values: values as unknown as CommonValues, diagnostics, hasFailed };
-}
-
-function haveSameValues(previous: ResolvedLayer, fields: EvaluatedFields): boolean {
-  const previousValues = previous.values as unknown as ValueRecord;
-  const values = fields.values as unknown as ValueRecord;
-  return (
-    previous.compiled.dynamicProperties.every(({ valueKey }) => previousValues[valueKey] === values[valueKey]) &&
-    isDeepEqual(previous.diagnostics, fields.diagnostics)
-  );
 }
 
 function evaluateLayer(
@@ -77,8 +101,7 @@ function evaluateLayer(
   }
 
   const { body, weatherLocationReferences } = compiled;
-  const fields = evaluateFields(compiled, evaluation.context);
-  const { values, diagnostics, hasFailed } = fields;
+  const { values, diagnostics, hasFailed } = evaluateFields(compiled, previous, evaluation);
   const isStale =
     weatherLocationReferences.size > 0 && isWeatherStale(evaluation.context.snapshot, weatherLocationReferences);
 
@@ -92,13 +115,23 @@ function evaluateLayer(
 
   if (
     isSameLayer &&
+    previous.values === values &&
     previous.children === children &&
     previous.isWeatherStale === isStale &&
-    haveSameValues(previous, fields)
+    isDeepEqual(previous.diagnostics, diagnostics)
   ) {
     return previous;
   }
   return { compiled, values, diagnostics, hasFailed, isWeatherStale: isStale, children };
+}
+
+function updateVariable(scope: VariableScope, { context, mayHaveChanged, previousVariableValues }: Evaluation): void {
+  const previousValue = previousVariableValues[scope.slotIndex];
+  if (previousValue === undefined || mayHaveChanged(scope.field.dependencies)) {
+    assignVariable(context, scope);
+  } else {
+    context.slots[scope.slotIndex] = previousValue;
+  }
 }
 
 function evaluateBody(
@@ -114,7 +147,7 @@ function evaluateBody(
       assignIndex(evaluation.context, body.indexScope, index);
     }
     for (const variableScope of body.variableScopes) {
-      assignVariable(evaluation.context, variableScope);
+      updateVariable(variableScope, evaluation);
     }
     for (const compiled of body.layers) {
       const previous = previousLayers[layers.length];
@@ -140,9 +173,14 @@ export function evaluateTemplate(
   const designSize = getDesignSize(template, size);
   const base = previous && isDeepEqual(previous.designSize, designSize) ? previous : null;
   const mayHaveChanged = createChangeDetector(base?.snapshot ?? snapshot, snapshot);
-  if (base?.compiled === compiled && !mayHaveChanged(compiled.dependencies)) {
-    return { compiled, snapshot, designSize, layers: base.layers };
+  const isSameTemplate = base?.compiled === compiled;
+  const previousVariableValues = isSameTemplate ? base.variableValues : EMPTY_LIST;
+  if (isSameTemplate && !mayHaveChanged(compiled.dependencies)) {
+    return { compiled, snapshot, designSize, variableValues: previousVariableValues, layers: base.layers };
   }
-  const evaluation = { context: createEvaluationContext(snapshot, designSize), mayHaveChanged };
-  return { compiled, snapshot, designSize, layers: evaluateBody(compiled, 1, base?.layers ?? EMPTY_LIST, evaluation) };
+  const context = createEvaluationContext(snapshot, designSize);
+  const evaluation = { context, mayHaveChanged, previousVariableValues };
+  const layers = evaluateBody(compiled, 1, base?.layers ?? EMPTY_LIST, evaluation);
+  const variableValues = context.slots.slice(0, compiled.variableScopes.length);
+  return { compiled, snapshot, designSize, variableValues, layers };
 }

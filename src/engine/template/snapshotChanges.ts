@@ -29,7 +29,7 @@ export function createChangeDetector(previous: Snapshot, current: Snapshot): Cha
   const changesBySource: Partial<Record<DataSource, boolean>> = {};
   let isNewDate: boolean | undefined;
 
-  return ({ sources, triggers }) => {
+  function detectChange({ sources, triggers }: Dependencies): boolean {
     if (hasTimeChanged) {
       if (triggers.has('minute') || triggers.has('interval')) {
         return true;
@@ -46,5 +46,16 @@ export function createChangeDetector(previous: Snapshot, current: Snapshot): Cha
       }
     }
     return false;
+  }
+
+  // Most fields of a template share one of a few `Dependencies` objects.
+  const results = new Map<Dependencies, boolean>();
+  return dependencies => {
+    let result = results.get(dependencies);
+    if (result === undefined) {
+      result = detectChange(dependencies);
+      results.set(dependencies, result);
+    }
+    return result;
   };
 }

@@ -65,6 +65,7 @@ const DIRECT_FORMATTERS = new Map<string, TokenFormatter>([
   ['H', ({ wallDate }) => String(wallDate.getUTCHours())],
   ['HH', ({ wallDate }) => padNumber(wallDate.getUTCHours(), 2)],
   ['h', ({ wallDate }) => String(wallDate.getUTCHours() % 12 || 12)],
+  ['m', ({ wallDate }) => String(wallDate.getUTCMinutes())],
   ['mm', ({ wallDate }) => padNumber(wallDate.getUTCMinutes(), 2)],
   ['e', input => String(getWeekdayIndex(getDay(input), getWeekRule(input.locale).firstDay))],
   ['w', input => String(getLocalWeek(input).week)],
