@@ -1,18 +1,8 @@
-import type { SkParagraph } from '@shopify/react-native-skia';
 import type { DrawCommand, TextFigure } from '../engine/layout/drawCommand';
 import type { Rectangle } from '../types/geometry';
 import { drawWithPaint, type FigureContext } from './paints';
 import { BlendMode, ClipOp } from './skiaTypes';
-import { PARAGRAPH_FONT_SIZE, type Typesetter } from './typesetter';
-
-const MASK_COLOR = '#FFFFFFFF';
-
-/** A gradient's paragraph is an opaque mask. */
-export function getFigureParagraph(typesetter: Typesetter, figure: TextFigure, opacity: number): SkParagraph {
-  return typeof figure.fill === 'string'
-    ? typesetter.getParagraph(figure, figure.fill, opacity)
-    : typesetter.getParagraph(figure, MASK_COLOR, 1);
-}
+import { PARAGRAPH_FONT_SIZE } from './typesetter';
 
 /** In the layer's coordinates. Keeps stacked accents and swashes inside the command's bounds, on which patches rely. */
 export function getGlyphClip({ width, height, overhang }: DrawCommand): Rectangle {
@@ -20,7 +10,7 @@ export function getGlyphClip({ width, height, overhang }: DrawCommand): Rectangl
 }
 
 function drawParagraph({ canvas, typesetter, opacity }: FigureContext, figure: TextFigure): void {
-  const paragraph = getFigureParagraph(typesetter, figure, opacity);
+  const paragraph = typesetter.getParagraph(figure, opacity);
   const scale = figure.fontSize / PARAGRAPH_FONT_SIZE;
   canvas.save();
   canvas.translate(figure.left, figure.top);

@@ -2,7 +2,7 @@ import type { DrawCommand, TextFigure } from '../engine/layout/drawCommand';
 import { intersectRectangles } from '../engine/layout/rectangles';
 import type { Point, Rectangle } from '../types/geometry';
 import { getFigureOpacity } from './drawCommand';
-import { getFigureParagraph, getGlyphClip } from './drawText';
+import { getGlyphClip } from './drawText';
 import { PARAGRAPH_FONT_SIZE, type Typesetter } from './typesetter';
 
 export interface Glyph {
@@ -33,7 +33,7 @@ export function listGlyphs(typesetter: Typesetter, command: DrawCommand, figure:
   const marginY = HINTING_MARGIN_EM * figure.fontSize;
   const clip = getGlyphClip(command);
   const glyphs: Glyph[] = [];
-  getFigureParagraph(typesetter, figure, getFigureOpacity(command)).extendedVisit((_lineIndex, run) => {
+  typesetter.getParagraph(figure, getFigureOpacity(command)).extendedVisit((_lineIndex, run) => {
     run?.font.dispose();
     run?.glyphs.forEach((id, index) => {
       const position = run.positions[index] as Point;

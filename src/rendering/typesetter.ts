@@ -1,7 +1,7 @@
 import type { SkColor, SkParagraph, SkTypeface, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { FALLBACK_FONT_ID } from '../constants/defaultAssets';
 import type { TextBlock, TextFigure } from '../engine/layout/drawCommand';
-import type { MeasureText, TextMetrics } from '../engine/layout/layerContent';
+import type { MeasureText, TextAppearance, TextMetrics } from '../engine/layout/layerContent';
 import { createMemo } from '../utils/createMemo';
 import { type AssetCache, getAssetKey } from './assetCache';
 import type { AssetCatalog } from './assetCatalog';
@@ -13,8 +13,8 @@ import { type Skia, TextAlign } from './skiaTypes';
 /** Shapes text with the fonts that are loaded. Create another after one is loaded or released. */
 export interface Typesetter {
   readonly measureText: MeasureText;
-  /** Returns a paragraph laid out at `PARAGRAPH_FONT_SIZE`, valid until the next call. `color` is `#AARRGGBB`. */
-  getParagraph(figure: TextFigure, color: string, opacity: number): SkParagraph;
+  /** Returns a paragraph laid out at `PARAGRAPH_FONT_SIZE`, valid until the next call. A gradient's is an opaque mask. */
+  getParagraph(figure: TextFigure, opacity: number): SkParagraph;
   dispose(): void;
 }
 
@@ -29,7 +29,7 @@ const FALLBACK_FAMILY = 'inlay-fallback';
 /** `sans-serif` is Android's system font. CanvasKit has no system fonts, and skips it. */
 const FONT_FAMILIES = [LAYER_FAMILY, 'sans-serif', FALLBACK_FAMILY];
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
-const MEASURING_COLOR = Float32Array.of(0, 0, 0, 1);
+const MASK_COLOR = '#FFFFFFFF';
 
 function getBlockKey({ text, fontId, weight, letterSpacingEm, lineHeight, maxWidthEm }: TextBlock): string {
   return `${fontId}\n${weight} ${letterSpacingEm} ${lineHeight} ${maxWidthEm}\n${text}`;
@@ -39,6 +39,7 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
   const providers = new Map<SkTypeface | null, SkTypefaceFontProvider>();
   const memoizeMetrics = createMemo<TextMetrics>(MAX_CACHED_METRICS_COUNT);
   const paragraphCache = createParagraphCache();
+  const layoutWidths = new WeakMap<SkParagraph, number>();
 
   function findTypeface(fontId: string, weight: number): SkTypeface | null {
     const file = catalog.findFontFile(fontId, weight);
@@ -62,7 +63,8 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
     return provider;
   }
 
-  function buildParagraph(block: TextBlock, color: SkColor, textAlign: TextAlign, maxLines: number): SkParagraph {
+  function buildParagraph(block: TextBlock, color: SkColor, textAlign: TextAlign): SkParagraph {
+    const { maxLines } = block;
     const textStyle = {
       color,
       fontFamilies: FONT_FAMILIES,
@@ -82,34 +84,44 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
     return paragraph;
   }
 
-  function computeMetrics(block: TextBlock): TextMetrics {
-    const paragraph = buildParagraph(block, MEASURING_COLOR, TextAlign.Left, 0);
-    paragraph.layout(block.maxWidthEm * PARAGRAPH_FONT_SIZE || UNLIMITED_WIDTH);
+  function layOutParagraph(
+    block: TextBlock,
+    { fill, alignment }: TextAppearance,
+    opacity: number,
+    width: number,
+  ): SkParagraph {
+    const [color, alpha] = typeof fill === 'string' ? [fill, opacity] : [MASK_COLOR, 1];
+    const key = `${color} ${alpha} ${alignment} ${block.maxLines} ${getBlockKey(block)}`;
+    const paragraph = paragraphCache.getParagraph(key, () =>
+      buildParagraph(block, toSkiaColor(color, alpha), TEXT_ALIGNS[alignment]),
+    );
+    if (layoutWidths.get(paragraph) !== width) {
+      paragraph.layout(width);
+      layoutWidths.set(paragraph, width);
+    }
+    return paragraph;
+  }
+
+  function computeMetrics(block: TextBlock, appearance: TextAppearance): TextMetrics {
+    const width = block.maxWidthEm * PARAGRAPH_FONT_SIZE || UNLIMITED_WIDTH;
+    const paragraph = layOutParagraph({ ...block, maxLines: 0 }, appearance, 1, width);
     const lines = paragraph.getLineMetrics();
-    const metrics = {
+    return {
       widthEm: Math.max(paragraph.getMaxIntrinsicWidth(), 0) / PARAGRAPH_FONT_SIZE,
       longestWordEm: Math.max(paragraph.getMinIntrinsicWidth(), 0) / PARAGRAPH_FONT_SIZE,
       heightEm: paragraph.getHeight() / PARAGRAPH_FONT_SIZE,
       baselineEm: (lines[0]?.baseline ?? 0) / PARAGRAPH_FONT_SIZE,
       lineCount: Math.max(lines.length, 1),
     };
-    paragraph.dispose();
-    return metrics;
   }
 
   return {
-    measureText: block =>
+    measureText: (block, appearance) =>
       block.text.length > MAX_CACHED_TEXT_LENGTH
-        ? computeMetrics(block)
-        : memoizeMetrics(getBlockKey(block), () => computeMetrics(block)),
-    getParagraph({ block, alignment, paragraphWidthEm }, color, opacity) {
-      const key = `${color} ${opacity} ${alignment} ${paragraphWidthEm} ${block.maxLines} ${getBlockKey(block)}`;
-      return paragraphCache.getParagraph(key, () => {
-        const paragraph = buildParagraph(block, toSkiaColor(color, opacity), TEXT_ALIGNS[alignment], block.maxLines);
-        paragraph.layout(paragraphWidthEm * PARAGRAPH_FONT_SIZE);
-        return paragraph;
-      });
-    },
+        ? computeMetrics(block, appearance)
+        : memoizeMetrics(getBlockKey(block), () => computeMetrics(block, appearance)),
+    getParagraph: (figure, opacity) =>
+      layOutParagraph(figure.block, figure, opacity, figure.paragraphWidthEm * PARAGRAPH_FONT_SIZE),
     dispose() {
       paragraphCache.dispose();
       providers.forEach(provider => provider.dispose());

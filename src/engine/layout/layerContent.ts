@@ -1,7 +1,7 @@
 import type { IconSet } from '../../types/assets';
 import type { Point } from '../../types/geometry';
 import type { ResolvedLayer } from '../template/resolvedLayer';
-import type { Figure, TextBlock } from './drawCommand';
+import type { Figure, TextBlock, TextFigure } from './drawCommand';
 import type { MissingAsset } from './scene';
 
 /** Ignores `maxLines`. Lengths are in em. */
@@ -15,7 +15,10 @@ export interface TextMetrics {
   readonly lineCount: number;
 }
 
-export type MeasureText = (block: TextBlock) => TextMetrics;
+export type TextAppearance = Pick<TextFigure, 'fill' | 'alignment'>;
+
+/** `appearance` does not affect the metrics. It lets the renderer draw the paragraph that it shaped for measuring. */
+export type MeasureText = (block: TextBlock, appearance: TextAppearance) => TextMetrics;
 
 export interface LayoutEnvironment {
   readonly measureText: MeasureText;

@@ -48,12 +48,13 @@ function createIconFigure(iconSet: IconSet, key: string, values: IconValues, env
     maxLines: 1,
     maxWidthEm: 0,
   };
-  const { widthEm, heightEm } = environment.measureText(block);
+  const appearance = { fill: values.color, alignment: 'center' } as const;
+  const { widthEm, heightEm } = environment.measureText(block, appearance);
   const fontSize = values.size / Math.max(widthEm, 1);
   const paragraphWidthEm = widthEm + WRAP_TOLERANCE_EM;
   const left = (values.size - paragraphWidthEm * fontSize) / 2;
   const top = (values.size - heightEm * fontSize) / 2;
-  return { type: 'text', block, fontSize, alignment: 'center', left, top, paragraphWidthEm, fill: values.color };
+  return { type: 'text', block, fontSize, left, top, paragraphWidthEm, ...appearance };
 }
 
 export function layoutIcon(values: IconValues, environment: LayoutEnvironment): LayerContent {

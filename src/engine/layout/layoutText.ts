@@ -5,6 +5,8 @@ import type { LayerContent, MeasureText, TextMetrics } from './layerContent';
 
 export type TextSpecification = Pick<TextValues, keyof TextProps>;
 
+type MeasureBlock = (block: TextBlock) => TextMetrics;
+
 interface FittedText {
   readonly block: TextBlock;
   readonly metrics: TextMetrics;
@@ -35,31 +37,31 @@ function applyTextCase(text: string, textCase: TextProps['textCase']): string {
   }
 }
 
-function wrapText(block: TextBlock, width: number, fontSize: number, measureText: MeasureText): FittedText {
+function wrapText(block: TextBlock, width: number, fontSize: number, measureBlock: MeasureBlock): FittedText {
   const wrappedBlock = { ...block, maxWidthEm: width / fontSize };
-  return { block: wrappedBlock, metrics: measureText(wrappedBlock), fontSize };
+  return { block: wrappedBlock, metrics: measureBlock(wrappedBlock), fontSize };
 }
 
 /** Finds the largest size at which the text fits in `maxLines`, or else in its own lines, without breaking a word. */
-function shrinkText(natural: FittedText, width: number, measureText: MeasureText): FittedText {
+function shrinkText(natural: FittedText, width: number, measureBlock: MeasureBlock): FittedText {
   const block = { ...natural.block, maxLines: natural.block.maxLines || natural.metrics.lineCount };
   const minSize = natural.fontSize * MIN_SHRINK_SCALE;
   const unwrappedSize = width / natural.metrics.widthEm;
   if (block.maxLines <= natural.metrics.lineCount) {
     return unwrappedSize >= minSize
       ? { ...natural, fontSize: unwrappedSize }
-      : wrapText(block, width, minSize, measureText);
+      : wrapText(block, width, minSize, measureBlock);
   }
 
   const wordFitSize = width / (natural.metrics.longestWordEm + WRAP_TOLERANCE_EM);
   let upperSize = Math.max(minSize, Math.min(natural.fontSize, wordFitSize));
-  const largest = wrapText(block, width, upperSize, measureText);
+  const largest = wrapText(block, width, upperSize, measureBlock);
   if (largest.metrics.lineCount <= block.maxLines) {
     return largest;
   }
-  let best = wrapText(block, width, minSize, measureText);
+  let best = wrapText(block, width, minSize, measureBlock);
   for (let step = 0; step < SHRINK_SEARCH_STEP_COUNT; step++) {
-    const candidate = wrapText(block, width, (best.fontSize + upperSize) / 2, measureText);
+    const candidate = wrapText(block, width, (best.fontSize + upperSize) / 2, measureBlock);
     if (candidate.metrics.lineCount <= block.maxLines) {
       best = candidate;
     } else {
@@ -69,7 +71,7 @@ function shrinkText(natural: FittedText, width: number, measureText: MeasureText
   return best;
 }
 
-function fitText(values: TextSpecification, text: string, measureText: MeasureText): FittedText {
+function fitText(values: TextSpecification, text: string, measureBlock: MeasureBlock): FittedText {
   const block: TextBlock = {
     text,
     fontId: values.font,
@@ -79,21 +81,21 @@ function fitText(values: TextSpecification, text: string, measureText: MeasureTe
     maxLines: Math.round(values.maxLines),
     maxWidthEm: 0,
   };
-  const natural = { block, metrics: measureText(block), fontSize: values.size };
+  const natural = { block, metrics: measureBlock(block), fontSize: values.size };
   if (values.width === 0 || natural.metrics.widthEm * values.size <= values.width) {
     return natural;
   }
   return values.overflow === 'shrink'
-    ? shrinkText(natural, values.width, measureText)
-    : wrapText(block, values.width, values.size, measureText);
+    ? shrinkText(natural, values.width, measureBlock)
+    : wrapText(block, values.width, values.size, measureBlock);
 }
 
 /** Skia adds no ellipsis if the last visible line ends at a line break. Returns null in every other case. */
-function truncateAtLineBreak(block: TextBlock, measureText: MeasureText): string | null {
+function truncateAtLineBreak(block: TextBlock, measureBlock: MeasureBlock): string | null {
   const paragraphs = block.text.trimEnd().split('\n');
   let lineCount = 0;
   for (let index = 0; index < paragraphs.length - 1 && lineCount < block.maxLines; index++) {
-    lineCount += measureText({ ...block, text: paragraphs[index] ?? '' }).lineCount;
+    lineCount += measureBlock({ ...block, text: paragraphs[index] ?? '' }).lineCount;
     if (lineCount === block.maxLines) {
       return `${paragraphs.slice(0, index + 1).join('\n')}…`;
     }
@@ -107,9 +109,10 @@ export function layoutText(values: TextSpecification, fill: Fill, measureText: M
     return { width: values.width, height: values.size * values.lineHeight, figures: [], summary: text };
   }
 
-  const fitted = fitText(values, text, measureText);
-  const truncatedText = truncateAtLineBreak(fitted.block, measureText);
-  const { block, metrics, fontSize } = truncatedText === null ? fitted : fitText(values, truncatedText, measureText);
+  const measureBlock: MeasureBlock = block => measureText(block, { fill, alignment: values.alignment });
+  const fitted = fitText(values, text, measureBlock);
+  const truncatedText = truncateAtLineBreak(fitted.block, measureBlock);
+  const { block, metrics, fontSize } = truncatedText === null ? fitted : fitText(values, truncatedText, measureBlock);
   const lineCount = Math.min(metrics.lineCount, block.maxLines || Infinity);
   const width = values.width || metrics.widthEm * fontSize;
   const paragraphWidthEm = block.maxWidthEm || metrics.widthEm + WRAP_TOLERANCE_EM;

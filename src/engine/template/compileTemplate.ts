@@ -7,7 +7,7 @@ import { createRootScope, type Scope } from '../expression/scope';
 import type { CompiledField, EvaluationContext } from '../expression/types';
 import type { Diagnostic } from '../layout/scene';
 import { mergeDependencies } from '../variables/dependencies';
-import { getPropertyValue, isPropertyApplicable, LAYER_PROPERTIES } from './layerProperties';
+import { getPropertyValue, isPropertyApplicable, listLayerProperties } from './layerProperties';
 import { declareContainer, declareVariables, type Declarations } from './layerScopes';
 import { isContainerLayer } from './layerTree';
 import { getFieldType, isFieldProperty, type PropertyDefinition, type PropertyValue } from './propertyDefinition';
@@ -29,7 +29,7 @@ export interface CompiledBody extends Declarations {
 
 export interface CompiledLayer {
   readonly layer: Layer;
-  /** A value for every property; a dynamic one has its default. */
+  /** A value for each of `listLayerProperties`; a dynamic one has its default. */
   readonly constantValues: Readonly<Record<string, PropertyValue | null>>;
   /** The properties that are evaluated at each refresh. The visibility, if it is one of them, comes first. */
   readonly dynamicProperties: readonly DynamicProperty[];
@@ -73,7 +73,7 @@ function compileLayer(layer: Layer, scope: Scope, previous: CompiledLayer | unde
   const scopedProperties: PropertyDefinition[] = [];
   const dynamicProperties =
     previous?.dynamicProperties.filter(({ property }) => !previous.scopedProperties.includes(property)) ?? [];
-  for (const property of previous?.scopedProperties ?? LAYER_PROPERTIES[layer.kind]) {
+  for (const property of previous?.scopedProperties ?? listLayerProperties(layer)) {
     const valueKey = getValueKey(property);
     const source = isPropertyApplicable(layer, property) ? getPropertyValue(layer, property) : property.defaultValue;
     if (!isFieldProperty(property) || (source === property.defaultValue && property.type !== 'condition')) {
@@ -83,7 +83,7 @@ function compileLayer(layer: Layer, scope: Scope, previous: CompiledLayer | unde
     const field = compileField(source, getFieldType(property), scope);
     const value = foldConstant(field, property);
     constantValues[valueKey] = value === undefined ? property.defaultValue : value;
-    if (field.error || SCOPE_REFERENCE_PATTERN.test(String(source))) {
+    if (field.error || (typeof source === 'string' && SCOPE_REFERENCE_PATTERN.test(source))) {
       scopedProperties.push(property);
     }
     if (value === undefined) {

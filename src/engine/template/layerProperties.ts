@@ -104,6 +104,16 @@ function getOwnerRecord(layer: Layer, owner: PropertyOwner): PropertyRecord | nu
   return (record ?? null) as PropertyRecord | null;
 }
 
+const PROPERTIES_WITHOUT_EFFECTS = new Map(
+  LAYER_KINDS.map(kind => [kind, LAYER_PROPERTIES[kind].filter(({ owner }) => owner === 'layer' || owner === 'props')]),
+);
+
+/** Leaves out the gradient's and the shadow's properties if the layer has neither, as most layers do. */
+export function listLayerProperties(layer: Layer): readonly PropertyDefinition[] {
+  const hasEffect = 'shadow' in layer && (layer.shadow !== null || layer.gradient !== null);
+  return hasEffect ? LAYER_PROPERTIES[layer.kind] : (PROPERTIES_WITHOUT_EFFECTS.get(layer.kind) ?? []);
+}
+
 export function findProperty(kind: LayerKind, path: string): PropertyDefinition | null {
   return LAYER_PROPERTIES[kind].find(property => property.path === path) ?? null;
 }

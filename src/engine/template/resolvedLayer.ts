@@ -20,7 +20,7 @@ type Resolve<Props> = {
       : Props[Key];
 };
 
-/** Colours are `#AARRGGBB`. The gradient and shadow values are meaningful only if the layer has the effect. */
+/** Colours are `#AARRGGBB`. The gradient and shadow values may be read only if the layer has the effect. */
 export interface CommonValues {
   readonly visibleExpr: boolean;
   readonly x: number;
