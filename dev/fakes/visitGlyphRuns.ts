@@ -24,7 +24,10 @@ function convertRun(canvasKit: CanvasKit, run: GlyphRun, isBold: boolean): Parag
   };
 }
 
-/** `SkParagraph.extendedVisit`, which React Native Skia has only on a device. A run's `font` can only be disposed of. */
+/**
+ * `SkParagraph.extendedVisit`, which React Native Skia has only on a device. Unlike there, the positions include the
+ * shaping offsets, and a run's `font` can only be disposed of.
+ */
 export function visitGlyphRuns(
   canvasKit: CanvasKit,
   paragraph: Paragraph,

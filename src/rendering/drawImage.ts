@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { ImageFigure } from '../engine/layout/drawCommand';
 import { intersectRectangles } from '../engine/layout/rectangles';
-import { getAssetKey } from './assetCache';
+import { type Asset, type AssetCache, getAssetKey } from './assetCache';
 import { drawWithPaint, type FigureContext } from './paints';
 import { ClipOp, FilterMode, MipmapMode } from './skiaTypes';
 
@@ -56,9 +56,14 @@ function drawFittedImage(context: FigureContext, image: SkImage, { fit, cornerRa
   );
 }
 
+/** Returns null if the figure names no file, or its file is not loaded. */
+export function findImageAsset(assetCache: AssetCache, { image }: ImageFigure): Asset | null {
+  return image && assetCache.findAsset(getAssetKey({ type: 'image', ...image }));
+}
+
 /** Draws nothing while the image is not loaded. */
 export function drawImage(context: FigureContext, figure: ImageFigure): void {
-  const asset = figure.image && context.assetCache.findAsset(getAssetKey({ type: 'image', ...figure.image }));
+  const asset = findImageAsset(context.assetCache, figure);
   context.canvas.save();
   if (asset?.image) {
     drawFittedImage(context, asset.image, figure);

@@ -1,24 +1,23 @@
-import type { DrawCommand } from '../engine/layout/drawCommand';
+import type { DrawCommand, Figure, ImageFigure, ShapeFigure } from '../engine/layout/drawCommand';
 import { getBoxBounds } from '../engine/layout/matrix';
 import { intersectRectangles, uniteRectangles } from '../engine/layout/rectangles';
 import type { Rectangle } from '../types/geometry';
+import type { AssetCache } from './assetCache';
+import { findImageAsset } from './drawImage';
 import { listCommandParts } from './listCommandParts';
+import type { DrawingResources } from './paints';
 import { toPixelBounds } from './pixels';
-import type { Typesetter } from './typesetter';
 
-/** Returns the corner radius if the command fills its box as a rectangle, such as a card or a photo. */
-function findCornerRadius({ figures: [figure], matrix, shadow }: DrawCommand): number | null {
-  const isFilled =
-    (figure?.type === 'rectangle' && !figure.stroke) || (figure?.type === 'image' && figure.fit === 'cover');
-  return isFilled && !shadow ? figure.cornerRadius * Math.abs(matrix[0]) : null;
+/** Whether the figure fills its box, with no outline inside it: a card or a photo, but not a placeholder. */
+function isBoxFill(assetCache: AssetCache, figure: Figure | undefined): figure is ShapeFigure | ImageFigure {
+  return figure?.type === 'image'
+    ? figure.fit === 'cover' && Boolean(findImageAsset(assetCache, figure)?.image)
+    : figure?.type === 'rectangle' && !figure.stroke;
 }
 
-/** Whether the upright command is a rectangle, none of whose edges or corners reach `region`. */
-function isRegionInsideRectangle(command: DrawCommand, region: Rectangle, density: number): boolean {
-  const radius = findCornerRadius(command);
-  if (radius === null) {
-    return false;
-  }
+/** Whether `region` reaches none of the edges and rounded corners of the command's upright box. */
+function isRegionInsideBox(command: DrawCommand, cornerRadius: number, region: Rectangle, density: number): boolean {
+  const radius = cornerRadius * Math.abs(command.matrix[0]);
   const { x, y, width, height } = getBoxBounds(command);
   const left = (region.x - 1) / density - x;
   const top = (region.y - 1) / density - y;
@@ -33,16 +32,22 @@ function isRegionInsideRectangle(command: DrawCommand, region: Rectangle, densit
  * is none. Skia anti-aliases an outline slightly differently when a clip cuts it, so the clip contains each part whole.
  */
 export function findCommandClip(
-  typesetter: Typesetter,
+  { typesetter, assetCache }: DrawingResources,
   command: DrawCommand,
   region: Rectangle,
   density: number,
 ): Rectangle | null {
-  // A clip also changes how Skia blends through a group's clip, and how it samples a rotated shadow or gradient.
-  if (command.clips.length > 0 || command.matrix[1] !== 0) {
+  const [figure] = command.figures;
+  const isGradientText = figure?.type === 'text' && typeof figure.fill !== 'string';
+  // A clip also changes the rounding within a group's clip, a rotated layer, or the mask of a gradient.
+  if (command.clips.length > 0 || command.matrix[1] !== 0 || isGradientText) {
     return null;
   }
-  if (isRegionInsideRectangle(command, region, density)) {
+  if (
+    !command.shadow &&
+    isBoxFill(assetCache, figure) &&
+    isRegionInsideBox(command, figure.cornerRadius, region, density)
+  ) {
     return region;
   }
   return listCommandParts(typesetter, command)

@@ -119,6 +119,23 @@ describe.each([
   });
 });
 
+test('a patch shows a full bar that has the colour of its track', async () => {
+  const bar = { id: 'bar', kind: 'progress', color: '#33FFFFFF', props: { value: LEVEL, trackColor: '#33FFFFFF' } };
+  expect((await encodeChange(createTemplate([bar]), 0, 100, 1)).isExact).toBe(true);
+});
+
+test("a patch over a bitmap's placeholder equals a full redraw", async () => {
+  const bitmap = { id: 'bitmap', kind: 'bitmap', props: { width: 200, height: 120 } };
+  const text = { id: 'text', kind: 'text', x: 4.379, y: -2.71, props: { text: LEVEL, size: 12 } };
+  expect((await encodeChange(createTemplate([bitmap, text]), 17, 18, 2.625)).isExact).toBe(true);
+});
+
+test('a patch of gradient text at the edge of the frame equals a full redraw', async () => {
+  const props = { text: `T.${LEVEL}.y`, size: 40, font: 'dm-serif-display' };
+  const text = { id: 'text', kind: 'text', y: -45, opacity: 0.6, gradient: { angle: 120 }, props };
+  expect((await encodeChange(createTemplate([text]), 84, 85, 1.75)).isExact).toBe(true);
+});
+
 test("the patch of a gauge covers its sweep, and not the gauge's box", async () => {
   const gauge = { id: 'gauge', kind: 'progress', props: { style: 'arc', value: LEVEL, width: 100, thickness: 4 } };
   const { image } = await encodeChange(createTemplate([gauge]), 20, 21, 1);

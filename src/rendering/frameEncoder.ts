@@ -79,7 +79,7 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
           canvas.restoreToCount(saveCount);
           canvas.save();
           canvas.clipRect(frame, ClipOp.Intersect, false);
-          const clip = isPartial && findCommandClip(resources.typesetter, command, region, density);
+          const clip = isPartial && findCommandClip(resources, command, region, density);
           if (clip) {
             canvas.clipRect(clip, ClipOp.Intersect, false);
           }
@@ -107,7 +107,8 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
     return imageBase64;
   }
 
-  function canRedraw(scene: Scene): boolean {
+  /** A changed font or image changes the pixels, and the glyphs, of commands that are equal. */
+  function areAssetsCurrent(scene: Scene): boolean {
     const { assetCache } = getResources();
     return Object.entries(scene.assetRevisions).every(
       ([key, revision]) => assetCache.findAsset(key)?.revision === revision,
@@ -133,7 +134,7 @@ export function createFrameEncoder(skia: Skia, getResources: () => DrawingResour
   return {
     encodeScene: (scene, density) => encodeFullImage(scene, density, ImageFormat.PNG),
     encodeFrameImage(scene, baseScene, density) {
-      const canPatch = baseScene !== null && isDeepEqual(baseScene.size, scene.size) && canRedraw(baseScene);
+      const canPatch = baseScene !== null && isDeepEqual(baseScene.size, scene.size) && areAssetsCurrent(baseScene);
       const patch = canPatch ? encodePatch(scene, baseScene, density) : null;
       releaseLargeSurface();
       return patch ?? { type: 'full', webpBase64: encodeFullImage(scene, density, ImageFormat.WEBP) };

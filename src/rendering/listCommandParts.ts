@@ -18,9 +18,14 @@ function toWidgetBounds({ matrix, shadow }: DrawCommand, { x, y, width, height }
   return getBoxBounds({ width, height, matrix: translateMatrix(matrix, x, y) }, getCommandMargin(0, shadow));
 }
 
-function listFigureParts(typesetter: Typesetter, command: DrawCommand, figure: Figure): CommandPart[] {
+function listFigureParts(
+  typesetter: Typesetter,
+  command: DrawCommand,
+  figure: Figure,
+  figureIndex: number,
+): CommandPart[] {
   const { matrix, opacity, shadow, clips, width, height } = command;
-  const compositing = [matrix, opacity, getFigureOpacity(command), shadow, clips];
+  const compositing = [figureIndex, matrix, opacity, getFigureOpacity(command), shadow, clips];
   const glyphs = figure.type === 'text' && listGlyphs(typesetter, command, figure);
   if (!glyphs) {
     const bounds = figure.type === 'arc' ? toWidgetBounds(command, getArcBounds(command, figure)) : command.bounds;
@@ -38,5 +43,5 @@ function listFigureParts(typesetter: Typesetter, command: DrawCommand, figure: F
 
 /** Splits a command, so that a patch redraws only the digits of a clock, or the sweep of a gauge, that changed. */
 export function listCommandParts(typesetter: Typesetter, command: DrawCommand): CommandPart[] {
-  return command.figures.flatMap(figure => listFigureParts(typesetter, command, figure));
+  return command.figures.flatMap((figure, index) => listFigureParts(typesetter, command, figure, index));
 }

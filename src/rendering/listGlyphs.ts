@@ -1,3 +1,4 @@
+import { BUNDLED_FONTS } from '../constants/bundledFonts';
 import type { DrawCommand, TextFigure } from '../engine/layout/drawCommand';
 import { intersectRectangles } from '../engine/layout/rectangles';
 import type { Point, Rectangle } from '../types/geometry';
@@ -13,24 +14,27 @@ export interface Glyph {
 }
 
 /**
- * Skia reports a glyph's position without the offset that attaches it to another glyph, as for an accent or a joined
- * letter. These characters are never attached: ASCII, Latin-1 symbols, punctuation, the minus sign, Han and Hangul.
+ * On Android, Skia reports a glyph's position without its shaping offset, which attaches an accent or joins a letter.
+ * The bundled fonts offset none of these characters: ASCII, Latin-1 symbols, punctuation, the minus sign, Han and Hangul.
  */
 const UNATTACHED_TEXT_PATTERN = /^[\n -~\u00A0-\u00BF\u2010-\u2027\u202F\u2212\u4E00-\u9FFF\uAC00-\uD7A3]*$/;
-/** A font with only a `kern` table applies half of each kerning value as such an offset. */
-const KERNING_MARGIN_EM = 0.05;
 /** Bounds are reported at `PARAGRAPH_FONT_SIZE`, and outlines are hinted at the drawn size. */
-const HINTING_MARGIN_EM = 0.01;
+const BUNDLED_FONT_MARGIN_EM = 0.01;
+/** Another font may offset any glyph: one with only a `kern` table does so by half of the kerning. */
+const USER_FONT_MARGIN_EM = 0.25;
+/** Listing the glyphs of a longer text would cost more than redrawing it. */
+const MAX_TEXT_LENGTH = 100;
 
-/** Returns the visible glyphs of the command's figure, or null if their bounds cannot be known. */
+/** Returns the visible glyphs of the command's figure; null if the text is long, or their bounds cannot be known. */
 export function listGlyphs(typesetter: Typesetter, command: DrawCommand, figure: TextFigure): Glyph[] | null {
-  if (!UNATTACHED_TEXT_PATTERN.test(figure.block.text)) {
+  const { text, fontId } = figure.block;
+  if (text.length > MAX_TEXT_LENGTH || !UNATTACHED_TEXT_PATTERN.test(text)) {
     return null;
   }
 
   const scale = figure.fontSize / PARAGRAPH_FONT_SIZE;
-  const marginX = KERNING_MARGIN_EM * figure.fontSize;
-  const marginY = HINTING_MARGIN_EM * figure.fontSize;
+  const isBundled = BUNDLED_FONTS.some(font => font.id === fontId);
+  const margin = (isBundled ? BUNDLED_FONT_MARGIN_EM : USER_FONT_MARGIN_EM) * figure.fontSize;
   const clip = getGlyphClip(command);
   const glyphs: Glyph[] = [];
   typesetter.getParagraph(figure, getFigureOpacity(command)).extendedVisit((_lineIndex, run) => {
@@ -39,10 +43,10 @@ export function listGlyphs(typesetter: Typesetter, command: DrawCommand, figure:
       const position = run.positions[index] as Point;
       const outline = run.bounds[index] as Rectangle;
       const bounds = intersectRectangles(clip, {
-        x: figure.left + (run.origin.x + position.x + outline.x) * scale - marginX,
-        y: figure.top + (run.origin.y + position.y + outline.y) * scale - marginY,
-        width: outline.width * scale + 2 * marginX,
-        height: outline.height * scale + 2 * marginY,
+        x: figure.left + (run.origin.x + position.x + outline.x) * scale - margin,
+        y: figure.top + (run.origin.y + position.y + outline.y) * scale - margin,
+        width: outline.width * scale + 2 * margin,
+        height: outline.height * scale + 2 * margin,
       });
       if (bounds && outline.width > 0) {
         glyphs.push({ id, bounds });

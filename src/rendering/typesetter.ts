@@ -13,7 +13,10 @@ import { type Skia, TextAlign } from './skiaTypes';
 /** Shapes text with the fonts that are loaded. Create another after one is loaded or released. */
 export interface Typesetter {
   readonly measureText: MeasureText;
-  /** Returns a paragraph laid out at `PARAGRAPH_FONT_SIZE`, valid until the next call. A gradient's is an opaque mask. */
+  /**
+   * Returns a paragraph laid out at `PARAGRAPH_FONT_SIZE`, valid until the next call or measurement. For a gradient
+   * fill, it is opaque white, for use as a mask.
+   */
   getParagraph(figure: TextFigure, opacity: number): SkParagraph;
   dispose(): void;
 }
@@ -31,8 +34,9 @@ const FONT_FAMILIES = [LAYER_FAMILY, 'sans-serif', FALLBACK_FAMILY];
 const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
 const MASK_COLOR = '#FFFFFFFF';
 
-function getBlockKey({ text, fontId, weight, letterSpacingEm, lineHeight, maxWidthEm }: TextBlock): string {
-  return `${fontId}\n${weight} ${letterSpacingEm} ${lineHeight} ${maxWidthEm}\n${text}`;
+/** Omits the width and the line limit, which affect only the line breaks. */
+function getShapingKey({ text, fontId, weight, letterSpacingEm, lineHeight }: TextBlock): string {
+  return `${fontId}\n${weight} ${letterSpacingEm} ${lineHeight}\n${text}`;
 }
 
 export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: AssetCache): Typesetter {
@@ -84,14 +88,14 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
     return paragraph;
   }
 
-  function layOutParagraph(
+  function layoutParagraph(
     block: TextBlock,
     { fill, alignment }: TextAppearance,
     opacity: number,
     width: number,
   ): SkParagraph {
     const [color, alpha] = typeof fill === 'string' ? [fill, opacity] : [MASK_COLOR, 1];
-    const key = `${color} ${alpha} ${alignment} ${block.maxLines} ${getBlockKey(block)}`;
+    const key = `${color} ${alpha} ${alignment} ${block.maxLines} ${getShapingKey(block)}`;
     const paragraph = paragraphCache.getParagraph(key, () =>
       buildParagraph(block, toSkiaColor(color, alpha), TEXT_ALIGNS[alignment]),
     );
@@ -104,7 +108,7 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
 
   function computeMetrics(block: TextBlock, appearance: TextAppearance): TextMetrics {
     const width = block.maxWidthEm * PARAGRAPH_FONT_SIZE || UNLIMITED_WIDTH;
-    const paragraph = layOutParagraph({ ...block, maxLines: 0 }, appearance, 1, width);
+    const paragraph = layoutParagraph({ ...block, maxLines: 0 }, appearance, 1, width);
     const lines = paragraph.getLineMetrics();
     return {
       widthEm: Math.max(paragraph.getMaxIntrinsicWidth(), 0) / PARAGRAPH_FONT_SIZE,
@@ -119,9 +123,9 @@ export function createTypesetter(skia: Skia, catalog: AssetCatalog, cache: Asset
     measureText: (block, appearance) =>
       block.text.length > MAX_CACHED_TEXT_LENGTH
         ? computeMetrics(block, appearance)
-        : memoizeMetrics(getBlockKey(block), () => computeMetrics(block, appearance)),
+        : memoizeMetrics(`${block.maxWidthEm} ${getShapingKey(block)}`, () => computeMetrics(block, appearance)),
     getParagraph: (figure, opacity) =>
-      layOutParagraph(figure.block, figure, opacity, figure.paragraphWidthEm * PARAGRAPH_FONT_SIZE),
+      layoutParagraph(figure.block, figure, opacity, figure.paragraphWidthEm * PARAGRAPH_FONT_SIZE),
     dispose() {
       paragraphCache.dispose();
       providers.forEach(provider => provider.dispose());

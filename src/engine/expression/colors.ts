@@ -5,7 +5,8 @@ const COLOR_PATTERN = /^#([0-9A-F]{2})?([0-9A-F]{6})$/;
 const CHANNEL_MAX = 255;
 const CHANNEL_INDICES = [0, 1, 2, 3];
 
-const colorMemo = createMemo<string | null>(64);
+const MAX_CACHED_COLOR_COUNT = 64;
+const colorMemo = createMemo<string | null>(MAX_CACHED_COLOR_COUNT);
 
 function normalizeColor(text: string): string | null {
   const match = COLOR_PATTERN.exec(text.trim().toUpperCase());

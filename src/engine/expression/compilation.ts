@@ -20,6 +20,9 @@ export interface Compilation {
   clockReadCount: number;
 }
 
+/** Compiles one reference to a path, and records its dependencies. The indices are those of the path in the source. */
+export type PathCompiler = (compilation: Compilation, startIndex: number, endIndex: number) => Node;
+
 export const MINUTE_DEPENDENCIES = createDependencies({ triggers: ['minute'] });
 export const DAY_DEPENDENCIES = createDependencies({ triggers: ['day'] });
 

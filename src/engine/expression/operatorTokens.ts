@@ -12,7 +12,8 @@ interface OperatorGroup {
   secondCharacter: string;
 }
 
-function groupOperatorsByCode(): Readonly<Record<number, OperatorGroup>> {
+/** A sparse array by character code, which Hermes reads faster than a map. */
+function groupOperatorsByCode(): readonly OperatorGroup[] {
   const groups: OperatorGroup[] = [];
   for (const [symbol, operator] of Object.entries(BINARY_OPERATORS)) {
     const group = (groups[symbol.charCodeAt(0)] ??= { single: null, pair: null, secondCharacter: '' });

@@ -70,9 +70,6 @@ function consumeClosingParenthesis(compilation: Compilation, openingIndex: numbe
 
 function parseString(compilation: Compilation): Node {
   const { source, index: startIndex } = compilation;
-  if (!isQuote(source[startIndex] ?? '')) {
-    throw createMissingValueError(compilation);
-  }
   const closingIndex = findClosingQuote(source, startIndex);
   if (closingIndex < 0) {
     throw createSyntaxError(compilation, 'This text is never closed. Add "', startIndex);
@@ -152,8 +149,10 @@ function parseOperand(compilation: Compilation): Node {
   } else if (code === DOLLAR_SIGN && !compilation.isDelimited) {
     node = parseDelimitedFormula(compilation);
     moveTo(compilation, compilation.index);
-  } else {
+  } else if (isQuote(compilation.source[startIndex] ?? '')) {
     node = parseString(compilation);
+  } else {
+    throw createMissingValueError(compilation);
   }
   return compilation.code === CARET ? POWER.compile(node, parseNested(compilation, parseOperand)) : node;
 }

@@ -1,5 +1,5 @@
 import type { TemplateVariable } from '../../types/templateVariable';
-import type { PathCompiler } from './references/compileDeclaredName';
+import type { PathCompiler } from './compilation';
 import type { CompiledField } from './types';
 
 interface ScopeBase {

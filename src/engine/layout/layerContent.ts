@@ -17,7 +17,7 @@ export interface TextMetrics {
 
 export type TextAppearance = Pick<TextFigure, 'fill' | 'alignment'>;
 
-/** `appearance` does not affect the metrics. It lets the renderer draw the paragraph that it shaped for measuring. */
+/** `appearance` does not affect the metrics. With it, the renderer can usually draw the paragraph that it measured. */
 export type MeasureText = (block: TextBlock, appearance: TextAppearance) => TextMetrics;
 
 export interface LayoutEnvironment {

@@ -25,7 +25,7 @@ export interface ResolvedTemplate {
   readonly compiled: CompiledTemplate;
   readonly snapshot: Snapshot;
   readonly designSize: WidgetSize;
-  /** The values of the template's own variables, by slot index. */
+  /** For the next evaluation: the template's own variables, by slot index. What no layer reads of them may be stale. */
   readonly variableValues: readonly FieldResult[];
   /** The previous evaluation's array if no layer has changed. */
   readonly layers: readonly ResolvedLayer[];
@@ -42,7 +42,10 @@ type ValueRecord = Record<string, unknown>;
 
 const EMPTY_LIST: readonly never[] = [];
 
-/** Takes the value from `previous` if that holds the result of the same field, whose inputs have not changed since. */
+/**
+ * Takes the value from `previous` if that holds the result of the same field, whose inputs have not changed since. A
+ * layer that is invisible or has an error holds defaults instead of results.
+ */
 function evaluateProperty(
   dynamicProperty: DynamicProperty,
   previous: ResolvedLayer | undefined,
@@ -125,6 +128,7 @@ function evaluateLayer(
   return { compiled, values, diagnostics, hasFailed, isWeatherStale: isStale, children };
 }
 
+/** A container's variables have slots past those of the template, so they have no previous value. */
 function updateVariable(scope: VariableScope, { context, mayHaveChanged, previousVariableValues }: Evaluation): void {
   const previousValue = previousVariableValues[scope.slotIndex];
   if (previousValue === undefined || mayHaveChanged(scope.field.dependencies)) {
@@ -161,7 +165,7 @@ function evaluateBody(
 
 /**
  * Evaluates every field and expands the series. Never throws. `previous`, an earlier result for this template or for
- * another revision of it, only saves work: layers whose inputs are unchanged are taken from it.
+ * another revision of it, only saves work: whatever has unchanged inputs is taken from it.
  */
 export function evaluateTemplate(
   template: Template,

@@ -15,7 +15,7 @@ import { createValueNode, requireSlotValue, toValueEvaluator, type Node } from '
 import { findDeclaration, listDeclarations, TEMPLATE_VARIABLE_PREFIX } from '../scope';
 import type { EvaluationContext } from '../types';
 import type { Value } from '../values';
-import { findDeclaredNameCompiler } from './compileDeclaredName';
+import { findDeclaredNameCompiler } from './findDeclaredNameCompiler';
 import { createUnknownPathError } from './suggestPath';
 
 /** Resolves a path whose nested references have been replaced by their values. */

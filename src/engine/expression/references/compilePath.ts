@@ -1,12 +1,12 @@
 import { createMemo } from '../../../utils/createMemo';
 import { getVariableDependencies } from '../../variables/catalog';
 import { formatPath, isInRange, matchPath, splitLocation, type PathMatch } from '../../variables/variablePaths';
-import { addDependencies, type Compilation } from '../compilation';
+import { addDependencies, type Compilation, type PathCompiler } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
 import { type Node, type NumberEvaluator } from '../nodes';
 import type { Scope } from '../scope';
 import { compileComputedPath, substituteLocationVariable } from './compileComputedPath';
-import { findDeclaredNameCompiler, type PathCompiler } from './compileDeclaredName';
+import { findDeclaredNameCompiler } from './findDeclaredNameCompiler';
 import { readRange } from './sourceRanges';
 import { createUnknownPathError } from './suggestPath';
 

@@ -1,10 +1,9 @@
-import { createSyntaxError, type Compilation } from '../compilation';
+import { createSyntaxError, type Compilation, type PathCompiler } from '../compilation';
 import type { SourceRange } from '../expressionError';
 import type { Node } from '../nodes';
 import { findClosingBrace } from '../scanning';
 import type { Scope } from '../scope';
 import { compileCountdown } from './compileCountdown';
-import type { PathCompiler } from './compileDeclaredName';
 import { compileFormat } from './compileFormat';
 import { compilePath, findPathCompiler } from './compilePath';
 import { readRange, splitAtColon, trimRange } from './sourceRanges';

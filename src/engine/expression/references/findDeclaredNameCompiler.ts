@@ -1,11 +1,8 @@
 import type { Dependencies } from '../../../types/dependencies';
 import { NO_DEPENDENCIES } from '../../variables/dependencies';
-import { addDependencies, type Compilation } from '../compilation';
-import { createVariableError, type Node } from '../nodes';
+import { addDependencies, type PathCompiler } from '../compilation';
+import { createVariableError } from '../nodes';
 import { findDeclaration, type Scope, type VariableScope } from '../scope';
-
-/** Compiles one reference to a path, and records its dependencies. The indices are those of the path in the source. */
-export type PathCompiler = (compilation: Compilation, startIndex: number, endIndex: number) => Node;
 
 function createSlotCompiler(slotIndex: number, dependencies: Dependencies, isRunningClock: boolean): PathCompiler {
   return (compilation, startIndex, endIndex) => {
