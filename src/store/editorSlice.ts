@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { PreviewState } from '../engine/check/previewState';
 import { createBlankTemplate } from '../engine/template/createBlankTemplate';
 import type { Draft, EditorTarget, LayerClipboard } from '../types/draft';
@@ -75,9 +75,11 @@ const editorSlice = createSlice({
     editDraft: (state, { payload }: PayloadAction<DraftEdit>): EditorState => {
       const { draft, mergeKey = null, selectedLayerId = state.selectedLayerId } = payload;
       const isMerged = mergeKey !== null && mergeKey === state.mergeKey;
+      // Reading the stack through `state` would create a proxy for each step.
+      const { undoStack } = original(state) ?? state;
       return {
         ...applyRevision(state, { draft, selectedLayerId }),
-        undoStack: isMerged ? state.undoStack : [...state.undoStack, getRevision(state)].slice(-MAX_UNDO_STEP_COUNT),
+        undoStack: isMerged ? undoStack : [...undoStack, getRevision(state)].slice(-MAX_UNDO_STEP_COUNT),
         redoStack: [],
         mergeKey,
       };

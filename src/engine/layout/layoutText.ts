@@ -92,6 +92,9 @@ function fitText(values: TextSpecification, text: string, measureBlock: MeasureB
 
 /** Skia adds no ellipsis if the last visible line ends at a line break. Returns null in every other case. */
 function truncateAtLineBreak(block: TextBlock, measureBlock: MeasureBlock): string | null {
+  if (block.maxLines === 0) {
+    return null;
+  }
   const paragraphs = block.text.trimEnd().split('\n');
   let lineCount = 0;
   for (let index = 0; index < paragraphs.length - 1 && lineCount < block.maxLines; index++) {

@@ -6,7 +6,7 @@ import { isExpressionError } from '../expression/expressionError';
 import { createRootScope, type Scope } from '../expression/scope';
 import type { CompiledField, EvaluationContext } from '../expression/types';
 import type { Diagnostic } from '../layout/scene';
-import { mergeDependencies } from '../variables/dependencies';
+import { mergeDependencies, mergeDependencyPair } from '../variables/dependencies';
 import { getPropertyValue, isPropertyApplicable, listLayerProperties } from './layerProperties';
 import { declareContainer, declareVariables, type Declarations } from './layerScopes';
 import { isContainerLayer } from './layerTree';
@@ -48,8 +48,8 @@ export type CompiledTemplate = CompiledBody;
 const compiledTemplates = new WeakMap<Template, CompiledTemplate>();
 const compiledLayers = new WeakMap<Layer, { readonly scope: Scope; readonly compiled: CompiledLayer }>();
 
-/** Matches every source that reads a template variable or a series index, and some that do not. */
-const SCOPE_REFERENCE_PATTERN = /var\s*\.|\{[^.}]*[:}]/i;
+/** Matches every source that reads a template variable or a series index, and some that do not, though no dated countdown. */
+const SCOPE_REFERENCE_PATTERN = /var\s*\.|\{(?!(?:until|since):\d)[^.}]*[:}]/i;
 
 /** A constant field ignores its context. */
 const CONSTANT_CONTEXT = {} as EvaluationContext;
@@ -102,7 +102,7 @@ function compileLayer(layer: Layer, scope: Scope, previous: CompiledLayer | unde
     dynamicProperties,
     scopedProperties,
     weatherLocationReferences: ownDependencies.weatherLocationReferences,
-    dependencies: body ? mergeDependencies([ownDependencies, body.dependencies]) : ownDependencies,
+    dependencies: body ? mergeDependencyPair(ownDependencies, body.dependencies) : ownDependencies,
     body,
   };
 }

@@ -70,6 +70,6 @@ export function mergeDependencyPair(left: Dependencies, right: Dependencies): De
   return union;
 }
 
-export function mergeDependencies(dependenciesList: Iterable<Dependencies>): Dependencies {
-  return [...dependenciesList].reduce(mergeDependencyPair, NO_DEPENDENCIES);
+export function mergeDependencies(dependenciesList: readonly Dependencies[]): Dependencies {
+  return dependenciesList.reduce(mergeDependencyPair, NO_DEPENDENCIES);
 }
