@@ -1,5 +1,4 @@
 import { MAX_FIELD_LENGTH } from '../../constants/limits';
-import type { Dependencies } from '../../types/dependencies';
 import { NO_DEPENDENCIES } from '../variables/dependencies';
 import { collectDependencies, createCompilation, ignoreTimeOfDay, type Compilation } from './compilation';
 import { parseDecimal, requireColor, requireNumber, toFiniteOrNull } from './conversions';
@@ -100,14 +99,10 @@ function toFieldEvaluator(node: Node): CompiledField['evaluate'] {
   };
 }
 
-function collectDateDependencies(compilation: Compilation, node: Node): Dependencies {
-  ignoreTimeOfDay(compilation, node);
-  return collectDependencies(compilation);
-}
-
 function createField(compilation: Compilation, node: Node): CompiledField {
   const dependencies = collectDependencies(compilation);
-  const dateDependencies = node.isRunningClock ? collectDateDependencies(compilation, node) : null;
+  ignoreTimeOfDay(compilation, node);
+  const dateDependencies = node.isRunningClock ? collectDependencies(compilation) : null;
   return { dependencies, dateDependencies, evaluate: toFieldEvaluator(node), error: null, isConstant: false };
 }
 

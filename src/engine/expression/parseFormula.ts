@@ -23,6 +23,7 @@ import {
   TILDE,
 } from './characterCodes';
 import { createSyntaxError, type Compilation } from './compilation';
+import { toFiniteOrNull } from './conversions';
 import { compileCall, requireFunction } from './functions/compileCall';
 import { createConstantNode, type Node } from './nodes';
 import { compileNegation, compileNot, POWER } from './operators';
@@ -87,8 +88,7 @@ function parseNumber(compilation: Compilation): Node {
     throw createMissingValueError(compilation);
   }
   moveTo(compilation, endIndex);
-  const value = Number(source.slice(startIndex, endIndex));
-  return createConstantNode(value === Infinity ? null : value, startIndex, endIndex);
+  return createConstantNode(toFiniteOrNull(Number(source.slice(startIndex, endIndex))), startIndex, endIndex);
 }
 
 /** Parses from the opening parenthesis up to the closing one. */

@@ -3,7 +3,7 @@ import { getVariableDependencies } from '../../variables/catalog';
 import { formatPath, isInRange, matchPath, splitLocation, type PathMatch } from '../../variables/variablePaths';
 import { addDependencies, type Compilation, type PathCompiler } from '../compilation';
 import { ExpressionError, type SourceRange } from '../expressionError';
-import { type Node, type NumberEvaluator } from '../nodes';
+import { createNumberNode, type Node, type NumberEvaluator } from '../nodes';
 import type { Scope } from '../scope';
 import { compileComputedPath, substituteLocationVariable } from './compileComputedPath';
 import { findDeclaredNameCompiler } from './findDeclaredNameCompiler';
@@ -34,7 +34,7 @@ function createCatalogCompiler(path: string): PathCompiler | null {
     const evaluate = definition.createResolver(match, NaN) as NumberEvaluator;
     return (compilation, startIndex, endIndex) => {
       addDependencies(compilation, dependencies);
-      return { kind: 'number', evaluate, startIndex, endIndex };
+      return createNumberNode(evaluate, startIndex, endIndex);
     };
   }
 
